@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// The dev/ entry imports from the repository root.
+config.watchFolders = [__dirname];
+// expo-sqlite runs as WebAssembly in browsers.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
