@@ -1,0 +1,42 @@
+import { mkdir } from 'node:fs/promises';
+import send from '@fastify/send';
+import { BLOB_ERRORS, BLOBS_PATH } from '@protocol/blobs';
+import { ApiError } from '@protocol/errors';
+import { HOUR_MS, MINUTE_MS } from '@protocol/limits';
+import { FileStore } from '@tus/file-store';
+import type { ServerContext } from '../context';
+import { parseInput } from '../infrastructure/request-errors';
+import { deleteUnreferencedBlobs } from './garbage-collection';
+import { blobParametersSchema, QUOTA_WINDOW_MS, registerUploadRoutes } from './uploads';
+
+export async function registerBlobs(context: ServerContext): Promise<void> {
+  const { http, rest, database, jobs, clock } = context;
+  const { blobDirectory } = context.services;
+  await mkdir(blobDirectory, { recursive: true });
+  await http.register(async (scope) =>
+    registerUploadRoutes(scope, context, new FileStore({ directory: blobDirectory })),
+  );
+
+  http.get(`${BLOBS_PATH}/:blobId`, { exposeHeadRoute: false }, async (request, reply) => {
+    await rest.authenticateCaller(request);
+    const { blobId } = parseInput(blobParametersSchema, request.params);
+    const blob = await database
+      .selectFrom('blobs')
+      .select(['completedAt', 'isPostMedia'])
+      .where('id', '=', blobId)
+      .executeTakeFirst();
+    if (!blob?.completedAt || blob.isPostMedia) throw new ApiError(BLOB_ERRORS.blobUnavailable);
+
+    const { statusCode, headers, stream } = await send(request.raw, `/${blobId}`, { root: blobDirectory });
+    if (statusCode === BLOB_ERRORS.blobUnavailable.status) throw new ApiError(BLOB_ERRORS.blobUnavailable);
+    return reply.status(statusCode).headers(headers).header('cache-control', 'no-store').send(stream);
+  });
+
+  jobs.addJob('delete unreferenced blobs', MINUTE_MS, () => deleteUnreferencedBlobs(context));
+  jobs.addJob('delete expired upload usage', HOUR_MS, () =>
+    database
+      .deleteFrom('uploadUsage')
+      .where('createdAt', '<', new Date(clock.now() - QUOTA_WINDOW_MS))
+      .execute(),
+  );
+}

@@ -1,0 +1,33 @@
+import type { Clock } from '@protocol/clock';
+import type { ControlHeader, ControlScope } from '@protocol/entries';
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import type { Caller } from './auth/sessions';
+import type { Database } from './database/schema';
+import type { RunTransaction } from './database/transaction';
+import type { JobRunner } from './infrastructure/job-runner';
+import type { RateLimiter } from './infrastructure/rate-limiter';
+import type { Realtime } from './infrastructure/realtime';
+import type { RestRouter } from './infrastructure/rest-router';
+import type { SocketRouter } from './infrastructure/socket-router';
+import type { ServerServices } from './services';
+
+/** Returns the users whose devices `caller` may address in the scope, or throws an ApiError. */
+export type ControlScopeResolver = (caller: Caller, header: ControlHeader) => Promise<string[]>;
+
+/** What each domain module receives when it registers its routes, events and jobs. */
+export interface ServerContext {
+  services: ServerServices;
+  clock: Clock;
+  logger: Logger;
+  database: Database;
+  runTransaction: RunTransaction;
+  rateLimiter: RateLimiter;
+  realtime: Realtime;
+  rest: RestRouter;
+  sockets: SocketRouter;
+  jobs: JobRunner;
+  controlScopes: Map<ControlScope, ControlScopeResolver>;
+  /** For routes that are not JSON endpoints. */
+  http: FastifyInstance;
+}

@@ -1,0 +1,62 @@
+import type { AddressInfo } from 'node:net';
+import type { ServerContext } from './context';
+import { openDatabase } from './database/open-database';
+import { createTransactionRunner } from './database/transaction';
+import { createHttpServer } from './infrastructure/http-server';
+import { JobRunner } from './infrastructure/job-runner';
+import { RateLimiter } from './infrastructure/rate-limiter';
+import { Realtime } from './infrastructure/realtime';
+import { RestRouter } from './infrastructure/rest-router';
+import { SocketRouter } from './infrastructure/socket-router';
+import { createSocketServer } from './infrastructure/socket-server';
+import { MODULES } from './modules';
+import type { ServerServices } from './services';
+
+const SHUTDOWN_GRACE_MS = 3000;
+
+export interface FernlineServer {
+  context: ServerContext;
+  /** Resolves to the bound port. */
+  listen(address: { host: string; port: number }): Promise<number>;
+  close(): Promise<void>;
+}
+
+export async function createServer(services: ServerServices): Promise<FernlineServer> {
+  const { clock, logger } = services;
+  const database = await openDatabase(services.databaseUrl, logger);
+  const http = await createHttpServer(services);
+  const io = await createSocketServer(http, services);
+  const realtime = new Realtime(io);
+  const rateLimiter = new RateLimiter(services.rateLimits);
+  const context: ServerContext = {
+    services,
+    clock,
+    logger,
+    database,
+    runTransaction: createTransactionRunner(database, clock, realtime),
+    rateLimiter,
+    realtime,
+    rest: new RestRouter(http, database, rateLimiter),
+    sockets: new SocketRouter(io, database, rateLimiter, logger),
+    jobs: new JobRunner(clock, logger),
+    controlScopes: new Map(),
+    http,
+  };
+  for (const registerModule of MODULES) await registerModule(context);
+
+  return {
+    context,
+    async listen(address) {
+      await http.listen(address);
+      return (http.server.address() as AddressInfo).port;
+    },
+    async close() {
+      const graceTimer = setTimeout(() => http.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+      await context.jobs.stopJobs();
+      await Promise.all([io.close(), http.close()]);
+      clearTimeout(graceTimer);
+      await context.sockets.waitForActiveRequests();
+      await database.destroy();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import type { Clock } from '@protocol/clock';
+import type { Realtime } from '../infrastructure/realtime';
+import type { Database } from './schema';
+
+export interface Transaction {
+  database: Database;
+  /** The server clock at the start of the transaction. */
+  now: Date;
+  /** Defers socket output until the data that it announces is durable. */
+  afterCommit(callback: (realtime: Realtime) => void): void;
+}
+
+export type RunTransaction = <Result>(body: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+
+export function createTransactionRunner(
+  database: Database,
+  clock: Clock,
+  realtime: Realtime,
+): RunTransaction {
+  return async (body) => {
+    const callbacks: ((realtime: Realtime) => void)[] = [];
+    const result = await database.transaction().execute((connection) =>
+      body({
+        database: connection,
+        now: new Date(clock.now()),
+        afterCommit: (callback) => void callbacks.push(callback),
+      }),
+    );
+    for (const callback of callbacks) callback(realtime);
+    return result;
+  };
+}

@@ -1,0 +1,123 @@
+import { ENTRY_ERRORS, type MemberEntry, type SendReceipt } from '@protocol/entries';
+import { ApiError } from '@protocol/errors';
+import { insertBlobReferences, lockReferableBlobs } from '../blobs/references';
+import { lockConversations } from '../conversations/locks';
+import { loadRoster } from '../conversations/rosters';
+import type { Transaction } from '../database/transaction';
+import { announceEntryAgain } from './announcements';
+import { eraseMessages } from './erasure';
+import { loadSendFacts, type SendFacts, type SendRequest, type StoredEntry } from './send-facts';
+import { findSendRefusal } from './send-rules';
+import { writeEntries, type EntryWrite } from './write-entries';
+
+interface AcceptedSend {
+  request: SendRequest;
+  facts: SendFacts;
+  entry: MemberEntry;
+}
+
+function buildEntry({ header, caller, ciphertext }: SendRequest, receipt: SendReceipt): MemberEntry {
+  const envelope = typeof ciphertext === 'string' ? ciphertext : null;
+  return { ...header, ...receipt, senderId: caller.userId, senderDeviceId: caller.deviceId, envelope };
+}
+
+function toEntryWrite({ entry, request: { ciphertext } }: AcceptedSend): EntryWrite {
+  if (typeof ciphertext === 'string') return { entry, mailboxWrites: null };
+  return {
+    entry,
+    mailboxWrites: ciphertext.map(({ deviceId, envelope }) => ({ deviceId, item: { ...entry, envelope } })),
+  };
+}
+
+async function writeAcceptedSends(transaction: Transaction, sends: AcceptedSend[]): Promise<void> {
+  const { database } = transaction;
+  await writeEntries(transaction, sends.map(toEntryWrite));
+
+  const references = sends.flatMap(({ entry }) =>
+    entry.blobIds.map((blobId) => ({ holderId: entry.id, blobId })),
+  );
+  await insertBlobReferences(database, 'entry', references);
+
+  const newContacts = sends.flatMap(({ entry, facts: { direct } }) =>
+    entry.kind === 'message' && direct && !direct.isPeerContact
+      ? [{ ownerId: entry.senderId, contactId: direct.peerId }]
+      : [],
+  );
+  if (newContacts.length > 0) {
+    await database
+      .insertInto('contacts')
+      .values(newContacts)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+
+  for (const { entry } of sends) {
+    if (entry.kind === 'delete' && entry.targetId)
+      await eraseMessages(database, entry.conversationId, [entry.targetId]);
+  }
+}
+
+/** Decides and stores a batch of sends in one transaction. A refusal affects only its own request. */
+export async function commitSends(
+  transaction: Transaction,
+  requests: SendRequest[],
+): Promise<(SendReceipt | ApiError)[]> {
+  const { database } = transaction;
+  const now = transaction.now.getTime();
+  await lockConversations(
+    database,
+    requests.map(({ header }) => header.conversationId),
+  );
+  const factsByIndex = await loadSendFacts(database, requests);
+  const referableBlobIds = await lockReferableBlobs(
+    database,
+    requests.flatMap(({ header }) => header.blobIds),
+  );
+
+  // These two maps also take in the batch's own entries, so that later requests see earlier ones.
+  const entriesById = new Map<string, StoredEntry>(
+    factsByIndex.flatMap(({ storedEntries }) => storedEntries ?? []).map((entry) => [entry.id, entry]),
+  );
+  const lastSeqByConversation = new Map<string, number>();
+  const acceptedSends: AcceptedSend[] = [];
+
+  async function decideSend(request: SendRequest, facts: SendFacts): Promise<SendReceipt | ApiError> {
+    const { id, conversationId, kind, targetId } = request.header;
+    const original = entriesById.get(id);
+    if (original) {
+      const isRepeat =
+        original.senderDeviceId === request.caller.deviceId && original.conversationId === conversationId;
+      if (!isRepeat) return new ApiError(ENTRY_ERRORS.entryIdTaken);
+      const { direct } = facts;
+      await announceEntryAgain(
+        transaction,
+        id,
+        direct && [...direct.peerDeviceIds, ...direct.otherOwnDeviceIds],
+      );
+      return { seq: original.seq, sentAt: original.sentAt };
+    }
+
+    const target = targetId === null ? undefined : entriesById.get(targetId);
+    const refusal = findSendRefusal({ request, facts, target, referableBlobIds, now });
+    if (refusal === ENTRY_ERRORS.staleRoster)
+      return new ApiError(refusal, await loadRoster(database, conversationId));
+    if (refusal) return new ApiError(refusal);
+
+    const receipt = { seq: (lastSeqByConversation.get(conversationId) ?? facts.lastSeq) + 1, sentAt: now };
+    const entry = buildEntry(request, receipt);
+    lastSeqByConversation.set(conversationId, receipt.seq);
+    entriesById.set(id, { ...entry, isDeleted: false });
+    if (target && kind === 'delete') target.isDeleted = true;
+    acceptedSends.push({ request, facts, entry });
+    return receipt;
+  }
+
+  const results: (SendReceipt | ApiError)[] = [];
+  for (const [index, request] of requests.entries()) {
+    const facts = factsByIndex[index];
+    if (!facts) throw new Error(`loadSendFacts returned no row for request ${index}`);
+    results.push(await decideSend(request, facts));
+  }
+  if (acceptedSends.length > 0) await writeAcceptedSends(transaction, acceptedSends);
+  return results;
+}
