@@ -1,0 +1,21 @@
+import type { Clock } from '@protocol/clock';
+
+/** Resolves early when `signal` aborts. */
+export function waitForDelay(clock: Clock, delayMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const cancelTimer = clock.setTimer(delayMs, finishWaiting);
+    signal.addEventListener('abort', finishWaiting);
+    if (signal.aborted) finishWaiting();
+
+    function finishWaiting(): void {
+      cancelTimer();
+      signal.removeEventListener('abort', finishWaiting);
+      resolve();
+    }
+  });
+}
+
+/** Lets rendering and input run between the slices of a long computation. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

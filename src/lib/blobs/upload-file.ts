@@ -1,0 +1,56 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+import { BLOBS_PATH, ENCRYPTED_CHUNK_BYTES } from '@protocol/blobs';
+import { MINUTE_MS } from '@protocol/limits';
+import type { AxiosInstance } from 'axios';
+import type { ByteSource } from '../storage/file-store';
+import type { TransferOptions } from './encrypted-files';
+
+// The three tus requests, sent with axios: tus-js-client would load a whole file into memory on phones.
+
+export const CHUNK_TIMEOUT_MS = 2 * MINUTE_MS;
+const TUS_HEADERS = { 'tus-resumable': '1.0.0' };
+const MISSING_UPLOAD_STATUSES = [404, 410];
+
+async function resumeOrCreateUpload(
+  http: AxiosInstance,
+  blobId: string,
+  byteCount: number,
+  signal?: AbortSignal,
+): Promise<number> {
+  const status = await http.head(`${BLOBS_PATH}/${blobId}`, {
+    headers: TUS_HEADERS,
+    signal,
+    validateStatus: (code) => code === 200 || MISSING_UPLOAD_STATUSES.includes(code),
+  });
+  if (status.status === 200) return Number(status.headers['upload-offset']);
+
+  const headers = {
+    ...TUS_HEADERS,
+    'upload-length': byteCount,
+    'upload-metadata': `blobId ${toBase64(utf8fromString(blobId))}`,
+  };
+  await http.post(BLOBS_PATH, undefined, { headers: { ...headers, 'content-type': false }, signal });
+  return 0;
+}
+
+/** Uploads whatever part of `ciphertext` the server does not have yet. */
+export async function uploadFile(
+  http: AxiosInstance,
+  blobId: string,
+  ciphertext: ByteSource,
+  { signal, onProgress }: TransferOptions,
+): Promise<void> {
+  let offset = await resumeOrCreateUpload(http, blobId, ciphertext.size, signal);
+  while (offset < ciphertext.size) {
+    onProgress?.(offset / ciphertext.size);
+    // axios sends the whole buffer behind a view, so the view is copied to a buffer of its own.
+    const body = new Uint8Array(await ciphertext.readBytes(offset, ENCRYPTED_CHUNK_BYTES)).buffer;
+    const response = await http.patch(`${BLOBS_PATH}/${blobId}`, body, {
+      headers: { ...TUS_HEADERS, 'upload-offset': offset, 'content-type': 'application/offset+octet-stream' },
+      timeout: CHUNK_TIMEOUT_MS,
+      signal,
+    });
+    offset = Number(response.headers['upload-offset']);
+  }
+}

@@ -1,0 +1,13 @@
+import { BlobClient } from '../blobs/blob-client';
+import { ProfileCache } from '../conversations/profile-cache';
+import { createDeliveryEngine } from '../delivery/delivery-engine';
+import type { Client } from './client';
+import { openClientCore, type ClientOptions } from './client-core';
+
+/** Opens the local store and starts the client offline. `client.socket.connect()` takes it online. */
+export async function openClient(options: ClientOptions): Promise<Client> {
+  const core = await openClientCore(options);
+  const blobs = new BlobClient(core);
+  const engine = await createDeliveryEngine(core, blobs);
+  return { ...engine, blobs, profiles: new ProfileCache(core) };
+}

@@ -1,0 +1,63 @@
+import {
+  openDirectConversationEndpoint,
+  updateConversationEndpoint,
+  type ConversationSettings,
+} from '@protocol/conversations';
+import { setBlockedEndpoint } from '@protocol/privacy';
+import type { DeliveryEngine } from '../delivery/delivery-engine';
+import { deleteMessagesForMe } from '../messages/message-actions';
+import { queryMessages } from '../messages/message-queries';
+import { getSeqOfSortKey, getSortKeyOfSeq, PENDING_SORT_KEY_BASE } from '../storage/stored-message';
+import { conversations } from './stored-conversations';
+
+/** Returns the id of the chat with `userId`. An existing chat is found offline too. */
+export async function openDirectConversation(engine: DeliveryEngine, userId: string): Promise<string> {
+  for (const conversation of (await engine.store.listRecords(conversations)).values()) {
+    if (conversation.kind === 'direct' && conversation.peer.id === userId) return conversation.id;
+  }
+  const { conversationId } = await engine.rest.callEndpoint(openDirectConversationEndpoint, { userId });
+  await engine.inbox.refreshState();
+  return conversationId;
+}
+
+export async function updateConversation(
+  engine: DeliveryEngine,
+  conversationId: string,
+  settings: ConversationSettings,
+): Promise<void> {
+  await engine.rest.callEndpoint(updateConversationEndpoint, { conversationId, ...settings });
+  await engine.inbox.refreshState();
+}
+
+/** Deletes the chat's messages from all of the user's devices. */
+export async function clearConversation(engine: DeliveryEngine, conversationId: string): Promise<void> {
+  const clearedSeq = await engine.store.runTransaction(async (transaction) => {
+    const conversation = await transaction.getRecord(conversations, conversationId);
+    const lastStoredSeq = getSeqOfSortKey((await transaction.getLastSortKey(conversationId)) ?? 0);
+    // Entries that are still on their way to this device have not been seen, so they are kept.
+    return lastStoredSeq > 0 ? lastStoredSeq : (conversation?.lastSeq ?? 0);
+  });
+  await updateConversation(engine, conversationId, { clearedSeq });
+
+  // Failed and pending messages have no sequence number for `clearedSeq` to cover.
+  await engine.store.runTransaction((transaction) =>
+    transaction.removeMessagesBefore(conversationId, getSortKeyOfSeq(clearedSeq + 1)),
+  );
+  const pendingMessages = await queryMessages(engine, 'conversation_id = ? and sort_key >= ?', [
+    conversationId,
+    PENDING_SORT_KEY_BASE,
+  ]);
+  await deleteMessagesForMe(
+    engine,
+    pendingMessages.map(({ id }) => id),
+  );
+}
+
+export async function setUserBlocked(
+  engine: DeliveryEngine,
+  userId: string,
+  isBlocked: boolean,
+): Promise<void> {
+  await engine.rest.callEndpoint(setBlockedEndpoint, { userId, isBlocked });
+  await engine.inbox.refreshState();
+}

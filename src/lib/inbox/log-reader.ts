@@ -1,0 +1,94 @@
+import { splitIntoChunks } from '@protocol/collections';
+import type { Entry } from '@protocol/entries';
+import { LIMITS } from '@protocol/limits';
+import { fetchLogRequest } from '@protocol/streams';
+import type { ClientCore } from '../client/client-core';
+import { conversations } from '../conversations/stored-conversations';
+import type { Receipts } from '../delivery/receipts';
+import { applyNoticeEntry, prefetchEntryState } from '../messages/apply-entry';
+import type { GroupEntryReceiver } from './group-entry-receiver';
+import { isolateItemFailure } from './isolate-item-failure';
+import { logCursors, raiseLogCursor } from './log-cursors';
+import { ITEMS_PER_TRANSACTION, type MailboxReader } from './mailbox-reader';
+
+/** Stores group logs in sequence order, committing each cursor together with its entries. */
+export class LogReader {
+  constructor(
+    private readonly core: ClientCore,
+    private readonly receiver: GroupEntryReceiver,
+    private readonly mailbox: MailboxReader,
+    private readonly receipts: Receipts,
+  ) {}
+
+  async drainLogs(): Promise<void> {
+    for (const [groupId, { storedSeq, serverSeq }] of await this.core.store.listRecords(logCursors)) {
+      if (storedSeq < serverSeq) await this.drainLog(groupId);
+    }
+  }
+
+  /** A report can be lost with the process, and unlike a mailbox row nothing would repeat it. */
+  async reportAllCursors(): Promise<void> {
+    const cursors = [...(await this.core.store.listRecords(logCursors))];
+    this.receipts.reportDelivered(
+      [],
+      cursors.map(([conversationId, { storedSeq }]) => ({ conversationId, seq: storedSeq })),
+    );
+  }
+
+  /** Stores announced entries that continue the log, and fetches the log instead when there is a gap. */
+  async storeAnnouncedEntries(groupId: string, announcedEntries: Entry[]): Promise<void> {
+    if ((await this.core.store.getRecord(conversations, groupId))?.kind !== 'group') return;
+    const storedSeq = await this.getStoredSeq(groupId);
+    const entries = announcedEntries.filter(({ seq }) => seq > storedSeq);
+    if (entries.every(({ seq }, index) => seq === storedSeq + index + 1))
+      await this.storeEntries(groupId, entries);
+    else await this.drainLog(groupId);
+  }
+
+  private async getStoredSeq(groupId: string): Promise<number> {
+    return (await this.core.store.getRecord(logCursors, groupId))?.storedSeq ?? 0;
+  }
+
+  private async drainLog(groupId: string): Promise<void> {
+    for (;;) {
+      const input = { conversationId: groupId, afterSeq: await this.getStoredSeq(groupId) };
+      const { entries, throughSeq, hasMore } = await this.core.socket.sendRequest(
+        fetchLogRequest,
+        input,
+        LIMITS.streamPageBytes,
+      );
+      await this.storeEntries(
+        groupId,
+        entries.filter(({ conversationId }) => conversationId === groupId),
+      );
+      // Passes over the ranges that this device may not read.
+      await this.core.store.runTransaction((transaction) =>
+        raiseLogCursor(transaction, groupId, 'storedSeq', throughSeq),
+      );
+      if (!hasMore) return;
+    }
+  }
+
+  private async storeEntries(groupId: string, entries: Entry[]): Promise<void> {
+    // A hand-out is committed before the first entry that needs it, but may not have been fetched yet.
+    if (!(await this.receiver.hasKeysForEntries(entries))) await this.mailbox.drainMailbox();
+
+    for (const chunk of splitIntoChunks(entries, ITEMS_PER_TRANSACTION)) {
+      await this.core.store.runTransaction(async (transaction) => {
+        await prefetchEntryState(
+          transaction,
+          chunk.filter((entry) => entry.kind !== 'notice'),
+        );
+        for (const entry of chunk) {
+          const handling =
+            entry.kind === 'notice'
+              ? applyNoticeEntry(transaction, entry)
+              : this.receiver.receiveEntry(transaction, entry);
+          await isolateItemFailure(this.core, handling);
+          await raiseLogCursor(transaction, groupId, 'storedSeq', entry.seq);
+        }
+      });
+      this.receipts.reportDelivered([], chunk);
+    }
+  }
+}
