@@ -1,0 +1,5 @@
+import { getServerUrl } from './adapters/server-url';
+import { providerSignIn } from './adapters/sign-in/provider-sign-in';
+import { startApp } from './src/start-app';
+
+startApp({ serverUrl: getServerUrl(), signIn: providerSignIn });

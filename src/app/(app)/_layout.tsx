@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { SessionGate } from '@/screens/root/SessionGate';
+import { AppShell } from '@/screens/shell/AppShell';
+
+// A screen opened by its address gets the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout(): ReactNode {
+  return (
+    <SessionGate area="app">
+      <AppShell />
+    </SessionGate>
+  );
+}

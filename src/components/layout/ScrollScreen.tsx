@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Screen, type ScreenProps } from './Screen';
+
+// Keeps a focused field's hint or error above the keyboard too.
+const KEYBOARD_CLEARANCE = 64;
+const CONTENT_STYLE = { flexGrow: 1, paddingBottom: 24 };
+
+/** A screen whose content scrolls, and stays usable with the keyboard open. */
+export function ScrollScreen({ children, ...props }: ScreenProps): ReactNode {
+  return (
+    <Screen {...props}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CONTENT_STYLE}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}

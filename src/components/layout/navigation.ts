@@ -1,0 +1,13 @@
+import { router, type Href } from 'expo-router';
+
+/** A screen opened by its address has no history, so it falls back to its parent. */
+export function navigateBack(fallbackHref: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallbackHref);
+}
+
+/** Opens a chat directly above the tabs, so that Back leaves it for a list rather than for another chat. */
+export function navigateToChat(conversationId: string, params?: { messageId: string }): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.push({ pathname: '/chat/[id]', params: { id: conversationId, ...params } });
+}

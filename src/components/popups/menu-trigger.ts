@@ -1,0 +1,40 @@
+import type { GestureResponderEvent } from 'react-native';
+import { playLightHaptic } from '@/platform/haptics';
+
+/** A point in window coordinates. */
+export interface Anchor {
+  x: number;
+  y: number;
+}
+
+const LONG_PRESS_DELAY_MS = 350;
+
+export function getPressAnchor({ nativeEvent, target }: GestureResponderEvent): Anchor {
+  if (nativeEvent.pageX) return { x: nativeEvent.pageX, y: nativeEvent.pageY };
+  // A press from the keyboard has no pointer position.
+  const { left, bottom } = target.getBoundingClientRect();
+  return { x: left, y: bottom };
+}
+
+export interface MenuTriggerProps {
+  delayLongPress: number;
+  onLongPress(event: GestureResponderEvent): void;
+  onContextMenu(event: GestureResponderEvent): void;
+}
+
+/** Pressable props that open a menu on long-press and on right-click. */
+export function createMenuTriggerProps(openMenu: (anchor: Anchor) => unknown): MenuTriggerProps {
+  return {
+    delayLongPress: LONG_PRESS_DELAY_MS,
+    onLongPress(event) {
+      playLightHaptic();
+      openMenu(getPressAnchor(event));
+    },
+    onContextMenu(event) {
+      event.preventDefault();
+      // Mobile browsers also fire this for a long-press, which has opened the menu already.
+      const isTouch = 'pointerType' in event.nativeEvent && event.nativeEvent.pointerType === 'touch';
+      if (!isTouch) openMenu(getPressAnchor(event));
+    },
+  };
+}

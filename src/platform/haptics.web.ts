@@ -1,0 +1,2 @@
+/** Browsers have no light haptic feedback. */
+export function playLightHaptic(): void {}

@@ -1,0 +1,41 @@
+import { useValue } from '@legendapp/state/react';
+import { Slot, SplashScreen } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native-unistyles';
+import { PopupHost } from '@/components/popups/PopupHost';
+import { ToastHost } from '@/components/popups/ToastHost';
+import { sessionStatus$ } from '@/state/session/session-state';
+import { NavigationTheme } from './NavigationTheme';
+import { useAppFonts } from './use-app-fonts';
+
+export function RootLayout(): ReactNode {
+  const areFontsReady = useAppFonts();
+  const isSessionKnown = useValue(() => sessionStatus$.get() !== 'loading');
+  useEffect(() => {
+    if (areFontsReady && isSessionKnown) SplashScreen.hide();
+  }, [areFontsReady, isSessionKnown]);
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <NavigationTheme>
+          <View style={styles.page}>{areFontsReady && <Slot />}</View>
+          <PopupHost />
+          <ToastHost />
+        </NavigationTheme>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  page: {
+    flex: 1,
+    paddingLeft: runtime.insets.left,
+    paddingRight: runtime.insets.right,
+    backgroundColor: theme.colors.page,
+  },
+}));

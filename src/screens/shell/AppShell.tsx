@@ -1,0 +1,46 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { MainRegion } from '@/components/layout/MainRegion';
+import { useLayoutMode } from '@/components/layout/use-layout-mode';
+import { SIZES } from '@/constants/layout';
+import { queryClient } from '@/state/queries/query-client';
+import { ChatListPane } from '../chats/ChatListPane';
+import { Sidebar } from './Sidebar';
+
+/** The frame around every signed-in screen. */
+export function AppShell(): ReactNode {
+  const { hasSidebar, hasSplitView } = useLayoutMode();
+  const [, section, conversationId] = usePathname().split('/');
+  const hasChatListPane = hasSplitView && (section === '' || section === 'chat');
+  return (
+    <QueryClientProvider client={queryClient}>
+      <View style={styles.shell}>
+        {hasSidebar && <Sidebar />}
+        <MainRegion>
+          {hasChatListPane && (
+            <View style={styles.chatListPane}>
+              <ChatListPane selectedId={conversationId} />
+            </View>
+          )}
+          <View style={styles.stack}>
+            <Stack screenOptions={{ headerShown: false, animation: hasSidebar ? 'none' : 'default' }} />
+          </View>
+        </MainRegion>
+      </View>
+    </QueryClientProvider>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  shell: { flex: 1, flexDirection: 'row' },
+  chatListPane: {
+    width: SIZES.chatListPane,
+    paddingTop: runtime.insets.top,
+    borderRightWidth: 1,
+    borderColor: theme.colors.hairline,
+  },
+  stack: { flex: 1 },
+}));

@@ -1,0 +1,30 @@
+import type { Href } from 'expo-router';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { IconGlyph } from '@/components/primitives/Icon';
+import { unreadTotal$ } from '@/state/chats';
+
+export interface TabDefinition {
+  label: string;
+  href: Href & string;
+  icon: IconGlyph;
+  /** First path segments of the screens that belong to the tab. */
+  sections: string[];
+  /** Reads observables. */
+  getBadgeCount?(): number;
+}
+
+export const TABS: TabDefinition[] = [
+  {
+    label: 'Chats',
+    href: '/',
+    icon: MessageCircle,
+    sections: ['', 'chat', 'new-chat', 'archived'],
+    getBadgeCount: () => unreadTotal$.get(),
+  },
+  { label: 'Me', href: '/me', icon: CircleUserRound, sections: ['me', 'settings'] },
+];
+
+export function isTabActive({ sections }: TabDefinition, pathname: string): boolean {
+  return sections.includes(pathname.split('/')[1] ?? '');
+}

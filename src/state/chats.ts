@@ -1,0 +1,63 @@
+import { observable } from '@legendapp/state';
+import { useValue } from '@legendapp/state/react';
+import type { Conversation } from '@protocol/conversations';
+import { coalesceCalls } from '@/lib/async/coalesce-calls';
+import type { Unsubscribe } from '@/lib/async/event-channel';
+import type { Client } from '@/lib/client/client';
+import { loadChatSummaries, type ChatSummary } from '@/lib/conversations/chat-summaries';
+import { isConversationMuted } from '@/lib/conversations/conversation-status';
+import { accountStates, conversations } from '@/lib/conversations/stored-conversations';
+import { coarseNow$ } from './connection';
+import { combineCleanups } from './session/store-binding';
+
+/** By conversation id. */
+export const chats$ = observable<Record<string, ChatSummary>>({});
+
+/** Unread messages outside muted and archived chats. */
+export const unreadTotal$ = observable(() =>
+  Object.values(chats$.get())
+    .filter(
+      ({ conversation }) => !conversation.isArchived && !isConversationMuted(conversation, coarseNow$.get()),
+    )
+    .reduce((total, { unreadCount }) => total + unreadCount, 0),
+);
+
+function indexSummaries(summaries: ChatSummary[]): Record<string, ChatSummary> {
+  return Object.fromEntries(summaries.map((summary) => [summary.conversation.id, summary]));
+}
+
+export async function bindChats(client: Client): Promise<Unsubscribe> {
+  const staleIds = new Set<string>();
+  const reloadStaleChats = coalesceCalls(async () => {
+    const conversationIds = [...staleIds];
+    staleIds.clear();
+    const summaries = await loadChatSummaries(client, conversationIds);
+    if (!client.closeSignal.aborted) chats$.assign(indexSummaries(summaries));
+  });
+
+  chats$.set(indexSummaries(await loadChatSummaries(client)));
+  return combineCleanups(
+    client.events.storeChanged.addListener((changes) => {
+      for (const [id, conversation] of changes.getRecordChanges(conversations)) {
+        staleIds.add(id);
+        // A screen may open a new chat before its summary has loaded.
+        if (conversation && !chats$.peek()[id])
+          chats$.assign({ [id]: { conversation, lastMessage: null, unreadCount: 0 } });
+      }
+      for (const id of changes.listMessageConversationIds()) staleIds.add(id);
+      // Blocking someone changes the unread count of every shared chat.
+      if (changes.getRecordChanges(accountStates).size > 0)
+        for (const id of Object.keys(chats$.peek())) staleIds.add(id);
+      if (staleIds.size > 0) client.runInBackground(reloadStaleChats());
+    }),
+    () => chats$.set({}),
+  );
+}
+
+export function useChatSummary(conversationId: string): ChatSummary | undefined {
+  return useValue(() => chats$[conversationId]?.get());
+}
+
+export function useConversation(conversationId: string): Conversation | undefined {
+  return useValue(() => chats$[conversationId]?.conversation.get());
+}

@@ -1,0 +1,38 @@
+import { observablePrimitive } from '@legendapp/state';
+import type { ReactNode } from 'react';
+
+interface OpenPopup {
+  id: number;
+  /** The accessible name. */
+  label: string;
+  element: ReactNode;
+  dismiss(): void;
+}
+
+/** Closes a pop-up. Null means that it was dismissed. */
+export type ClosePopup<Result> = (result: Result | null) => void;
+
+export const openPopups$ = observablePrimitive<OpenPopup[]>([]);
+let lastPopupId = 0;
+
+/** Shows a pop-up and resolves with its result, so that a flow reads top to bottom. */
+export function showPopup<Result>(
+  label: string,
+  renderPopup: (close: ClosePopup<Result>) => ReactNode,
+): Promise<Result | null> {
+  return new Promise((resolve) => {
+    const id = ++lastPopupId;
+    const close: ClosePopup<Result> = (result) => {
+      openPopups$.set(openPopups$.peek().filter((popup) => popup.id !== id));
+      resolve(result);
+    };
+    openPopups$.set([
+      ...openPopups$.peek(),
+      { id, label, element: renderPopup(close), dismiss: () => close(null) },
+    ]);
+  });
+}
+
+export function dismissAllPopups(): void {
+  for (const popup of openPopups$.peek()) popup.dismiss();
+}

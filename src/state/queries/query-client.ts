@@ -1,0 +1,17 @@
+import { isTransientError } from '@protocol/errors';
+import { DAY_MS } from '@protocol/limits';
+import { QueryClient } from '@tanstack/react-query';
+
+const MAX_RETRIES = 2;
+const BASE_RETRY_DELAY_MS = 500;
+
+const retryOptions = {
+  // Failing fast while offline lets a screen say so, where a paused request would show a spinner.
+  networkMode: 'always',
+  retry: (failureCount: number, error: Error) => failureCount < MAX_RETRIES && isTransientError(error),
+  retryDelay: (failureCount: number) => BASE_RETRY_DELAY_MS * 2 ** failureCount,
+} as const;
+
+export const queryClient = new QueryClient({
+  defaultOptions: { queries: { ...retryOptions, gcTime: DAY_MS }, mutations: { ...retryOptions, gcTime: 0 } },
+});
