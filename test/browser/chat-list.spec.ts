@@ -1,0 +1,88 @@
+import { DESKTOP_VIEWPORT, type BrowserUser } from '../support/browser-user';
+import type { CreateDevice } from '../support/test-device';
+import { expect, test } from './fixtures';
+
+async function receiveChats(user: BrowserUser, createDevice: CreateDevice, names: string[]) {
+  for (const name of names) {
+    const peer = await createDevice(name);
+    await peer.sendText(await peer.openChatWith(user), 'hello');
+    await expect(user.getChatRow(name)).toContainText('hello');
+  }
+}
+
+async function swipeChatRow(user: BrowserUser, name: string) {
+  await user.getChatRow(name).hover();
+  const { x, y, width, height } = await user.getChatRow(name).boundingBox();
+  await user.page.mouse.move(x + width - 30, y + height / 2);
+  await user.page.mouse.down();
+  await user.page.mouse.move(x + 40, y + height / 2, { steps: 8 });
+  await user.page.mouse.up();
+}
+
+test('acceptance 4: a sixth pin shows "Unpin a chat first"', async ({ createUser, createDevice }) => {
+  const alice = await createUser('Alice');
+  const names = ['Noor', 'Ivo', 'Mei', 'Kenji', 'Amara'];
+  await receiveChats(alice, createDevice, [...names, 'Leo']);
+  for (const name of names) {
+    await swipeChatRow(alice, name);
+    await alice.getButton('Pin').click();
+    await expect(alice.getChatRow(name).getByLabel('Pinned')).toBeVisible();
+  }
+
+  await swipeChatRow(alice, 'Leo');
+  await alice.getButton('Pin').click();
+  await expect(alice.getText('Unpin a chat first')).toBeVisible();
+});
+
+test('search filters by name, ignoring case and accents', async ({ createUser, createDevice }) => {
+  const alice = await createUser('Alice');
+  await receiveChats(alice, createDevice, ['Zoë Müller', 'Ivo']);
+  await alice.getField('Search chats').fill(' MULLER zoe ');
+  await expect(alice.getChatRow('Ivo')).toBeHidden();
+  await expect(alice.getChatRow('Zoë Müller')).toBeVisible();
+});
+
+test('an archived chat moves to the archived list', async ({ createUser, createDevice }) => {
+  const alice = await createUser('Alice');
+  await receiveChats(alice, createDevice, ['Ivo']);
+  await swipeChatRow(alice, 'Ivo');
+  await alice.getButton('Archive').click();
+  await expect(alice.getChatRow('Ivo')).toBeHidden();
+  await alice.getButton(/^Archived/).click();
+  await expect(alice.getChatRow('Ivo')).toBeVisible();
+});
+
+test('a chat can be deleted with the keyboard, after a question', async ({ createUser, createDevice }) => {
+  const alice = await createUser('Alice', { viewport: DESKTOP_VIEWPORT });
+  await receiveChats(alice, createDevice, ['Ivo']);
+  await alice.getButton('Chat options').press('Enter');
+  await alice.page.getByRole('menuitem', { name: 'Delete for me' }).press('Enter');
+  await alice.getButton('Delete for me').press('Enter');
+  await expect(alice.getText('No chats yet')).toBeVisible();
+});
+
+test('a chat muted in Chat info is marked in the list', async ({ createUser, createDevice }) => {
+  const alice = await createUser('Alice', { viewport: DESKTOP_VIEWPORT });
+  await receiveChats(alice, createDevice, ['Ivo']);
+  await alice.getChatRow('Ivo').click();
+  await alice.getButton('Chat info').click();
+  await alice.getButton('Mute').click();
+  await alice.chooseMenuItem('For 8 hours');
+  await expect(alice.getChatRow('Ivo').getByLabel('Muted')).toBeVisible();
+});
+
+test('someone blocked in Chat info can be unblocked from the blocked list', async ({
+  createUser,
+  createDevice,
+}) => {
+  const [alice, bob] = await Promise.all([createUser('Alice'), createDevice('Bob')]);
+  await alice.startChatWith(bob);
+  await alice.getButton('Chat info').click();
+  await alice.getButton('Block').click();
+  await alice.confirmDialog('Block');
+  await expect(alice.getButton('Unblock')).toBeVisible();
+
+  await alice.page.goto('/settings/blocked');
+  await alice.getButton('Unblock Bob').click();
+  await expect(alice.getText("You haven't blocked anyone")).toBeVisible();
+});

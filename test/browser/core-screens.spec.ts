@@ -1,0 +1,59 @@
+import { auditScreen } from './audit-screen';
+import { expect, test } from './fixtures';
+
+test('the sign-in and account screens are accessible', async ({ openBrowser }) => {
+  const alice = await openBrowser('Alice');
+  await alice.page.goto('/');
+  await expect(alice.getButton('Continue with Apple')).toBeVisible();
+  await auditScreen(alice.page, 'sign-in');
+
+  await alice.submitTestLogin();
+  await alice.submitProfile({ displayName: 'Alice', handle: 'a' });
+  await expect(alice.page.getByRole('alert')).toBeVisible();
+  await auditScreen(alice.page, 'profile-setup');
+
+  await alice.submitProfile();
+  await expect(alice.getText('No chats yet')).toBeVisible();
+  await auditScreen(alice.page, 'chats-empty');
+
+  await alice.openTab('Me');
+  await expect(alice.getButton('Privacy')).toBeVisible();
+  await auditScreen(alice.page, 'me');
+
+  await alice.getButton('Privacy').click();
+  await expect(alice.getText('Who can message me')).toBeVisible();
+  await auditScreen(alice.page, 'privacy');
+});
+
+test('the chat screens are accessible', async ({ createUser, createDevice }) => {
+  const [alice, noor, other] = await Promise.all([
+    createUser('Alice'),
+    createDevice('Noor'),
+    createDevice('Maximiliana Featherstonehaugh-Okonkwo'),
+  ]);
+  await other.sendText(
+    await other.openChatWith(alice),
+    'The route for Sunday is up. We start at the north gate, so bring water.',
+  );
+  await noor.sendText(await noor.openChatWith(alice), 'The ridge last spring');
+  await expect(alice.getChatRow('Noor')).toContainText('The ridge');
+  await auditScreen(alice.page, 'chats');
+
+  await alice.getChatRow('Noor').click({ button: 'right' });
+  await expect(alice.page.getByRole('menu')).toBeVisible();
+  await auditScreen(alice.page, 'chat-menu');
+  await alice.page.keyboard.press('Escape');
+
+  await alice.getButton('New chat').click();
+  await alice.getField('Search by handle').fill('noor');
+  await expect(alice.getButton(/@noor/)).toBeVisible();
+  await auditScreen(alice.page, 'new-chat');
+
+  await alice.getButton(/@noor/).click();
+  await alice.sendText("That's the one. Saturday?");
+  await auditScreen(alice.page, 'conversation');
+
+  await alice.getButton('Chat info').click();
+  await expect(alice.page.getByRole('group', { name: 'Safety number' })).toBeVisible();
+  await auditScreen(alice.page, 'chat-info');
+});

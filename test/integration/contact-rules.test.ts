@@ -1,0 +1,57 @@
+import { ERRORS } from '@protocol/errors';
+import { updatePrivacySettingsEndpoint } from '@protocol/privacy';
+import { expect } from 'vitest';
+import { setUserBlocked } from '@/lib/conversations/conversation-actions';
+import type { TestDevice } from '../support/test-device';
+import { test } from './fixtures';
+
+async function sendAndGetFailure(sender: TestDevice, chatId: string) {
+  return (await sender.getMessage(await sender.sendText(chatId, 'hi')))?.failure;
+}
+
+function setMessagePolicy(device: TestDevice, messagePolicy: 'contacts' | 'nobody') {
+  return device.client.rest.callEndpoint(updatePrivacySettingsEndpoint, { messagePolicy });
+}
+
+test('policy "nobody" refuses a message with 403', async ({ alice, bob, chatId }) => {
+  await setMessagePolicy(bob, 'nobody');
+  expect(await sendAndGetFailure(alice, chatId)).toMatchObject({
+    status: 403,
+    message: "This person isn't accepting messages",
+  });
+});
+
+test('policy "contacts" refuses a stranger', async ({ alice, bob, chatId }) => {
+  await setMessagePolicy(bob, 'contacts');
+  expect(await sendAndGetFailure(alice, chatId)).toEqual(ERRORS.messagesRefused);
+});
+
+test('policy "contacts" accepts someone that the recipient has written to', async ({
+  alice,
+  bob,
+  chatId,
+}) => {
+  await setMessagePolicy(bob, 'contacts');
+  await bob.sendText(chatId, 'hello');
+  await alice.sendText(chatId, 'hi');
+  await expect.poll(() => bob.listTexts(chatId)).toEqual(['hello', 'hi']);
+});
+
+test('a block gives the same refusal as a policy', async ({ alice, bob, chatId }) => {
+  await alice.sendText(chatId, 'before');
+  await setUserBlocked(bob.client, alice.userId, true);
+  expect(await sendAndGetFailure(alice, chatId)).toEqual(ERRORS.messagesRefused);
+});
+
+test('a block also stops the blocker', async ({ alice, bob, chatId }) => {
+  await setUserBlocked(alice.client, bob.userId, true);
+  expect(await sendAndGetFailure(alice, chatId)).toEqual(ERRORS.messagesRefused);
+});
+
+test('unblocking restores delivery', async ({ alice, bob, chatId }) => {
+  await setUserBlocked(bob.client, alice.userId, true);
+  await alice.sendText(chatId, 'refused');
+  await setUserBlocked(bob.client, alice.userId, false);
+  await alice.sendText(chatId, 'accepted');
+  await expect.poll(() => bob.listTexts(chatId)).toEqual(['accepted']);
+});

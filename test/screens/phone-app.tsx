@@ -1,0 +1,85 @@
+import '@/state/theme';
+import { afterEach, expect, jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
+import { act, fireEvent, getMockContext, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { ScrollView } from 'react-native';
+import { isAppFocused$ } from '@/state/app-focus';
+import { ServicesContext, type AppServices } from '@/state/services';
+import { signOutOffline } from '@/state/session/account-lifecycle';
+import { getClient } from '@/state/session/session-state';
+import { startSession } from '@/state/session/startup';
+import { signInWithTestLogin, type TestIdentity } from '../../dev/node-client/open-node-client';
+import { createDeviceFactory, createTestIdentity } from '../support/test-device';
+
+const ROUTE_DIRECTORY = 'src/app';
+const SCREEN_LAYOUT = { x: 0, y: 0, width: 390, height: 844 };
+
+const server = JSON.parse(process.env.TEST_SERVER_ADDRESS);
+let deviceFactory = createDeviceFactory(server);
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// Compiling the routes inside a test would count against its timeout.
+const routeContext = getMockContext(ROUTE_DIRECTORY);
+for (const routeFile of routeContext.keys()) routeContext(routeFile);
+
+afterEach(async () => {
+  await act(signOutOffline);
+  const reportedErrors = await deviceFactory.closeDevices();
+  deviceFactory = createDeviceFactory(server);
+  expect(reportedErrors).toEqual([]);
+});
+
+/** The real client in Node, as the other party. */
+export function createDevice(owner: string | { identity: TestIdentity }) {
+  return deviceFactory.createDevice(owner);
+}
+
+/** Renders the whole app, signed out. Either sign-in button signs in as `identity`. */
+export async function renderApp(identity: TestIdentity, serviceOverrides: Partial<AppServices> = {}) {
+  const services = {
+    serverUrl: server.url,
+    signIn: { prepareSignIn: async () => async () => ({ identityToken: identity.handle }) },
+    ...serviceOverrides,
+  };
+  isAppFocused$.set(true);
+  await startSession(services);
+  renderRouter(ROUTE_DIRECTORY, {
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  // renderRouter installs fake timers, which would stall the sockets.
+  jest.useRealTimers();
+  // Updates arrive from real sockets, so they cannot all be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+/** Renders the app on Chats, signed in to a new account. */
+export async function renderSignedInApp(displayName = 'Alice', serviceOverrides: Partial<AppServices> = {}) {
+  const identity = createTestIdentity(displayName);
+  const { userId } = await signInWithTestLogin(server.url, identity);
+  await renderApp(identity, serviceOverrides);
+  await pressControl('Continue with Apple');
+  await screen.findByLabelText('Search chats');
+  await waitFor(() => expect(getClient().socket.isOnline).toBe(true));
+  return { identity, userId, client: getClient() };
+}
+
+export function navigateTo(href: string) {
+  act(() => router.push(href));
+}
+
+/** Lists draw no rows until they have a size, so this gives them one while it waits. */
+export function findListText(text: string | RegExp) {
+  return waitFor(() => {
+    for (const scrollView of screen.UNSAFE_queryAllByType(ScrollView))
+      fireEvent(scrollView, 'layout', { nativeEvent: { layout: SCREEN_LAYOUT } });
+    return screen.getByText(text);
+  });
+}
+
+export { fireEvent, screen, waitFor };

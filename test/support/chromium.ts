@@ -1,0 +1,37 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const NO_BACKGROUND_TRAFFIC = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+  '--no-first-run',
+];
+// A page that names a real host, such as a link in a message, must never reach it.
+const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
+const LOOPBACK_CALLS = [
+  '--use-fake-device-for-media-stream',
+  '--allow-loopback-in-peer-connection',
+  '--disable-features=WebRtcHideLocalIpsWithMdns',
+];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
+  if (!executablePath) throw new Error('chromium is not on PATH: install it, or set CHROMIUM_PATH');
+  return executablePath;
+}
+
+export function getChromiumLaunchOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [...NO_BACKGROUND_TRAFFIC, LOOPBACK_ONLY, ...LOOPBACK_CALLS],
+  };
+}
