@@ -3,7 +3,9 @@ import { createServer } from '../server/create-server';
 import { ensureDatabaseExists, getDatabaseName, getDevDatabaseUrl } from './database';
 import { DEV_SERVER_PORT } from './ports';
 import { startAutoReply } from './samples/auto-reply';
+import { seedSampleGroups } from './samples/sample-groups';
 import { startSampleMembers } from './samples/sample-members';
+import { seedSamplePosts } from './samples/sample-posts';
 import { createDevServerServices } from './server-services';
 
 /** Starts the server with test logins and sample members. Resolves to the function that stops them. */
@@ -24,6 +26,8 @@ export async function startDevServer(): Promise<() => Promise<void>> {
     join(dataDirectory, 'members'),
   );
   startAutoReply(members.noor);
+  await seedSampleGroups(members);
+  await seedSamplePosts(members);
 
   return async () => {
     await Promise.all(Object.values(members).map((client) => client.close()));

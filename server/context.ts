@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import type { Caller } from './auth/sessions';
 import type { Database } from './database/schema';
-import type { RunTransaction } from './database/transaction';
+import type { RunTransaction, Transaction } from './database/transaction';
 import type { JobRunner } from './infrastructure/job-runner';
 import type { RateLimiter } from './infrastructure/rate-limiter';
 import type { Realtime } from './infrastructure/realtime';
@@ -14,6 +14,18 @@ import type { ServerServices } from './services';
 
 /** Returns the users whose devices `caller` may address in the scope, or throws an ApiError. */
 export type ControlScopeResolver = (caller: Caller, header: ControlHeader) => Promise<string[]>;
+
+type LifecycleHook = (transaction: Transaction, id: string) => Promise<void>;
+
+/** Lets a domain take part in another's operation without that one importing it. */
+export interface ServerHooks {
+  /** Run with the user id in the transaction that deletes an account. */
+  accountDeletion: LifecycleHook[];
+  /** Run with the group id in the transaction that deletes a group. */
+  groupDeletion: LifecycleHook[];
+  /** Decides access to a blob that is marked as post media. */
+  canReadPostMedia(userId: string, blobId: string): Promise<boolean>;
+}
 
 /** What each domain module receives when it registers its routes, events and jobs. */
 export interface ServerContext {
@@ -28,6 +40,7 @@ export interface ServerContext {
   sockets: SocketRouter;
   jobs: JobRunner;
   controlScopes: Map<ControlScope, ControlScopeResolver>;
+  hooks: ServerHooks;
   /** For routes that are not JSON endpoints. */
   http: FastifyInstance;
 }

@@ -40,6 +40,7 @@ export async function createServer(services: ServerServices): Promise<FernlineSe
     sockets: new SocketRouter(io, database, rateLimiter, logger),
     jobs: new JobRunner(clock, logger),
     controlScopes: new Map(),
+    hooks: { accountDeletion: [], groupDeletion: [], canReadPostMedia: async () => false },
     http,
   };
   for (const registerModule of MODULES) await registerModule(context);

@@ -1,12 +1,22 @@
+import { registerAccountManagement } from './accounts/routes';
+import { registerAlbums } from './albums/routes';
 import { registerAuth } from './auth/routes';
+import { registerBackups } from './backups/routes';
 import { registerBlobs } from './blobs/routes';
+import { registerCalls } from './calls/routes';
 import type { ServerContext } from './context';
 import { registerConversations } from './conversations/routes';
 import { registerDelivery } from './delivery/routes';
 import { registerDevices } from './devices/routes';
+import { registerFeed } from './feed/routes';
+import { registerGroups } from './groups/routes';
 import { registerHealth } from './health/routes';
+import { registerLinkPreviews } from './link-previews/routes';
 import { registerPrivacy } from './privacy/routes';
+import { registerPushTokens } from './push/routes';
 import { registerReceipts } from './receipts/routes';
+import { registerReports } from './reports/routes';
+import { registerSocial } from './social/routes';
 import { registerSync } from './sync/routes';
 import { registerUsers } from './users/routes';
 import { registerWebApp } from './web-app/routes';
@@ -24,4 +34,14 @@ export const MODULES: ((context: ServerContext) => void | Promise<void>)[] = [
   registerReceipts,
   registerSync,
   registerBlobs,
+  registerLinkPreviews,
+  registerGroups,
+  registerReports,
+  registerCalls,
+  registerPushTokens,
+  registerSocial,
+  registerFeed,
+  registerAlbums,
+  registerBackups,
+  registerAccountManagement,
 ];

@@ -18,14 +18,16 @@ export async function registerBlobs(context: ServerContext): Promise<void> {
   );
 
   http.get(`${BLOBS_PATH}/:blobId`, { exposeHeadRoute: false }, async (request, reply) => {
-    await rest.authenticateCaller(request);
+    const { userId } = await rest.authenticateCaller(request);
     const { blobId } = parseInput(blobParametersSchema, request.params);
     const blob = await database
       .selectFrom('blobs')
       .select(['completedAt', 'isPostMedia'])
       .where('id', '=', blobId)
       .executeTakeFirst();
-    if (!blob?.completedAt || blob.isPostMedia) throw new ApiError(BLOB_ERRORS.blobUnavailable);
+    const isReadable =
+      blob?.completedAt && (!blob.isPostMedia || (await context.hooks.canReadPostMedia(userId, blobId)));
+    if (!isReadable) throw new ApiError(BLOB_ERRORS.blobUnavailable);
 
     const { statusCode, headers, stream } = await send(request.raw, `/${blobId}`, { root: blobDirectory });
     if (statusCode === BLOB_ERRORS.blobUnavailable.status) throw new ApiError(BLOB_ERRORS.blobUnavailable);

@@ -1,6 +1,8 @@
+import { startDeviceSync } from '../backup/start-device-sync';
 import { BlobClient } from '../blobs/blob-client';
 import { ProfileCache } from '../conversations/profile-cache';
 import { createDeliveryEngine } from '../delivery/delivery-engine';
+import { startGroupServices } from '../groups/start-group-services';
 import type { Client } from './client';
 import { openClientCore, type ClientOptions } from './client-core';
 
@@ -9,5 +11,8 @@ export async function openClient(options: ClientOptions): Promise<Client> {
   const core = await openClientCore(options);
   const blobs = new BlobClient(core);
   const engine = await createDeliveryEngine(core, blobs);
-  return { ...engine, blobs, profiles: new ProfileCache(core) };
+  const client = { ...engine, blobs, profiles: new ProfileCache(core) };
+  startGroupServices(client);
+  startDeviceSync(client);
+  return client;
 }

@@ -7,7 +7,10 @@ import { MainRegion } from '@/components/layout/MainRegion';
 import { useLayoutMode } from '@/components/layout/use-layout-mode';
 import { SIZES } from '@/constants/layout';
 import { queryClient } from '@/state/queries/query-client';
+import { HistoryPromptHost } from '../backup/HistoryPromptHost';
+import { CallHost } from '../call/CallHost';
 import { ChatListPane } from '../chats/ChatListPane';
+import { NotificationHost } from '../notifications/NotificationHost';
 import { Sidebar } from './Sidebar';
 
 /** The frame around every signed-in screen. */
@@ -17,6 +20,7 @@ export function AppShell(): ReactNode {
   const hasChatListPane = hasSplitView && (section === '' || section === 'chat');
   return (
     <QueryClientProvider client={queryClient}>
+      <CallHost />
       <View style={styles.shell}>
         {hasSidebar && <Sidebar />}
         <MainRegion>
@@ -30,6 +34,8 @@ export function AppShell(): ReactNode {
           </View>
         </MainRegion>
       </View>
+      <HistoryPromptHost />
+      <NotificationHost />
     </QueryClientProvider>
   );
 }

@@ -1,6 +1,9 @@
 import type { Href } from 'expo-router';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Phone from 'lucide-react-native/icons/phone';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { IconGlyph } from '@/components/primitives/Icon';
 import { unreadTotal$ } from '@/state/chats';
 
@@ -22,7 +25,15 @@ export const TABS: TabDefinition[] = [
     sections: ['', 'chat', 'new-chat', 'archived'],
     getBadgeCount: () => unreadTotal$.get(),
   },
-  { label: 'Me', href: '/me', icon: CircleUserRound, sections: ['me', 'settings'] },
+  { label: 'Calls', href: '/calls', icon: Phone, sections: ['calls', 'call'] },
+  { label: 'Feed', href: '/feed', icon: Newspaper, sections: ['feed', 'post', 'story', 'compose', 'user'] },
+  {
+    label: 'Groups',
+    href: '/groups',
+    icon: UsersRound,
+    sections: ['groups', 'group', 'invite', 'invitations'],
+  },
+  { label: 'Me', href: '/me', icon: CircleUserRound, sections: ['me', 'settings', 'albums', 'vault'] },
 ];
 
 export function isTabActive({ sections }: TabDefinition, pathname: string): boolean {

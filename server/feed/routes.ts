@@ -1,0 +1,3 @@
+import type { ServerContext } from '../context';
+
+export function registerFeed(_context: ServerContext): void {}

@@ -1,0 +1,3 @@
+import type { ServerContext } from '../context';
+
+export function registerLinkPreviews(_context: ServerContext): void {}

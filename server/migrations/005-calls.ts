@@ -1,0 +1,3 @@
+import { defineSqlMigration } from './sql-migration';
+
+export const callsMigration = defineSqlMigration('');

@@ -1,0 +1,3 @@
+import type { ServerContext } from '../context';
+
+export function registerSocial(_context: ServerContext): void {}
