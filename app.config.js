@@ -42,6 +42,15 @@ module.exports = function createAppConfig({ projectRoot }) {
         },
       ],
       'expo-apple-authentication',
+      'expo-image',
+      [
+        'expo-media-library',
+        {
+          savePhotosPermission: 'Fernline saves the photos and videos you choose to your library.',
+          granularPermissions: [],
+        },
+      ],
+      'expo-video',
       'expo-secure-store',
       'expo-sqlite',
       'react-native-libsodium',

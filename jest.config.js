@@ -1,3 +1,7 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+const NATIVE_MODULE_DIRECTORY = join(__dirname, 'test/screens/native-modules');
 const PLATFORMS = ['ios', 'android'];
 
 // Packages that ship only as ES modules or as uncompiled source.
@@ -45,7 +49,7 @@ function createProject(platform) {
     setupFiles: [
       'react-native-unistyles/mocks',
       'react-native-gesture-handler/jestSetup',
-      '<rootDir>/test/screens/native-modules.ts',
+      ...readdirSync(NATIVE_MODULE_DIRECTORY).map((fileName) => join(NATIVE_MODULE_DIRECTORY, fileName)),
     ],
   };
 }

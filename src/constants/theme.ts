@@ -9,6 +9,10 @@ const sharedColors = {
   white: '#FFFFFF',
   black: '#000000',
   dangerFill: '#C53030',
+  /** Behind transparent images, so that both black and white content stay legible. */
+  mediaBackdrop: '#C4C7CD',
+  /** Behind white text and controls on a photo. */
+  mediaOverlay: 'rgba(0, 0, 0, 0.64)',
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 

@@ -1,8 +1,8 @@
 import '@/state/theme';
-import { afterEach, expect, jest } from '@jest/globals';
-import { configure } from '@testing-library/react-native';
-import { act, fireEvent, getMockContext, renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { router } from 'expo-router';
+import { afterEach, expect } from '@jest/globals';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot, router } from 'expo-router';
 import { ScrollView } from 'react-native';
 import { isAppFocused$ } from '@/state/app-focus';
 import { ServicesContext, type AppServices } from '@/state/services';
@@ -45,11 +45,12 @@ export async function renderApp(identity: TestIdentity, serviceOverrides: Partia
   };
   isAppFocused$.set(true);
   await startSession(services);
-  renderRouter(ROUTE_DIRECTORY, {
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
-  });
-  // renderRouter installs fake timers, which would stall the sockets.
-  jest.useRealTimers();
+  // Not renderRouter: it installs fake timers, which would stall the sockets.
+  render(
+    <ServicesContext value={services}>
+      <ExpoRoot context={routeContext} location="/" />
+    </ServicesContext>,
+  );
   // Updates arrive from real sockets, so they cannot all be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }

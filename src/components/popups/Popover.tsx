@@ -8,7 +8,7 @@ import type { Anchor } from './menu-trigger';
 import { Sheet } from './Sheet';
 
 const SCREEN_MARGIN = 8;
-const DEFAULT_WIDTH = 240;
+const DEFAULT_WIDTH = 280;
 
 interface PopoverProps {
   anchor: Anchor;

@@ -1,15 +1,20 @@
 import { useValue } from '@legendapp/state/react';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
-import { openPopups$ } from '@/state/popups';
+import { addHistoryNavigationListener } from '@/platform/history-navigation';
+import { dismissAllPopups, openPopups$ } from '@/state/popups';
+import { ToastHost } from './ToastHost';
 
 /** All pop-ups share one modal, since iOS cannot present a modal while it dismisses another. Only the top one shows. */
 export function PopupHost(): ReactNode {
   const popups = useValue(openPopups$);
   const topPopup = popups.at(-1);
-  if (!topPopup) return null;
+  useEffect(() => addHistoryNavigationListener(dismissAllPopups), []);
+
+  // A modal covers everything outside it, so toasts move into it while it is open.
+  if (!topPopup) return <ToastHost />;
   return (
     <Modal
       transparent
@@ -28,6 +33,7 @@ export function PopupHost(): ReactNode {
             {element}
           </View>
         ))}
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -16,6 +16,27 @@ const MIGRATIONS = [
   );
   create index messages_in_order on messages (conversation_id, sort_key, category, sender_id);
   create index messages_with_blobs on messages (conversation_id, sort_key) where blob_ids is not null;
+
+  create table message_blobs (
+    message_id text not null,
+    blob_id text not null,
+    primary key (message_id, blob_id)
+  ) without rowid;
+  create index message_blobs_by_blob on message_blobs (blob_id);
+  -- Blobs that lost a reference, until the clean-up has examined them.
+  create table released_blobs (position integer primary key autoincrement, blob_id text not null);
+
+  create trigger index_message_blobs after insert on messages begin
+    delete from message_blobs
+      where message_id = new.id and blob_id not in (select value from json_each(new.blob_ids));
+    insert or ignore into message_blobs select new.id, value from json_each(new.blob_ids);
+  end;
+  create trigger unindex_message_blobs after delete on messages begin
+    delete from message_blobs where message_id = old.id;
+  end;
+  create trigger release_message_blob after delete on message_blobs begin
+    insert into released_blobs (blob_id) values (old.blob_id);
+  end;
   `,
 ];
 

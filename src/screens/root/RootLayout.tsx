@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 import { PopupHost } from '@/components/popups/PopupHost';
-import { ToastHost } from '@/components/popups/ToastHost';
 import { sessionStatus$ } from '@/state/session/session-state';
 import { NavigationTheme } from './NavigationTheme';
 import { useAppFonts } from './use-app-fonts';
@@ -24,7 +23,6 @@ export function RootLayout(): ReactNode {
         <NavigationTheme>
           <View style={styles.page}>{areFontsReady && <Slot />}</View>
           <PopupHost />
-          <ToastHost />
         </NavigationTheme>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -43,3 +43,8 @@ jest.mock('expo-sqlite', () => {
     deleteDatabaseAsync: async (name) => void databases.delete(name),
   };
 });
+
+// Metro bundles this source too. In the CommonJS build, Babel cannot recognize the gesture's worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
