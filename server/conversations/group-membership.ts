@@ -13,9 +13,8 @@ import { getGroupRoom, getUserRoom } from '../infrastructure/realtime';
 
 interface MembershipChange {
   groupId: string;
-  userId: string;
-  /** Appended inside the user's readable range. Null appends nothing. */
-  notice: GroupNotice | null;
+  /** Appended inside the user's readable range. */
+  notice: GroupNotice;
 }
 
 async function changeRoster(
@@ -40,7 +39,7 @@ async function changeRoster(
 
 export async function addGroupMember(
   transaction: Transaction,
-  { groupId, userId, role, notice }: MembershipChange & { role: MemberRole },
+  { groupId, userId, role, notice }: MembershipChange & { userId: string; role: MemberRole },
 ): Promise<void> {
   const { database, now } = transaction;
   const { lastSeq, memberCount } = await changeRoster(database, groupId, 1);
@@ -71,32 +70,33 @@ export async function addGroupMember(
     realtime.joinGroupRoom(userId, groupId);
     realtime.requestSync([getGroupRoom(groupId), getUserRoom(userId)]);
   });
-  if (notice) await appendNotice(transaction, groupId, notice);
+  await appendNotice(transaction, groupId, notice);
 }
 
-export async function removeGroupMember(
+/** Deleting a group removes every member without `lockUsers`: a device linked meanwhile gets no grant. */
+export async function removeGroupMembers(
   transaction: Transaction,
-  { groupId, userId, notice }: MembershipChange,
+  { groupId, userIds, notice }: MembershipChange & { userIds: string[] },
 ): Promise<void> {
   const { database } = transaction;
-  if (notice) await appendNotice(transaction, groupId, notice);
-  const { lastSeq } = await changeRoster(database, groupId, -1);
+  await appendNotice(transaction, groupId, notice);
+  const { lastSeq } = await changeRoster(database, groupId, -userIds.length);
   await database
     .updateTable('conversationMembers')
     .set({ leftSeq: lastSeq, role: 'member' })
     .where('conversationId', '=', groupId)
-    .where('userId', '=', userId)
+    .where('userId', 'in', userIds)
     .execute();
   await database
     .updateTable('logGrants')
     .set({ throughSeq: lastSeq })
     .where('conversationId', '=', groupId)
     .where('throughSeq', 'is', null)
-    .where('deviceId', 'in', database.selectFrom('devices').select('id').where('userId', '=', userId))
+    .where('deviceId', 'in', database.selectFrom('devices').select('id').where('userId', 'in', userIds))
     .execute();
 
   transaction.afterCommit((realtime) => {
-    realtime.leaveGroupRoom(userId, groupId);
-    realtime.requestSync([getGroupRoom(groupId), getUserRoom(userId)]);
+    for (const userId of userIds) realtime.leaveGroupRoom(userId, groupId);
+    realtime.requestSync([getGroupRoom(groupId), ...userIds.map(getUserRoom)]);
   });
 }

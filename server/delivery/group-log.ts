@@ -2,11 +2,11 @@ import { CONVERSATION_ERRORS } from '@protocol/conversations';
 import type { Entry } from '@protocol/entries';
 import { ApiError } from '@protocol/errors';
 import { LIMITS } from '@protocol/limits';
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Caller } from '../auth/sessions';
 import type { Database, DatabaseSchema } from '../database/schema';
 
-export type EntryRow = Selectable<DatabaseSchema['entries']>;
+type EntryRow = Selectable<DatabaseSchema['entries']>;
 
 interface LogPage {
   entries: Entry[];
@@ -24,6 +24,27 @@ export function toLogEntry(row: EntryRow): Entry {
   return { id, conversationId, seq, sentAt, kind, senderId, senderDeviceId, targetId, blobIds, envelope };
 }
 
+/** The first page of a query for `entries` rows. A page ends with the row that reaches the byte cap. */
+export async function readEntryPage(
+  database: Database,
+  entryQuery: RawBuilder<unknown>,
+): Promise<Omit<LogPage, 'throughSeq'>> {
+  const { rows } = await sql<EntryRow & { totalBytes: number }>`
+    select * from (
+      select *, sum(byte_count) over (order by seq) as total_bytes from (
+        select *, coalesce(octet_length(envelope), 0) as byte_count from (${entryQuery}) selected
+        order by seq limit ${LIMITS.streamPageRows}
+      ) candidates
+    ) page
+    where total_bytes - byte_count < ${LIMITS.streamPageBytes}
+    order by seq`.execute(database);
+  return {
+    entries: rows.map(toLogEntry),
+    hasMore:
+      rows.length === LIMITS.streamPageRows || (rows.at(-1)?.totalBytes ?? 0) >= LIMITS.streamPageBytes,
+  };
+}
+
 export async function readLogPage(
   database: Database,
   caller: Caller,
@@ -39,26 +60,17 @@ export async function readLogPage(
   if (!membership) throw new ApiError(CONVERSATION_ERRORS.notMember);
   const endSeq = membership.leftSeq ?? membership.lastSeq;
 
-  const { rows } = await sql<EntryRow & { totalBytes: number }>`
-    select * from (
-      select *, sum(byte_count) over (order by seq) as total_bytes from (
-        select entry.*, coalesce(octet_length(envelope), 0) as byte_count
-        from log_grants, lateral (
-          select * from entries
-          where entries.conversation_id = log_grants.conversation_id
-            and seq > greatest(after_seq, ${afterSeq}) and seq <= least(through_seq, ${endSeq})
-          order by seq limit ${LIMITS.streamPageRows}
-        ) entry
-        where log_grants.conversation_id = ${conversationId} and device_id = ${caller.deviceId}
+  const { entries, hasMore } = await readEntryPage(
+    database,
+    sql`
+      select entry.* from log_grants, lateral (
+        select * from entries
+        where entries.conversation_id = log_grants.conversation_id
+          and seq > greatest(after_seq, ${afterSeq}) and seq <= least(through_seq, ${endSeq})
         order by seq limit ${LIMITS.streamPageRows}
-      ) candidates
-    ) page
-    where total_bytes - byte_count < ${LIMITS.streamPageBytes}
-    order by seq`.execute(database);
-
-  const lastRow = rows.at(-1);
-  const hasMore =
-    lastRow !== undefined &&
-    (rows.length === LIMITS.streamPageRows || lastRow.totalBytes >= LIMITS.streamPageBytes);
-  return { entries: rows.map(toLogEntry), throughSeq: hasMore ? lastRow.seq : endSeq, hasMore };
+      ) entry
+      where log_grants.conversation_id = ${conversationId} and device_id = ${caller.deviceId}`,
+  );
+  const lastEntry = entries.at(-1);
+  return { entries, throughSeq: hasMore && lastEntry ? lastEntry.seq : endSeq, hasMore };
 }

@@ -1,0 +1,153 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { BlobPointer } from '@protocol/blob-pointer';
+import { ApiError, ERRORS } from '@protocol/errors';
+import type { GroupSettings, NewGroup } from '@protocol/groups';
+import { replaceBlobReferences } from '../blobs/references';
+import type { ServerHooks } from '../context';
+import { addGroupMember, removeGroupMembers } from '../conversations/group-membership';
+import { listMemberIds } from '../conversations/rosters';
+import type { Database } from '../database/schema';
+import type { Transaction } from '../database/transaction';
+import { appendNotice } from '../delivery/notices';
+import { getGroupRoom } from '../infrastructure/realtime';
+import { lockUsers } from '../users/profiles';
+import { addToDirectory, removeFromDirectory } from './directory';
+import { findMemberRole, lockGroupAsAdmin, type GroupAction } from './group-access';
+import { cancelHistoryRequests } from './history-requests';
+import { sendInvitation } from './invitations';
+import { saveNewInviteCode } from './invite-links';
+import { closeInvitations } from './pending-admissions';
+import { invalidateGroupQueries } from './query-invalidation';
+
+function replaceAvatarReference(
+  database: Database,
+  groupId: string,
+  avatar: BlobPointer | null,
+): Promise<void> {
+  return replaceBlobReferences(database, { kind: 'groupAvatar', id: groupId }, avatar ? [avatar.blobId] : []);
+}
+
+/** Returns the ids of the invitees who do not accept invitations from the creator. */
+export async function createGroup(
+  transaction: Transaction,
+  { groupId, actorId, inviteeIds, ...settings }: NewGroup & GroupAction,
+): Promise<string[]> {
+  const { database, now } = transaction;
+  await lockUsers(database, [actorId]);
+  const { numInsertedOrUpdatedRows } = await database
+    .insertInto('conversations')
+    .values({ id: groupId, kind: 'group', createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  if (numInsertedOrUpdatedRows === 0n) {
+    const isRepeat = (await findMemberRole(database, groupId, actorId)) === 'admin';
+    if (isRepeat) return [];
+    throw new ApiError(ERRORS.forbidden);
+  }
+
+  const isPublic = settings.type === 'public';
+  const group = {
+    ...settings,
+    id: groupId,
+    ownerId: actorId,
+    sharesHistory: isPublic && settings.sharesHistory,
+  };
+  await database
+    .insertInto('groups')
+    .values({ ...group, createdAt: now })
+    .execute();
+  await database.insertInto('groupLogs').values({ groupId }).execute();
+  await replaceAvatarReference(database, groupId, settings.avatar);
+  await addGroupMember(transaction, {
+    groupId,
+    userId: actorId,
+    role: 'admin',
+    notice: { type: 'group', action: 'created', actorId },
+  });
+  if (isPublic) await addToDirectory(database, [group]);
+  else await saveNewInviteCode(database, groupId);
+
+  const refusedInviteeIds: string[] = [];
+  for (const userId of inviteeIds.filter((inviteeId) => inviteeId !== actorId)) {
+    if (!(await sendInvitation(transaction, { groupId, actorId, userId }, group.name)))
+      refusedInviteeIds.push(userId);
+  }
+  return refusedInviteeIds;
+}
+
+/** Messages sent while history was off were promised to the members of that time only. */
+async function restartHistory(database: Database, groupId: string): Promise<void> {
+  await cancelHistoryRequests(database, { groupId });
+  await database
+    .updateTable('groupLogs')
+    .set({
+      historyAfterSeq: database.selectFrom('conversations').select('lastSeq').where('id', '=', groupId),
+    })
+    .where('groupId', '=', groupId)
+    .execute();
+}
+
+export async function updateGroup(
+  transaction: Transaction,
+  { groupId, actorId, ...changes }: Partial<GroupSettings> & GroupAction,
+): Promise<void> {
+  const { database } = transaction;
+  const { type } = await lockGroupAsAdmin(database, { groupId, actorId });
+  const current = await database
+    .selectFrom('groups')
+    .select(['name', 'description', 'avatar', 'sharesHistory'])
+    .where('id', '=', groupId)
+    .executeTakeFirstOrThrow();
+  const updated = { ...current, ...changes };
+  if (type !== 'public') updated.sharesHistory = false;
+  if (isDeepStrictEqual(updated, current)) return;
+
+  await database.updateTable('groups').set(updated).where('id', '=', groupId).execute();
+  await replaceAvatarReference(database, groupId, updated.avatar);
+  if (updated.sharesHistory !== current.sharesHistory) await restartHistory(database, groupId);
+  const wasListed = await removeFromDirectory(database, groupId);
+  if (wasListed) await addToDirectory(database, [{ id: groupId, ...updated }]);
+
+  transaction.afterCommit((realtime) => realtime.requestSync(getGroupRoom(groupId)));
+  await appendNotice(transaction, groupId, { type: 'group', action: 'edited', actorId });
+  invalidateGroupQueries(transaction, groupId);
+}
+
+/** The row stays, so that former members keep the group's name above what they have stored. */
+export async function deleteGroup(
+  transaction: Transaction,
+  action: GroupAction,
+  hooks: ServerHooks,
+): Promise<void> {
+  const { database, now } = transaction;
+  const { groupId, actorId } = action;
+  await lockGroupAsAdmin(database, action);
+  // Hooks run first, while the group still has members to notify.
+  for (const runHook of hooks.groupDeletion) await runHook(transaction, groupId);
+
+  await removeGroupMembers(transaction, {
+    groupId,
+    userIds: await listMemberIds(database, groupId),
+    notice: { type: 'group', action: 'deleted', actorId },
+  });
+  await database
+    .updateTable('groups')
+    .set({ deletedAt: now, description: '', avatar: null, sharesHistory: false })
+    .where('id', '=', groupId)
+    .execute();
+  await removeFromDirectory(database, groupId);
+  await closeInvitations(transaction, { groupId }, 'revoked');
+  for (const table of ['groupInviteLinks', 'groupJoinRequests', 'groupBans', 'groupHistoryRequests'] as const)
+    await database.deleteFrom(table).where('groupId', '=', groupId).execute();
+
+  await replaceAvatarReference(database, groupId, null);
+  await database
+    .deleteFrom('blobReferences')
+    .where('holderKind', '=', 'entry')
+    .where(
+      'holderId',
+      'in',
+      database.selectFrom('entries').select('id').where('conversationId', '=', groupId),
+    )
+    .execute();
+}

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { removeMemberEndpoint, type NewGroup } from '@protocol/groups';
+import { acceptInvitation, createGroup, joinGroup } from '@/lib/groups/group-actions';
+import { lockGroup } from '../../server/groups/group-access';
+import { admitMember } from '../../server/groups/membership';
+import type { TestDevice } from './test-device';
+import type { TestServer } from './test-server';
+
+/** Creates a group, public by default, that `members` have joined. Resolves to its id once all have caught up. */
+export async function createTestGroup(
+  owner: TestDevice,
+  members: TestDevice[] = [],
+  settings: Partial<NewGroup> = {},
+) {
+  const groupId = randomUUID();
+  const { type = 'public' } = settings;
+  await createGroup(owner.client, {
+    name: 'Trail Runners',
+    description: '',
+    avatar: null,
+    sharesHistory: true,
+    inviteeIds: type === 'public' ? [] : members.map(({ userId }) => userId),
+    ...settings,
+    groupId,
+    type,
+  });
+  const enterGroup = type === 'public' ? joinGroup : acceptInvitation;
+  for (const member of members) await enterGroup(member.client, groupId);
+  await Promise.all([owner, ...members].map((device) => device.synchronize()));
+  return groupId;
+}
+
+/** Admits a user on the server's side, to a group of any type. It suits browser users. */
+export function addTestMember(server: TestServer, groupId: string, { userId }: { userId: string }) {
+  return server.context.runTransaction(async (transaction) => {
+    await lockGroup(transaction.database, groupId, userId);
+    await admitMember(transaction, groupId, userId);
+  });
+}
+
+export function removeTestMember(admin: TestDevice, groupId: string, { userId }: { userId: string }) {
+  return admin.client.rest.callEndpoint(removeMemberEndpoint, { groupId, userId });
+}
