@@ -1,0 +1,106 @@
+import { LIMITS } from '@protocol/limits';
+import type { MessageContent } from '@protocol/message-content';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { SIZES } from '@/constants/layout';
+import type { ForwardSource } from '@/lib/forwarding/forward-messages';
+import { formatTargetNames, getTargetKey, type ForwardTarget } from '@/lib/forwarding/forward-targets';
+import type { ClosePopup } from '@/state/popups';
+import { describeError } from '@/state/toast';
+import { TextInput } from '../primitives/TextInput';
+import { Panel } from '../popups/Panel';
+import { IconButton } from '../primitives/IconButton';
+import { Text } from '../primitives/Text';
+import { ForwardSummary } from './ForwardSummary';
+import { ForwardTargetList } from './ForwardTargetList';
+import { submitForward } from './submit-forward';
+
+const TARGET_LIMIT_TEXT = `You can forward to ${LIMITS.forwardTargets} chats at a time. Untick one to choose another.`;
+
+interface ForwardPickerProps {
+  sources: ForwardSource[];
+  /** The content of `sources` when the picker opened. */
+  contents: MessageContent[];
+  close: ClosePopup<true>;
+}
+
+export function ForwardPicker({ sources, contents, close }: ForwardPickerProps): ReactNode {
+  const [targets, setTargets] = useState<ForwardTarget[]>([]);
+  const [comment, setComment] = useState('');
+  const [errorText, setErrorText] = useState<string | null>(null);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const canSubmit = targets.length > 0 && !isSubmitting;
+
+  function showError(text: string): void {
+    setErrorText(text);
+    AccessibilityInfo.announceForAccessibility(text);
+  }
+
+  function toggleTarget(target: ForwardTarget): void {
+    const otherTargets = targets.filter((selected) => getTargetKey(selected) !== getTargetKey(target));
+    if (otherTargets.length === LIMITS.forwardTargets) return showError(TARGET_LIMIT_TEXT);
+    setErrorText(null);
+    setTargets(otherTargets.length < targets.length ? otherTargets : [...targets, target]);
+  }
+
+  function submitPicker(): void {
+    if (!canSubmit) return;
+    setIsSubmitting(true);
+    submitForward(sources, targets, comment)
+      .then((wasForwarded) => wasForwarded && close(true))
+      .catch((error: unknown) => showError(describeError(error)))
+      .finally(() => setIsSubmitting(false));
+  }
+
+  return (
+    <Panel
+      title="Forward to"
+      accessory={
+        <Text variant="caption" color="secondaryText" aria-live="polite" style={styles.counter}>
+          {`${targets.length} of ${LIMITS.forwardTargets}`}
+        </Text>
+      }
+      onDismiss={() => close(null)}
+    >
+      <ForwardTargetList selectedKeys={targets.map(getTargetKey)} onToggle={toggleTarget} />
+      <View style={styles.footer}>
+        {errorText !== null && (
+          <Text role="alert" variant="small" color="danger">
+            {errorText}
+          </Text>
+        )}
+        {/* A search can hide ticked rows, so the recipients are named here. */}
+        {targets.length > 0 && (
+          <Text variant="small" color="secondaryText" numberOfLines={2}>
+            {`To ${formatTargetNames(targets)}`}
+          </Text>
+        )}
+        <ForwardSummary contents={contents} />
+        <View style={styles.commentRow}>
+          <TextInput aria-label="Add a comment" value={comment} onChangeText={setComment} />
+          <IconButton
+            label="Send"
+            icon={SendHorizontal}
+            isFilled
+            disabled={!canSubmit}
+            onPress={submitPicker}
+          />
+        </View>
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  counter: { marginRight: 12 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: SIZES.conversationGutter,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderColor: theme.colors.hairline,
+  },
+  commentRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+}));

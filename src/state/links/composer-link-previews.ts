@@ -1,0 +1,56 @@
+import { useValue } from '@legendapp/state/react';
+import { useEffect, useSyncExternalStore } from 'react';
+import { Platform } from 'react-native';
+import { LinkPreviewDraft, type DraftCard, type SendWithCard } from '@/lib/links/link-preview-draft';
+import { editMessageText } from '@/lib/links/link-preview-edits';
+import { LinkPreviewLoader } from '@/lib/links/link-preview-loader';
+import type { Message } from '@/lib/storage/stored-message';
+import { getClient } from '../session/session-state';
+import { listAppUrls } from './app-urls';
+import { linkPreviewPreferences$ } from './link-preview-preferences';
+
+/** By conversation id, so that a card and its dismissal outlast the composer. */
+const drafts = new Map<string, LinkPreviewDraft>();
+
+function createLoader(): LinkPreviewLoader {
+  return new LinkPreviewLoader(getClient(), {
+    isBrowser: Platform.OS === 'web',
+    appUrls: listAppUrls(),
+    getPreferences: () => linkPreviewPreferences$.peek(),
+    createImage: async () => null,
+  });
+}
+
+export function getLinkPreviewDraft(conversationId: string): LinkPreviewDraft {
+  const draft = drafts.get(conversationId) ?? new LinkPreviewDraft(getClient(), createLoader());
+  drafts.set(conversationId, draft);
+  return draft;
+}
+
+export function clearLinkPreviewDrafts(): void {
+  for (const draft of drafts.values()) draft.dismissCard();
+  drafts.clear();
+}
+
+/** The card for the first link in a composer's `text`. */
+export function useDraftCard(conversationId: string, text: string): DraftCard | null {
+  const draft = getLinkPreviewDraft(conversationId);
+  const isEnabled = useValue(linkPreviewPreferences$.isEnabled);
+  useEffect(() => draft.setText(text), [draft, text, isEnabled]);
+  return useSyncExternalStore(
+    (onChange) => draft.cardChanged.addListener(onChange),
+    () => draft.card,
+  );
+}
+
+export function sendWithLinkPreview(
+  conversationId: string,
+  text: string,
+  send: SendWithCard,
+): Promise<string> {
+  return getLinkPreviewDraft(conversationId).sendMessage(text, send);
+}
+
+export function editWithLinkPreview(message: Message, text: string): Promise<void> {
+  return editMessageText(getClient(), createLoader(), message, text);
+}
