@@ -38,6 +38,11 @@ export class Realtime {
     this.io.in(getUserRoom(userId)).socketsLeave(getGroupRoom(groupId));
   }
 
+  /** Whether a socket of this process is in the room. */
+  hasLocalSocket(room: Room): boolean {
+    return this.io.sockets.adapter.rooms.has(room);
+  }
+
   disconnectRoom(room: Room): void {
     this.io.in(room).disconnectSockets(true);
   }
