@@ -3,14 +3,16 @@ import { matchesError } from '@protocol/errors';
 import { LIMITS } from '@protocol/limits';
 import { profileInputSchema, saveProfileEndpoint, USER_ERRORS, type ProfileInput } from '@protocol/users';
 import type { ReactNode } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { AvatarPicker } from '@/components/attachments/AvatarPicker';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/primitives/Button';
 import { Text } from '@/components/primitives/Text';
 import { SIZES } from '@/constants/layout';
 import { runWrite } from '@/state/queries/writes';
+import { getClient } from '@/state/session/session-state';
 import { describeError } from '@/state/toast';
 
 interface ProfileFormProps {
@@ -26,11 +28,12 @@ function saveProfile(input: ProfileInput): Promise<unknown> {
 }
 
 export function ProfileForm({ initialValues, onSaved }: ProfileFormProps): ReactNode {
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, handleSubmit, setError, setFocus, setValue } = useForm({
     resolver: zodResolver(profileInputSchema),
     defaultValues: initialValues,
   });
   const { errors, isSubmitting } = useFormState({ control });
+  const [displayName, avatar] = useWatch({ control, name: ['displayName', 'avatar'] });
 
   const submitForm = handleSubmit(async (input) => {
     try {
@@ -45,6 +48,13 @@ export function ProfileForm({ initialValues, onSaved }: ProfileFormProps): React
 
   return (
     <View style={styles.form}>
+      <AvatarPicker
+        id={getClient().userId}
+        name={displayName}
+        shape="circle"
+        value={avatar ?? null}
+        onChange={(pointer) => setValue('avatar', pointer)}
+      />
       <FormTextField
         control={control}
         name="displayName"

@@ -1,3 +1,4 @@
-import { combineCleanups, type StoreBinding } from '../session/store-binding';
+import type { StoreBinding } from '../session/store-binding';
+import { clearAllTrays } from './tray-store';
 
-export const bindAttachments: StoreBinding = () => combineCleanups();
+export const bindAttachments: StoreBinding = () => clearAllTrays;
