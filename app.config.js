@@ -3,6 +3,8 @@ const path = require('node:path');
 const APP_ID = process.env.APP_ID ?? 'app.fernline';
 const GOOGLE_IOS_CLIENT_ID = process.env.GOOGLE_IOS_CLIENT_ID;
 
+const faceIDPermission = 'Fernline uses Face ID to unlock your vault.';
+
 /** @param {import('expo/config').ConfigContext} context */
 module.exports = function createAppConfig({ projectRoot }) {
   // dev/ re-exports this file, and Expo resolves paths from whichever directory it was started in.
@@ -20,6 +22,7 @@ module.exports = function createAppConfig({ projectRoot }) {
     android: {
       package: APP_ID,
       allowBackup: false,
+      blockedPermissions: ['android.permission.WRITE_CONTACTS'],
       adaptiveIcon: {
         foregroundImage: resolvePath('assets/images/adaptive-icon.png'),
         backgroundColor: '#06281B',
@@ -51,7 +54,15 @@ module.exports = function createAppConfig({ projectRoot }) {
         },
       ],
       'expo-video',
-      'expo-secure-store',
+      [
+        'expo-contacts',
+        {
+          contactsPermission:
+            'Fernline checks the email addresses in your contacts to find people you know. It keeps none of them.',
+        },
+      ],
+      ['expo-local-authentication', { faceIDPermission }],
+      ['expo-secure-store', { faceIDPermission }],
       'expo-sqlite',
       'react-native-libsodium',
       ...(GOOGLE_IOS_CLIENT_ID

@@ -76,7 +76,7 @@ export const messageContentSchema = z.object({
 });
 export type MessageContent = z.infer<typeof messageContentSchema>;
 
-const emojiSchema = z
+export const emojiSchema = z
   .string()
   .max(32)
   .refine((emoji) => countGraphemes(emoji) === 1);

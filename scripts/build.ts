@@ -10,7 +10,7 @@ const COMPRESSIBLE_FILE = /\.(css|html|js|json|ttf|wasm)$/;
 
 async function bundleServer(): Promise<void> {
   await build({
-    entryPoints: ['server/main.ts'],
+    entryPoints: ['server/main.ts', 'server/moderate.ts'],
     outdir: 'dist/server',
     outExtension: { '.js': '.mjs' },
     bundle: true,

@@ -7,8 +7,7 @@ import type { Notice } from '@protocol/notices';
 import type { ContactPolicy, ProfileVisibility } from '@protocol/privacy';
 import type { Generated, Kysely } from 'kysely';
 
-export type BlobHolderKind =
-  'entry' | 'userAvatar' | 'groupAvatar' | 'post' | 'albumItem' | 'backup' | 'historyTransfer';
+export type BlobHolderKind = 'entry' | 'userAvatar' | 'groupAvatar' | 'post' | 'albumItem' | 'historyArchive';
 
 /** The tables of the delivery core. Other domains add theirs by merging declarations in their `tables.ts`. */
 export interface DatabaseSchema {

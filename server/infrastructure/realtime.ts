@@ -43,6 +43,11 @@ export class Realtime {
     return this.io.sockets.adapter.rooms.has(room);
   }
 
+  /** Whether a socket of any server process is in the room. */
+  async hasConnectedSocket(room: Room): Promise<boolean> {
+    return (await this.io.in(room).fetchSockets()).length > 0;
+  }
+
   disconnectRoom(room: Room): void {
     this.io.in(room).disconnectSockets(true);
   }

@@ -6,8 +6,9 @@ export function isAppFocused(): boolean {
 
 export function addAppFocusListener(listener: () => void): Unsubscribe {
   const controller = new AbortController();
-  for (const eventName of ['focus', 'blur', 'visibilitychange']) {
-    window.addEventListener(eventName, listener, { signal: controller.signal });
-  }
+  const options = { signal: controller.signal };
+  window.addEventListener('focus', listener, options);
+  window.addEventListener('blur', listener, options);
+  document.addEventListener('visibilitychange', listener, options);
   return () => controller.abort();
 }

@@ -1,5 +1,5 @@
+import { foldSearchText } from '@protocol/search-text';
 import { normalizeHandle } from '@protocol/users';
-import { foldSearchText } from '../text/search-text';
 import type { ChatSummary } from './chat-summaries';
 import { getConversationTitle } from './conversation-status';
 
