@@ -16,11 +16,13 @@ export async function blockUser(
     .values({ blockerId, blockedId, createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await database
-    .deleteFrom('follows')
-    .where('followerId', 'in', [blockerId, blockedId])
-    .where('followeeId', 'in', [blockerId, blockedId])
-    .execute();
+  for (const table of ['follows', 'followRequests'] as const) {
+    await database
+      .deleteFrom(table)
+      .where('followerId', 'in', [blockerId, blockedId])
+      .where('followeeId', 'in', [blockerId, blockedId])
+      .execute();
+  }
 }
 
 export async function unblockUser(

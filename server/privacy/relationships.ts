@@ -7,10 +7,12 @@ import type { Database } from '../database/schema';
 export type UserIdOperand = string | Expression<string | null>;
 export type ContactChannel = 'message' | 'call';
 
+export function buildHasBlocked(blockerId: UserIdOperand, blockedId: UserIdOperand): RawBuilder<boolean> {
+  return sql<boolean>`exists (select from blocks where blocker_id = ${blockerId} and blocked_id = ${blockedId})`;
+}
+
 export function buildIsBlockedEitherWay(userId: UserIdOperand, otherId: UserIdOperand): RawBuilder<boolean> {
-  return sql<boolean>`(
-    exists (select from blocks where blocker_id = ${userId} and blocked_id = ${otherId})
-    or exists (select from blocks where blocker_id = ${otherId} and blocked_id = ${userId}))`;
+  return sql<boolean>`(${buildHasBlocked(userId, otherId)} or ${buildHasBlocked(otherId, userId)})`;
 }
 
 export function buildIsFollowing(followerId: UserIdOperand, followeeId: UserIdOperand): RawBuilder<boolean> {

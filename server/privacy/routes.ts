@@ -7,12 +7,17 @@ import {
 } from '@protocol/privacy';
 import type { ServerContext } from '../context';
 import { getUserRoom } from '../infrastructure/realtime';
-import { buildProfileJson, markProfilesChanged } from '../users/profiles';
+import { buildProfileJson } from '../users/profiles';
 import { blockUser, unblockUser } from './blocks';
+import { registerPresence } from './presence';
+import { beginRelationshipChange } from './relationship-changes';
 
 const SETTINGS_COLUMNS = privacySettingsSchema.keyof().options;
 
-export function registerPrivacy({ rest, database, realtime, runTransaction }: ServerContext): void {
+export function registerPrivacy(context: ServerContext): void {
+  const { rest, database, realtime, runTransaction } = context;
+  registerPresence(context);
+
   rest.addRoute(getPrivacySettingsEndpoint, (_input, { userId }) =>
     database.selectFrom('users').select(SETTINGS_COLUMNS).where('id', '=', userId).executeTakeFirstOrThrow(),
   );
@@ -41,11 +46,9 @@ export function registerPrivacy({ rest, database, realtime, runTransaction }: Se
 
   rest.addRoute(setBlockedEndpoint, async ({ userId: otherId, isBlocked }, { userId }) => {
     await runTransaction(async (transaction) => {
-      // A block hides avatars in both directions.
-      await markProfilesChanged(transaction.database, [userId, otherId]);
+      await beginRelationshipChange(transaction, [userId, otherId]);
       await (isBlocked ? blockUser : unblockUser)(transaction, userId, otherId);
     });
-    realtime.requestSync(getUserRoom(userId));
     realtime.invalidateQueries(getUserRoom(userId), [listBlockedUsersEndpoint]);
     return {};
   });

@@ -1,3 +1,73 @@
+import {
+  acceptFollowerEndpoint,
+  followUserEndpoint,
+  getProfileDetailsEndpoint,
+  listFollowersEndpoint,
+  listFollowRequestsEndpoint,
+  matchContactsEndpoint,
+  removeFollowerEndpoint,
+  unfollowUserEndpoint,
+} from '@protocol/social';
 import type { ServerContext } from '../context';
+import type { Transaction } from '../database/transaction';
+import { matchContacts } from './contact-matching';
+import { acceptFollowRequest, endFollow, FOLLOW_TABLES, followUser } from './follows';
+import { listIncomingFollows, loadProfileDetails } from './people-queries';
 
-export function registerSocial(_context: ServerContext): void {}
+async function deleteUserRelationships({ database }: Transaction, userId: string): Promise<void> {
+  for (const table of FOLLOW_TABLES) {
+    await database
+      .deleteFrom(table)
+      .where((where) => where.or({ followerId: userId, followeeId: userId }))
+      .execute();
+  }
+  await database
+    .deleteFrom('contacts')
+    .where((where) => where.or({ ownerId: userId, contactId: userId }))
+    .execute();
+  // Blocks of this user stay: they keep the user's old group messages folded away.
+  await database.deleteFrom('blocks').where('blockerId', '=', userId).execute();
+}
+
+export function registerSocial({ rest, database, rateLimiter, runTransaction, hooks }: ServerContext): void {
+  rest.addRoute(getProfileDetailsEndpoint, ({ userId: ownerId }, { userId }) =>
+    loadProfileDetails(database, ownerId, userId),
+  );
+
+  rest.addRoute(followUserEndpoint, async ({ userId: followeeId }, { userId: followerId }) => {
+    await rateLimiter.consumePoints('invite', followerId);
+    return {
+      state: await runTransaction((transaction) => followUser(transaction, { followerId, followeeId })),
+    };
+  });
+
+  rest.addRoute(unfollowUserEndpoint, async ({ userId: followeeId }, { userId: followerId }) => {
+    await runTransaction((transaction) => endFollow(transaction, { followerId, followeeId }));
+    return {};
+  });
+
+  rest.addRoute(acceptFollowerEndpoint, async ({ userId: followerId }, { userId: followeeId }) => {
+    await runTransaction((transaction) => acceptFollowRequest(transaction, { followerId, followeeId }));
+    return {};
+  });
+
+  rest.addRoute(removeFollowerEndpoint, async ({ userId: followerId }, { userId: followeeId }) => {
+    await runTransaction((transaction) => endFollow(transaction, { followerId, followeeId }));
+    return {};
+  });
+
+  rest.addRoute(listFollowersEndpoint, ({ cursor }, { userId }) =>
+    listIncomingFollows(database, 'follows', userId, cursor),
+  );
+
+  rest.addRoute(listFollowRequestsEndpoint, ({ cursor }, { userId }) =>
+    listIncomingFollows(database, 'followRequests', userId, cursor),
+  );
+
+  rest.addRoute(matchContactsEndpoint, async ({ emails }, { userId }) => {
+    await rateLimiter.consumePoints('contactMatch', userId, emails.length);
+    return matchContacts(database, userId, emails);
+  });
+
+  hooks.accountDeletion.push(deleteUserRelationships);
+}

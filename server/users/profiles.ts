@@ -18,6 +18,11 @@ export function buildProfileJson(alias: string, viewerId: UserIdOperand): RawBui
     end)`;
 }
 
+/** False for unfinished sign-ups, and for deleted and suspended accounts. `alias` names a `users` row. */
+export function buildIsActiveUser(alias: string): RawBuilder<boolean> {
+  return sql<boolean>`(${sql.ref(`${alias}.handle`)} is not null and ${sql.ref(`${alias}.suspendedAt`)} is null)`;
+}
+
 export async function loadAccount(database: Database, userId: string): Promise<Account> {
   const { handle, profile } = await database
     .selectFrom('users')

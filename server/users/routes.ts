@@ -15,6 +15,7 @@ import type { ServerContext } from '../context';
 import { listAudienceRooms } from '../conversations/audience';
 import { isUniqueViolation } from '../database/errors';
 import type { Transaction } from '../database/transaction';
+import { buildIsProfileVisible } from '../privacy/relationships';
 import { buildProfileJson, loadAccount } from './profiles';
 
 const MAX_SEARCH_RESULTS = 20;
@@ -53,8 +54,8 @@ export function registerUsers({ rest, database, rateLimiter, runTransaction }: S
       .selectFrom('users')
       .select(buildProfileJson('users', userId).as('profile'))
       .where('handle', 'like', `${handle.replaceAll('_', '\\_')}%`)
-      // Someone who has restricted their profile is found only by their whole handle.
-      .where((where) => where.or([where('profileVisibility', '=', 'everyone'), where('handle', '=', handle)]))
+      // Someone whose profile is hidden from the searcher is found only by their whole handle.
+      .where((where) => where.or([buildIsProfileVisible('users', userId), where('handle', '=', handle)]))
       .where('id', '!=', userId)
       .where('suspendedAt', 'is', null)
       .orderBy('handle')

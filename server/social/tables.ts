@@ -1,0 +1,7 @@
+export {};
+
+declare module '../database/schema' {
+  interface DatabaseSchema {
+    followRequests: { followerId: string; followeeId: string; createdAt: Date };
+  }
+}
