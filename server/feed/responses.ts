@@ -4,6 +4,7 @@ import type { Page } from '@protocol/paging';
 import { buildPage } from '../database/paging';
 import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
+import { announceActivity } from '../push/announce-activity';
 import { buildCanDeleteComment, buildIsCommentVisible, buildIsInAudience } from './access-rules';
 import { invalidateResponses } from './invalidation';
 import { buildCommentJson } from './post-json';
@@ -88,7 +89,11 @@ export async function addComment(
     .executeTakeFirst();
   if (!inserted) return;
   await invalidateResponses(transaction, postId, authorId);
-  void post;
+  await announceActivity(transaction, {
+    actorId: authorId,
+    recipientIds: [post.authorId],
+    subject: { kind: 'comment', postId },
+  });
 }
 
 /** Succeeds when the comment is already gone. */

@@ -6,6 +6,7 @@ import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
 import { beginRelationshipChange } from '../privacy/relationship-changes';
 import { buildHasBlocked, buildIsBlockedEitherWay, buildIsFollowing } from '../privacy/relationships';
+import { announceActivity } from '../push/announce-activity';
 import { buildIsActiveUser } from '../users/profiles';
 
 export const FOLLOW_TABLES = ['follows', 'followRequests'] as const;
@@ -65,6 +66,11 @@ export async function followUser(transaction: Transaction, follow: Follow): Prom
     .insertInto(needsApproval ? 'followRequests' : 'follows')
     .values({ ...follow, createdAt: now })
     .execute();
+  await announceActivity(transaction, {
+    actorId: followerId,
+    recipientIds: [followeeId],
+    subject: { kind: needsApproval ? 'followRequest' : 'follow' },
+  });
   return needsApproval ? 'requested' : 'following';
 }
 
