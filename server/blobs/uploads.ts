@@ -1,5 +1,5 @@
 import { BLOB_ERRORS, BLOBS_PATH, MAX_BLOB_BYTES } from '@protocol/blobs';
-import { ApiError, ERRORS } from '@protocol/errors';
+import { ApiError } from '@protocol/errors';
 import { DAY_MS } from '@protocol/limits';
 import { idSchema } from '@protocol/primitives';
 import { Metadata, Server as TusServer } from '@tus/server';
@@ -54,7 +54,7 @@ async function reserveBlob(
     )
     .returning('id')
     .executeTakeFirst();
-  if (!reserved) throw new ApiError(ERRORS.forbidden);
+  if (!reserved) throw new ApiError(BLOB_ERRORS.blobIdTaken);
   await database
     .insertInto('uploadUsage')
     .values({ userId: blob.ownerId, byteCount: blob.byteCount, createdAt: now })

@@ -1,47 +1,53 @@
 import type { BlobPointer } from '@protocol/blob-pointer';
 import { BLOB_ERRORS } from '@protocol/blobs';
-import { ApiError, ERRORS, isTransientError } from '@protocol/errors';
-import { toApiError } from '../api/rest-client';
-import { throwIfAborted } from '../async/abort';
-import { EventChannel } from '../async/event-channel';
+import { ApiError, ERRORS, isTransientError, matchesError } from '@protocol/errors';
+import pLimit from 'p-limit';
+import type { EventChannel, Unsubscribe } from '../async/event-channel';
 import type { ClientCore } from '../client/client-core';
+import { generateId } from '../e2ee/sodium';
 import type { BlobUploader } from '../outbox/entry-sender';
-import { defineCollection } from '../storage/collection';
 import type { ByteSource } from '../storage/file-store';
+import { BlobCleanup, type BlobHolder } from './blob-cleanup';
 import { downloadFile } from './download-file';
-import { readEncryptedFile, writeEncryptedFile, type TransferOptions } from './encrypted-files';
+import { DownloadQueue } from './download-queue';
+import {
+  computeFileDigest,
+  readEncryptedFile,
+  writeEncryptedFile,
+  type TransferOptions,
+} from './encrypted-files';
+import { localBlobs, type LocalBlob } from './local-blobs';
+import { TransferRunner, type TransferProgress } from './transfer-runner';
 import { uploadFile } from './upload-file';
 
 // tus answers these while an interrupted request for the same upload is still being processed.
 const UPLOAD_CONFLICT_STATUSES = [409, 423];
-
-export interface LocalBlob {
-  digest: string;
-  needsUpload: boolean;
-  storedAt: number;
-}
-
-/** By blob id: the blobs whose whole, verified ciphertext is on this device. */
-export const localBlobs = defineCollection<LocalBlob>('localBlobs');
-
-export interface TransferProgress {
-  blobId: string;
-  /** Null when the transfer has ended, for whatever reason. */
-  fraction: number | null;
-}
+// Bounds the chunks in memory, and leaves some of a browser's six connections for other requests.
+const MAX_CONCURRENT_CHUNK_DOWNLOADS = 4;
 
 /** Encrypts, uploads, downloads and decrypts blobs. Network transfers resume where they stopped. */
 export class BlobClient implements BlobUploader {
-  readonly progressChanged = new EventChannel<TransferProgress>();
-  private readonly lastTransfers = new Map<string, Promise<unknown>>();
+  readonly progressChanged: EventChannel<TransferProgress>;
+  readonly downloads: DownloadQueue;
+  private readonly transfers: TransferRunner;
+  private readonly cleanup: BlobCleanup;
+  private readonly limitChunkDownloads = pLimit(MAX_CONCURRENT_CHUNK_DOWNLOADS);
 
-  constructor(private readonly core: ClientCore) {}
+  constructor(private readonly core: ClientCore) {
+    this.transfers = new TransferRunner(core);
+    this.progressChanged = this.transfers.progressChanged;
+    this.downloads = new DownloadQueue(core, this);
+    this.cleanup = new BlobCleanup(core, this.transfers, this.downloads);
+  }
 
   /** Stores `source` encrypted on this device. A message uploads its blobs by itself; other holders call `uploadBlobs`. */
-  async createBlob(source: ByteSource, options?: TransferOptions): Promise<BlobPointer> {
-    const pointer = await writeEncryptedFile(this.core.files, source, options);
-    await this.saveLocalBlob(pointer.blobId, { digest: pointer.digest, needsUpload: true });
-    return pointer;
+  createBlob(source: ByteSource, options?: TransferOptions): Promise<BlobPointer> {
+    const blobId = generateId();
+    return this.transfers.runExclusively(blobId, async () => {
+      const pointer = await writeEncryptedFile(this.core.files, source, options, blobId);
+      await this.saveLocalBlob(blobId, { ...pointer, needsUpload: true });
+      return pointer;
+    });
   }
 
   async uploadBlobs(blobIds: string[], signal?: AbortSignal): Promise<void> {
@@ -55,7 +61,7 @@ export class BlobClient implements BlobUploader {
   async uploadBlobsAgain(blobIds: string[], signal?: AbortSignal): Promise<void> {
     try {
       for (const blobId of blobIds)
-        await this.runTransfer(blobId, signal, (options) => this.uploadBlob(blobId, options));
+        await this.transfers.runTransfer(blobId, signal, (options) => this.uploadBlob(blobId, options));
     } catch (error) {
       const canResume =
         isTransientError(error) ||
@@ -64,22 +70,55 @@ export class BlobClient implements BlobUploader {
     }
   }
 
-  /** Does nothing when the blob is already on this device. */
-  downloadBlob(pointer: BlobPointer, signal?: AbortSignal): Promise<void> {
+  async hasBlob({ blobId, digest }: BlobPointer): Promise<boolean> {
+    const local = await this.core.store.getRecord(localBlobs, blobId);
+    return local?.digest === digest && (await this.core.files.openFile(blobId)) !== null;
+  }
+
+  /** One attempt, which does nothing when the blob is already on this device. `downloads` retries and persists. */
+  async downloadBlob(pointer: BlobPointer, signal?: AbortSignal): Promise<void> {
+    // Checked outside the transfer too, so that reading an own blob does not wait for its upload.
+    if (await this.hasBlob(pointer)) return;
     const { rest, files, store } = this.core;
-    return this.runTransfer(pointer.blobId, signal, async (options) => {
+    await this.transfers.runTransfer(pointer.blobId, signal, async (options) => {
+      if (await this.hasBlob(pointer)) return;
+      // A pointer with a wrong digest must not cost another message its verified copy.
       const local = await store.getRecord(localBlobs, pointer.blobId);
       if (local && local.digest !== pointer.digest) throw new ApiError(BLOB_ERRORS.blobCorrupt);
-      if (local && (await files.openFile(pointer.blobId))) return;
-      await downloadFile(rest.http, files, pointer, options);
-      await this.saveLocalBlob(pointer.blobId, { digest: pointer.digest, needsUpload: false });
+      await downloadFile(
+        { http: rest.http, files, limitConcurrency: this.limitChunkDownloads },
+        pointer,
+        options,
+      );
+      await this.saveLocalBlob(pointer.blobId, { ...pointer, needsUpload: false });
     });
+  }
+
+  /** Stops the queued download, and one that a picture on screen started. The part that has arrived stays. */
+  cancelDownload(blobId: string): void {
+    this.transfers.abortTransfer(blobId, new ApiError(BLOB_ERRORS.downloadCancelled));
+    this.downloads.cancelDownload(blobId);
   }
 
   /** Yields the plaintext one chunk at a time, downloading it first if needed. */
   async *readBlob(pointer: BlobPointer, signal?: AbortSignal): AsyncGenerator<Uint8Array> {
     await this.downloadBlob(pointer, signal);
-    yield* readEncryptedFile(this.core.files, pointer);
+    try {
+      yield* readEncryptedFile(this.core.files, pointer, signal);
+    } catch (error) {
+      if (matchesError(error, BLOB_ERRORS.blobCorrupt)) await this.deleteCopyIfCorrupt(pointer);
+      throw error;
+    }
+  }
+
+  /** Protects the blobs that `holder` lists from clean-up. Add it before the client goes online. */
+  addHolder(holder: BlobHolder): Unsubscribe {
+    return this.cleanup.addHolder(holder);
+  }
+
+  /** Deletes the local copies of those of `blobIds` that no message and no holder needs. */
+  releaseBlobs(blobIds: string[]): Promise<void> {
+    return this.cleanup.releaseBlobs(blobIds);
   }
 
   private async uploadBlob(blobId: string, options: TransferOptions): Promise<void> {
@@ -88,33 +127,23 @@ export class BlobClient implements BlobUploader {
     const ciphertext = await files.openFile(blobId);
     if (!local || !ciphertext) throw new ApiError(BLOB_ERRORS.blobUnavailable);
     await uploadFile(rest.http, blobId, ciphertext, options);
-    await this.saveLocalBlob(blobId, { digest: local.digest, needsUpload: false });
+    await this.saveLocalBlob(blobId, { ...local, needsUpload: false });
   }
 
-  private saveLocalBlob(blobId: string, state: Omit<LocalBlob, 'storedAt'>): Promise<void> {
-    const record = { ...state, storedAt: this.core.serverTime.now() };
-    return this.core.store.runTransaction((transaction) => transaction.putRecord(localBlobs, blobId, record));
+  /** Lets the next read download it again. A copy with the right digest stays: the pointer's key is wrong. */
+  private async deleteCopyIfCorrupt({ blobId, digest }: BlobPointer): Promise<void> {
+    const { files, store } = this.core;
+    const ciphertext = await files.openFile(blobId);
+    if (ciphertext && (await computeFileDigest(ciphertext)) === digest) return;
+    await store.runTransaction((transaction) => transaction.deleteRecord(localBlobs, blobId));
+    await files.deleteFile(blobId);
   }
 
-  /** Transfers of one blob run one after another, since they share a file and a server-side offset. */
-  private async runTransfer(
+  private saveLocalBlob(
     blobId: string,
-    signal: AbortSignal | undefined,
-    transfer: (options: TransferOptions) => Promise<void>,
+    { digest, size, needsUpload }: Omit<LocalBlob, 'storedAt'>,
   ): Promise<void> {
-    const onProgress = (fraction: number | null): void =>
-      this.progressChanged.emitEvent({ blobId, fraction });
-    const startTransfer = (): Promise<void> => transfer({ signal, onProgress });
-    const run = this.lastTransfers.get(blobId)?.then(startTransfer, startTransfer) ?? startTransfer();
-    this.lastTransfers.set(blobId, run);
-    try {
-      await run;
-    } catch (error) {
-      throwIfAborted(signal);
-      throw toApiError(error);
-    } finally {
-      if (this.lastTransfers.get(blobId) === run) this.lastTransfers.delete(blobId);
-      onProgress(null);
-    }
+    const record = { digest, size, needsUpload, storedAt: this.core.serverTime.now() };
+    return this.core.store.runTransaction((transaction) => transaction.putRecord(localBlobs, blobId, record));
   }
 }

@@ -15,14 +15,15 @@ export interface TransferOptions {
   onProgress?(fraction: number): void;
 }
 
-/** Encrypts `source` under a new key into a file named after the new blob id. */
+/** Encrypts `source` under a new key into a file named `blobId`. */
 export async function writeEncryptedFile(
   files: FileStore,
   source: ByteSource,
   { signal, onProgress }: TransferOptions = {},
+  blobId = generateId(),
 ): Promise<BlobPointer> {
   if (source.size > LIMITS.attachmentBytes) throw new ApiError(BLOB_ERRORS.blobTooLarge);
-  const blob = { blobId: generateId(), key: generateSymmetricKey(), size: source.size };
+  const blob = { blobId, key: generateSymmetricKey(), size: source.size };
   const chunkCount = countBlobChunks(source.size);
   const chunkHashes: Uint8Array[] = [];
   try {
@@ -56,12 +57,17 @@ export async function computeFileDigest(ciphertext: ByteSource): Promise<string>
 }
 
 /** Yields the plaintext one chunk at a time. */
-export async function* readEncryptedFile(files: FileStore, pointer: BlobPointer): AsyncGenerator<Uint8Array> {
+export async function* readEncryptedFile(
+  files: FileStore,
+  pointer: BlobPointer,
+  signal?: AbortSignal,
+): AsyncGenerator<Uint8Array> {
   const ciphertext = await files.openFile(pointer.blobId);
   if (!ciphertext) throw new ApiError(BLOB_ERRORS.blobUnavailable);
   try {
     for (let chunkIndex = 0; chunkIndex < countBlobChunks(pointer.size); chunkIndex++) {
       if (chunkIndex > 0) await yieldToEventLoop();
+      throwIfAborted(signal);
       yield decryptChunk(
         pointer,
         chunkIndex,

@@ -43,12 +43,14 @@ export async function uploadFile(
 ): Promise<void> {
   let offset = await resumeOrCreateUpload(http, blobId, ciphertext.size, signal);
   while (offset < ciphertext.size) {
+    const chunkOffset = offset;
     onProgress?.(offset / ciphertext.size);
     // axios sends the whole buffer behind a view, so the view is copied to a buffer of its own.
     const body = new Uint8Array(await ciphertext.readBytes(offset, ENCRYPTED_CHUNK_BYTES)).buffer;
     const response = await http.patch(`${BLOBS_PATH}/${blobId}`, body, {
       headers: { ...TUS_HEADERS, 'upload-offset': offset, 'content-type': 'application/offset+octet-stream' },
       timeout: CHUNK_TIMEOUT_MS,
+      onUploadProgress: ({ loaded }) => onProgress?.((chunkOffset + loaded) / ciphertext.size),
       signal,
     });
     offset = Number(response.headers['upload-offset']);

@@ -1,5 +1,3 @@
-import { BLOB_ERRORS } from '@protocol/blobs';
-import { ApiError } from '@protocol/errors';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '@/lib/storage/file-store';
 import { appendToFile, createFileByteSource } from './file-handles';
@@ -15,7 +13,6 @@ export async function openFileStore(directoryName: string): Promise<FileStore> {
       return file.exists ? createFileByteSource(file) : null;
     },
     async appendBytes(name, bytes) {
-      if (Paths.availableDiskSpace < bytes.length) throw new ApiError(BLOB_ERRORS.storageFull);
       appendToFile(new File(directory, name), bytes);
     },
     async deleteFile(name) {

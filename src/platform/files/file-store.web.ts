@@ -1,6 +1,12 @@
 import { createBlobByteSource } from '@/lib/storage/byte-source';
 import type { FileStore } from '@/lib/storage/file-store';
-import { ignoreNotFound, openOpfsDirectory, removeOpfsEntry, writeOpfsFile } from './opfs.web';
+import {
+  ignoreNotFound,
+  openOpfsDirectory,
+  removeOpfsEntry,
+  throwWriteError,
+  writeOpfsFile,
+} from './opfs.web';
 
 // Appending to an OPFS file copies it first. So each file is a directory of parts, numbered in order.
 
@@ -29,7 +35,7 @@ export async function openFileStore(directoryName: string): Promise<FileStore> {
       return createBlobByteSource(new Blob(await Promise.all(parts)));
     },
     async appendBytes(name, bytes) {
-      const partDirectory = await directory.getDirectoryHandle(name, { create: true });
+      const partDirectory = await directory.getDirectoryHandle(name, { create: true }).catch(throwWriteError);
       await writeOpfsFile(partDirectory, String(await countParts(partDirectory)), [bytes]);
     },
     deleteFile: (name) => removeOpfsEntry(directory, name),

@@ -6,6 +6,11 @@ export function ignoreNotFound(error: unknown): null {
   throw error;
 }
 
+export function throwWriteError(error: unknown): never {
+  const isStorageFull = error instanceof DOMException && error.name === 'QuotaExceededError';
+  throw isStorageFull ? new ApiError(BLOB_ERRORS.storageFull) : error;
+}
+
 export async function openOpfsDirectory(...path: string[]): Promise<FileSystemDirectoryHandle> {
   let directory = await navigator.storage.getDirectory();
   for (const name of path) directory = await directory.getDirectoryHandle(name, { create: true });
@@ -32,8 +37,6 @@ export async function writeOpfsFile(
   } catch (error) {
     await stream?.abort();
     await removeOpfsEntry(directory, name);
-    throw error instanceof DOMException && error.name === 'QuotaExceededError'
-      ? new ApiError(BLOB_ERRORS.storageFull)
-      : error;
+    return throwWriteError(error);
   }
 }

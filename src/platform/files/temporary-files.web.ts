@@ -10,13 +10,18 @@ async function revokeObjectUrl(url: string): Promise<void> {
   objectUrls.delete(url);
 }
 
+/** Wrapping each chunk moves its bytes out of the page's memory, into the browser's blob storage. */
+export async function collectBlobParts(chunks: AsyncIterable<Uint8Array>): Promise<Blob[]> {
+  const parts: Blob[] = [];
+  for await (const chunk of chunks) parts.push(new Blob([chunk as Uint8Array<ArrayBuffer>]));
+  return parts;
+}
+
 export async function writeTemporaryFile(
   chunks: AsyncIterable<Uint8Array>,
   { mimeType }: TemporaryFileOptions,
 ): Promise<TemporaryFile> {
-  // Wrapping each chunk moves its bytes out of the JavaScript heap.
-  const parts: Blob[] = [];
-  for await (const chunk of chunks) parts.push(new Blob([chunk as Uint8Array<ArrayBuffer>]));
+  const parts = await collectBlobParts(chunks);
   const uri = URL.createObjectURL(
     new Blob(parts, { type: PASSIVE_MIME_TYPE.test(mimeType) ? mimeType : 'application/octet-stream' }),
   );

@@ -1,10 +1,13 @@
 import type { BlobPointer } from '@protocol/blob-pointer';
 import { SECOND_MS } from '@protocol/limits';
 import { QueryClient, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Unsubscribe } from '@/lib/async/event-channel';
+import { localBlobs } from '@/lib/blobs/local-blobs';
+import type { Client } from '@/lib/client/client';
 import type { TemporaryFile, TemporaryFileOptions } from '@/platform/files/temporary-file-types';
 import { writeTemporaryFile } from '@/platform/files/temporary-files';
-import { isOnline$ } from '../connection';
 import { getClient } from '../session/session-state';
+import { combineCleanups } from '../session/store-binding';
 
 // Long enough for a row that scrolls out of view and back.
 const UNUSED_FILE_LIFETIME_MS = 5 * SECOND_MS;
@@ -20,13 +23,35 @@ decryptedFiles.getQueryCache().subscribe(({ type, query }) => {
   if (type === 'removed') void (query.state.data as TemporaryFile | undefined)?.deleteFile();
 });
 
-isOnline$.onChange(({ value: isOnline }) => {
-  if (isOnline)
-    void decryptedFiles.refetchQueries({
-      type: 'active',
-      predicate: ({ state }) => state.status === 'error',
-    });
-});
+function retryFailedFiles(queryKey: unknown[]): void {
+  void decryptedFiles.refetchQueries({
+    queryKey,
+    type: 'active',
+    predicate: ({ state }) => state.status === 'error',
+  });
+}
+
+export function bindDecryptedFiles({ socket, events }: Client): Unsubscribe {
+  return combineCleanups(
+    socket.onlineChanged.addListener((isOnline) => isOnline && retryFailedFiles([])),
+    events.storeChanged.addListener((changes) => {
+      for (const [blobId, localBlob] of changes.getRecordChanges(localBlobs))
+        if (localBlob) retryFailedFiles([{ blobId }]);
+    }),
+    () => decryptedFiles.clear(),
+  );
+}
+
+async function decryptToFile(
+  pointer: BlobPointer,
+  options: TemporaryFileOptions,
+  signal: AbortSignal,
+): Promise<TemporaryFile> {
+  const file = await writeTemporaryFile(getClient().blobs.readBlob(pointer, signal), options);
+  // The cache discards the result of a cancelled query, so nothing else would delete it.
+  if (signal.aborted) await file.deleteFile();
+  return file;
+}
 
 /** Downloads and decrypts a blob for display. The decrypted file is deleted once nothing shows it. */
 export function useBlobUri(
@@ -36,9 +61,7 @@ export function useBlobUri(
   return useQuery(
     {
       queryKey: [pointer, options],
-      queryFn: pointer
-        ? ({ signal }) => writeTemporaryFile(getClient().blobs.readBlob(pointer, signal), options)
-        : skipToken,
+      queryFn: pointer ? ({ signal }) => decryptToFile(pointer, options, signal) : skipToken,
       select: (file: TemporaryFile) => file.uri,
     },
     decryptedFiles,

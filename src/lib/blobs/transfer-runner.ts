@@ -1,0 +1,97 @@
+import { BLOB_ERRORS } from '@protocol/blobs';
+import { ApiError, ERRORS, matchesError } from '@protocol/errors';
+import { toApiError } from '../api/rest-client';
+import { AbortError, throwIfAborted } from '../async/abort';
+import { EventChannel } from '../async/event-channel';
+import type { ClientCore } from '../client/client-core';
+import type { TransferOptions } from './encrypted-files';
+
+// HEAD responses have no body, and download errors arrive as bytes, so these are told by their status.
+const STATUS_ONLY_ERRORS = [BLOB_ERRORS.blobUnavailable, ERRORS.unauthorized, ERRORS.rateLimited];
+
+export interface TransferProgress {
+  blobId: string;
+  /** Null when the transfer has ended, for whatever reason. */
+  fraction: number | null;
+}
+
+function toTransferError(cause: unknown): unknown {
+  const error = toApiError(cause);
+  if (!matchesError(error, ERRORS.internal)) return error;
+  const body = STATUS_ONLY_ERRORS.find(({ status }) => status === error.status);
+  return body ? new ApiError(body) : error;
+}
+
+/** Runs the operations on one blob one after another, since they share a file and a server-side offset. */
+export class TransferRunner {
+  readonly progressChanged = new EventChannel<TransferProgress>();
+  private readonly lastOperations = new Map<string, Promise<unknown>>();
+  private readonly abortCallbacks = new Map<string, (reason: Error) => void>();
+
+  constructor({ socket, closeSignal }: ClientCore) {
+    // A request on a dead link would hang until its timeout; the socket notices much sooner.
+    socket.onlineChanged.addListener((isOnline) => {
+      if (!isOnline) this.interruptTransfers();
+    });
+    closeSignal.addEventListener('abort', () => this.interruptTransfers());
+  }
+
+  isBusy(blobId: string): boolean {
+    return this.lastOperations.has(blobId);
+  }
+
+  async runExclusively<Result>(blobId: string, operation: () => Promise<Result>): Promise<Result> {
+    const run = this.lastOperations.get(blobId)?.then(operation, operation) ?? operation();
+    this.lastOperations.set(blobId, run);
+    try {
+      return await run;
+    } finally {
+      if (this.lastOperations.get(blobId) === run) this.lastOperations.delete(blobId);
+    }
+  }
+
+  /** Rejects with an `AbortError` when aborted, and with `ERRORS.offline` when the connection drops. */
+  runTransfer(
+    blobId: string,
+    signal: AbortSignal | undefined,
+    transfer: (options: TransferOptions) => Promise<void>,
+  ): Promise<void> {
+    return this.runExclusively(blobId, async () => {
+      throwIfAborted(signal);
+      const controller = new AbortController();
+      // React Native's AbortSignal has no `reason`.
+      let abortReason: Error | undefined;
+      this.abortCallbacks.set(blobId, (reason) => {
+        abortReason = reason;
+        controller.abort();
+      });
+      const handleAbort = (): void => this.abortTransfer(blobId, new AbortError('signal was aborted'));
+      signal?.addEventListener('abort', handleAbort);
+
+      let hasEnded = false;
+      // axios throttles its progress events, so one can arrive after the request has settled.
+      const onProgress = (fraction: number): void => {
+        if (!hasEnded) this.progressChanged.emitEvent({ blobId, fraction });
+      };
+      try {
+        await transfer({ signal: controller.signal, onProgress });
+      } catch (error) {
+        throw abortReason ?? toTransferError(error);
+      } finally {
+        hasEnded = true;
+        signal?.removeEventListener('abort', handleAbort);
+        this.abortCallbacks.delete(blobId);
+        this.progressChanged.emitEvent({ blobId, fraction: null });
+      }
+    });
+  }
+
+  /** Makes the running transfer of the blob, if there is one, reject with `reason`. */
+  abortTransfer(blobId: string, reason: Error): void {
+    this.abortCallbacks.get(blobId)?.(reason);
+  }
+
+  private interruptTransfers(): void {
+    for (const abortWithReason of this.abortCallbacks.values()) abortWithReason(new ApiError(ERRORS.offline));
+  }
+}

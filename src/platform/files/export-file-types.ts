@@ -1,0 +1,2 @@
+export type SaveResult =
+  'savedToLibrary' | 'savedToDirectory' | 'downloaded' | 'cancelled' | 'permissionDenied';
