@@ -3,18 +3,28 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { layOutTileRows, TILE_GAP } from '@/lib/attachments/media-layout';
+import type { Transfer } from '@/state/blobs/transfers';
 import type { MenuTriggerProps } from '../popups/menu-trigger';
+import { MediaOverlay } from './MediaOverlay';
 import { MediaTile } from './MediaTile';
+import { ProgressButton } from './ProgressButton';
 
 interface MediaGridProps {
   /** Photos and videos, in order. */
   attachments: Attachment[];
   width: number;
-  menuTriggerProps?: MenuTriggerProps;
+  upload?: Transfer | null;
+  getMenuTriggerProps?(index: number): MenuTriggerProps;
   onOpen(index: number): void;
 }
 
-export function MediaGrid({ attachments, width, menuTriggerProps, onOpen }: MediaGridProps): ReactNode {
+export function MediaGrid({
+  attachments,
+  width,
+  upload,
+  getMenuTriggerProps,
+  onOpen,
+}: MediaGridProps): ReactNode {
   const rows = layOutTileRows(attachments, width);
   const shownCount = rows.reduce((count, { tileCount }) => count + tileCount, 0);
   return (
@@ -29,13 +39,19 @@ export function MediaGrid({ attachments, width, menuTriggerProps, onOpen }: Medi
                 attachment={attachment}
                 {...tileSize}
                 overflowCount={index === shownCount - 1 ? attachments.length - shownCount : 0}
-                menuTriggerProps={menuTriggerProps}
+                isUploading={Boolean(upload)}
+                menuTriggerProps={getMenuTriggerProps?.(index)}
                 onOpen={() => onOpen(index)}
               />
             );
           })}
         </View>
       ))}
+      {upload && (
+        <MediaOverlay>
+          <ProgressButton transfer={upload} />
+        </MediaOverlay>
+      )}
     </View>
   );
 }

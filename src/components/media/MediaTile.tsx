@@ -22,6 +22,7 @@ interface MediaTileProps {
   height: number;
   /** The number of further items that have no tile. */
   overflowCount?: number;
+  isUploading?: boolean;
   menuTriggerProps?: MenuTriggerProps;
   onOpen(): void;
 }
@@ -41,6 +42,7 @@ export function MediaTile({
   width,
   height,
   overflowCount = 0,
+  isUploading = false,
   menuTriggerProps,
   onOpen,
 }: MediaTileProps): ReactNode {
@@ -67,7 +69,7 @@ export function MediaTile({
       >
         <View id={contentId} style={[styles.fill, styles.centered]}>
           <AttachmentImage attachment={attachment} />
-          {isVideo && !showsProgress && overflowCount === 0 && <PlayMark />}
+          {isVideo && !showsProgress && !isUploading && overflowCount === 0 && <PlayMark />}
           {badgeText ? (
             <View style={styles.badge}>
               <Text variant="timestamp" color="white" maxFontSizeMultiplier={1.3}>

@@ -5,7 +5,6 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { SIZES } from '@/constants/layout';
 import { canShareFile } from '@/platform/files/export-file';
 import { showErrorToast } from '@/state/toast';
 import { HeaderBar } from '../layout/Header';
@@ -15,25 +14,35 @@ import { Icon } from '../primitives/Icon';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import { MeasuredView } from './MeasuredView';
+import { MeasuredView } from '../layout/MeasuredView';
 import type { ViewerItem } from './viewer-item';
 import { ViewerPager } from './ViewerPager';
 
-interface MediaViewerProps {
-  items: ViewerItem[];
+interface MediaViewerProps<Item> {
+  items: Item[];
   /** One of `items`. */
-  current: ViewerItem;
+  current: Item;
+  title: string;
+  subtitle?: string;
   /** For the current item, after Save and Share. */
   actions: MenuAction[];
-  onSelect(item: ViewerItem): void;
+  onSelect(item: Item): void;
   onClose(): void;
 }
 
 /** The full-screen viewer. It is black in both themes. */
-export function MediaViewer({ items, current, actions, onSelect, onClose }: MediaViewerProps): ReactNode {
+export function MediaViewer<Item extends ViewerItem>({
+  items,
+  current,
+  title,
+  subtitle,
+  actions,
+  onSelect,
+  onClose,
+}: MediaViewerProps<Item>): ReactNode {
   // Only the video that was tapped plays by itself; one reached by swiping waits for a tap.
   const [startsPlaying, setStartsPlaying] = useState(true);
-  const { attachment, title, subtitle } = current;
+  const { attachment } = current;
   const index = items.indexOf(current);
   const allActions: MenuAction[] = [
     { label: 'Save', icon: Download, onSelect: () => saveAttachment(attachment) },

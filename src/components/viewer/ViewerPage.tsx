@@ -11,7 +11,7 @@ import { MediaNotice, MediaOverlay } from '../media/MediaOverlay';
 import { ProgressButton } from '../media/ProgressButton';
 import { VideoPlayer } from '../media/VideoPlayer';
 import { Text } from '../primitives/Text';
-import { MeasuredView } from './MeasuredView';
+import { MeasuredView } from '../layout/MeasuredView';
 import type { ViewerItem } from './viewer-item';
 import { ZoomablePhoto } from './ZoomablePhoto';
 

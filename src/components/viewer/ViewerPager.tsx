@@ -22,23 +22,23 @@ const FLICK_PROJECTION_SECONDS = 0.15;
 const VIDEO_CONTROLS_HEIGHT = 180;
 const FILL_STYLE = { flex: 1 };
 
-interface ViewerPagerProps {
+interface ViewerPagerProps<Item> {
   /** The previous, the current and the next item. */
-  pages: [ViewerItem | undefined, ViewerItem, ViewerItem | undefined];
+  pages: [Item | undefined, Item, Item | undefined];
   size: Size;
   startsPlaying: boolean;
-  onSelect(item: ViewerItem): void;
+  onSelect(item: Item): void;
   onDismiss(): void;
 }
 
 /** A horizontal swipe turns the page and a vertical one dismisses, except while a photo is zoomed. */
-export function ViewerPager({
+export function ViewerPager<Item extends ViewerItem>({
   pages,
   size,
   startsPlaying,
   onSelect,
   onDismiss,
-}: ViewerPagerProps): ReactNode {
+}: ViewerPagerProps<Item>): ReactNode {
   const [previous, current, next] = pages;
   // Counted from the first page shown rather than by index, so pages stay put when the list changes.
   const [pageNumber, setPageNumber] = useState(0);

@@ -19,18 +19,15 @@ function AttachmentListViewer({
   onClose,
 }: MediaViewerOptions & { onClose(): void }): ReactNode {
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
-  const items = attachments.map((attachment, index) => ({
-    key: String(index),
-    attachment,
-    title: attachment.kind === 'video' ? 'Video' : 'Photo',
-    subtitle: attachments.length > 1 ? `${index + 1} of ${attachments.length}` : undefined,
-  }));
+  const items = attachments.map((attachment, index) => ({ key: String(index), attachment }));
   const current = items[currentIndex];
   if (!current) return null;
   return (
     <MediaViewer
       items={items}
       current={current}
+      title={current.attachment.kind === 'video' ? 'Video' : 'Photo'}
+      subtitle={items.length > 1 ? `${currentIndex + 1} of ${items.length}` : undefined}
       actions={getActions?.(currentIndex, onClose) ?? []}
       onSelect={({ key }) => setCurrentIndex(Number(key))}
       onClose={onClose}

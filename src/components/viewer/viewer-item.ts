@@ -4,8 +4,6 @@ export interface ViewerItem {
   /** Identifies the item while the list around it changes. */
   key: string;
   attachment: Attachment;
-  title: string;
-  subtitle?: string;
   caption?: string;
 }
 

@@ -25,10 +25,10 @@ function getTileAspectRatio({ width, height }: Partial<Size>): number {
 
 /** The width of a message's photos and videos. Null when it has none. */
 export function getMessageMediaWidth(attachments: Attachment[], maxWidth: number): number | null {
-  const [first, second] = attachments.filter(isVisualMedia);
+  const first = attachments.find(isVisualMedia);
   if (!first) return null;
   const availableWidth = Math.floor(Math.min(maxWidth, MAX_MESSAGE_MEDIA_WIDTH));
-  if (second) return availableWidth;
+  if (attachments.length > 1) return availableWidth;
   const naturalWidth = Math.min(
     first.width ?? Infinity,
     MAX_MESSAGE_MEDIA_HEIGHT * getTileAspectRatio(first),

@@ -6,7 +6,7 @@ import type { EventChannel, Unsubscribe } from '../async/event-channel';
 import type { ClientCore } from '../client/client-core';
 import { generateId } from '../e2ee/sodium';
 import type { BlobUploader } from '../outbox/entry-sender';
-import type { ByteSource } from '../storage/file-store';
+import type { ByteSource, FileStore } from '../storage/file-store';
 import { BlobCleanup, type BlobHolder } from './blob-cleanup';
 import { downloadFile } from './download-file';
 import { DownloadQueue } from './download-queue';
@@ -25,12 +25,19 @@ const UPLOAD_CONFLICT_STATUSES = [409, 423];
 // Bounds the chunks in memory, and leaves some of a browser's six connections for other requests.
 const MAX_CONCURRENT_CHUNK_DOWNLOADS = 4;
 
+/** Blobs that exist only on this device, in a file store of their own. */
+export interface MountedBlobStore {
+  files: FileStore;
+  hasBlob(blobId: string): boolean;
+}
+
 /** Encrypts, uploads, downloads and decrypts blobs. Network transfers resume where they stopped. */
 export class BlobClient implements BlobUploader {
   readonly progressChanged: EventChannel<TransferProgress>;
   readonly downloads: DownloadQueue;
   private readonly transfers: TransferRunner;
   private readonly cleanup: BlobCleanup;
+  private readonly mountedStores = new Set<MountedBlobStore>();
   private readonly limitChunkDownloads = pLimit(MAX_CONCURRENT_CHUNK_DOWNLOADS);
 
   constructor(private readonly core: ClientCore) {
@@ -70,7 +77,18 @@ export class BlobClient implements BlobUploader {
     }
   }
 
+  /** Makes `readBlob` serve the blobs of `store`, until the returned function is called. */
+  mountStore(store: MountedBlobStore): Unsubscribe {
+    this.mountedStores.add(store);
+    return () => void this.mountedStores.delete(store);
+  }
+
+  findMountedStore(blobId: string): MountedBlobStore | undefined {
+    return [...this.mountedStores].find((store) => store.hasBlob(blobId));
+  }
+
   async hasBlob({ blobId, digest }: BlobPointer): Promise<boolean> {
+    if (this.findMountedStore(blobId)) return true;
     const local = await this.core.store.getRecord(localBlobs, blobId);
     return local?.digest === digest && (await this.core.files.openFile(blobId)) !== null;
   }
@@ -102,6 +120,8 @@ export class BlobClient implements BlobUploader {
 
   /** Yields the plaintext one chunk at a time, downloading it first if needed. */
   async *readBlob(pointer: BlobPointer, signal?: AbortSignal): AsyncGenerator<Uint8Array> {
+    const mountedStore = this.findMountedStore(pointer.blobId);
+    if (mountedStore) return yield* readEncryptedFile(mountedStore.files, pointer, signal);
     await this.downloadBlob(pointer, signal);
     try {
       yield* readEncryptedFile(this.core.files, pointer, signal);

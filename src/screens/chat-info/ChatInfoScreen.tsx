@@ -1,11 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/layout/ListRow';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { ProfileSummary } from '@/components/people/ProfileSummary';
+import { showReportDialog } from '@/components/reports/show-report-dialog';
 import { useConversation } from '@/state/chats';
 import { BlockRow } from '../blocking/BlockRow';
+import { ChatMediaRow } from '../chat-media/ChatMediaRow';
 import { confirmAndDeleteChat } from '../chats/chat-actions';
 import { ChatNotFound } from '../conversation/ChatNotFound';
 import { MuteRow } from './MuteRow';
@@ -18,8 +21,15 @@ export function ChatInfoScreen(): ReactNode {
   return (
     <ScrollScreen title="Chat info" backHref={`/chat/${id}`}>
       <ProfileSummary profile={conversation.peer} />
+      <ChatMediaRow conversationId={id} />
       <MuteRow conversation={conversation} />
       <BlockRow profile={conversation.peer} />
+      <ListRow
+        icon={Flag}
+        title="Report"
+        isDestructive
+        onPress={() => showReportDialog({ kind: 'person', id: conversation.peer.id })}
+      />
       <ListRow
         icon={Trash}
         title="Delete for me"

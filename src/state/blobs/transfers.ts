@@ -1,13 +1,17 @@
 import { observable } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
 import type { BlobPointer } from '@protocol/blob-pointer';
+import type { Attachment } from '@protocol/message-content';
 import { useEffect } from 'react';
 import type { Unsubscribe } from '@/lib/async/event-channel';
+import { cancelMessageUpload } from '@/lib/blobs/cancel-upload';
 import type { DownloadState } from '@/lib/blobs/download-queue';
 import { localBlobs, type LocalBlob } from '@/lib/blobs/local-blobs';
 import type { Client } from '@/lib/client/client';
+import type { Message } from '@/lib/storage/stored-message';
 import { getClient } from '../session/session-state';
 import { combineCleanups } from '../session/store-binding';
+import { showErrorToast } from '../toast';
 
 interface BlobState {
   /** Null when the blob is not on this device; absent until the store has been read. */
@@ -67,7 +71,7 @@ export function useDownloadStatus({ blobId, digest }: BlobPointer): DownloadStat
   }, [blobId]);
   const { localBlob, download, fraction = 0 } = useValue(() => blobStates$[blobId]?.get()) ?? {};
 
-  if (localBlob?.digest === digest) return { phase: 'local' };
+  if (localBlob?.digest === digest || getClient().blobs.findMountedStore(blobId)) return { phase: 'local' };
   if (download?.status === 'queued') {
     const cancelTransfer = (): void => getClient().blobs.cancelDownload(blobId);
     return { phase: 'downloading', transfer: { direction: 'download', fraction, cancelTransfer } };
@@ -77,7 +81,7 @@ export function useDownloadStatus({ blobId, digest }: BlobPointer): DownloadStat
 }
 
 /** The uploaded share of all of `pointers`, or null when none of them awaits an upload. */
-export function useUploadFraction(pointers: BlobPointer[]): number | null {
+function useUploadFraction(pointers: BlobPointer[]): number | null {
   useEffect(() => {
     const client = getClient();
     client.runInBackground(
@@ -98,4 +102,12 @@ export function useUploadFraction(pointers: BlobPointer[]): number | null {
     );
     return totalBytes === 0 ? 0 : 1 - remainingBytes / totalBytes;
   });
+}
+
+/** The upload of some of a pending message's attachments. Cancelling it stops the whole message. */
+export function useMessageUpload({ id, sendState }: Message, attachments: Attachment[]): Transfer | null {
+  const fraction = useUploadFraction(sendState === 'pending' ? attachments.map(({ blob }) => blob) : []);
+  if (fraction === null) return null;
+  const cancelTransfer = (): void => void cancelMessageUpload(getClient(), id).catch(showErrorToast);
+  return { direction: 'upload', fraction, cancelTransfer };
 }

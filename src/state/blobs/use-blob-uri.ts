@@ -1,7 +1,9 @@
 import type { BlobPointer } from '@protocol/blob-pointer';
 import { SECOND_MS } from '@protocol/limits';
 import { QueryClient, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import type { Unsubscribe } from '@/lib/async/event-channel';
+import type { MountedBlobStore } from '@/lib/blobs/blob-client';
 import { localBlobs } from '@/lib/blobs/local-blobs';
 import type { Client } from '@/lib/client/client';
 import type { TemporaryFile, TemporaryFileOptions } from '@/platform/files/temporary-file-types';
@@ -42,6 +44,13 @@ export function bindDecryptedFiles({ socket, events }: Client): Unsubscribe {
   );
 }
 
+/** Lets tiles, the viewer and saving read from `store`. Unmounting deletes its decrypted files and cached keys. */
+export function mountBlobStore(store: MountedBlobStore): Unsubscribe {
+  return combineCleanups(getClient().blobs.mountStore(store), () =>
+    decryptedFiles.removeQueries({ predicate: ({ meta }) => meta?.mountedStore === store }),
+  );
+}
+
 async function decryptToFile(
   pointer: BlobPointer,
   options: TemporaryFileOptions,
@@ -58,9 +67,13 @@ export function useBlobUri(
   pointer: BlobPointer | null | undefined,
   options: TemporaryFileOptions,
 ): UseQueryResult<string> {
+  const blobId = pointer?.blobId;
+  // Remembered, since a store may forget its blobs before it is unmounted.
+  const mountedStore = useMemo(() => blobId && getClient().blobs.findMountedStore(blobId), [blobId]);
   return useQuery(
     {
       queryKey: [pointer, options],
+      meta: { mountedStore },
       queryFn: pointer ? ({ signal }) => decryptToFile(pointer, options, signal) : skipToken,
       select: (file: TemporaryFile) => file.uri,
     },
