@@ -46,7 +46,7 @@ function ChatViewer({ initialItem, origin, onClose }: ChatViewerProps): ReactNod
       title={senderId === getClient().userId ? 'You' : (sender?.displayName ?? '')}
       subtitle={formatSubtitle(current, now)}
       actions={listMediaActions(current, origin)}
-      onSelect={setSelected}
+      onSelect={(item) => setSelected(item)}
       onClose={onClose}
     />
   );
