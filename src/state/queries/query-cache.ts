@@ -1,6 +1,7 @@
 import { KIB, SECOND_MS } from '@protocol/limits';
 import { queriesInvalidatedEvent } from '@protocol/sync';
 import { dehydrate, focusManager, hydrate, type DehydratedState } from '@tanstack/react-query';
+import { z } from 'zod';
 import type { Unsubscribe } from '@/lib/async/event-channel';
 import type { Client } from '@/lib/client/client';
 import { isAppFocused$ } from '../app-focus';
@@ -11,10 +12,22 @@ const STORAGE_KEY = 'queryCache';
 // In a browser this shares localStorage's few megabytes with drafts and the outbox queue.
 const MAX_CACHE_CHARACTERS = 400 * KIB;
 const SAVE_DELAY_MS = SECOND_MS / 2;
+const MAX_SAVED_PAGES = 3;
+
+const infiniteDataSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
+
+/** A list that was scrolled far would otherwise exceed the size limit, and not be saved at all. */
+function keepFirstPages(data: unknown): unknown {
+  const paged = infiniteDataSchema.safeParse(data).data;
+  return paged
+    ? { pages: paged.pages.slice(0, MAX_SAVED_PAGES), pageParams: paged.pageParams.slice(0, MAX_SAVED_PAGES) }
+    : data;
+}
 
 /** The most recently fetched responses that fit the size limit. */
 function serializeCache(): DehydratedState {
   const { queries } = dehydrate(queryClient, {
+    serializeData: keepFirstPages,
     shouldDehydrateQuery: ({ state }) => state.data !== undefined,
   });
   let remainingCharacters = MAX_CACHE_CHARACTERS;
