@@ -1,0 +1,109 @@
+import { SECOND_MS } from '@protocol/limits';
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { SIZES } from '@/constants/layout';
+import type { ColorName } from '@/constants/theme';
+import { formatDuration } from '@/lib/text/quantity-labels';
+
+const STEP_MS = 5 * SECOND_MS;
+const THUMB_SIZE = 14;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** By key or accessibility action. */
+const SEEK_OFFSETS_MS: Record<string, number> = {
+  increment: STEP_MS,
+  ArrowRight: STEP_MS,
+  ArrowUp: STEP_MS,
+  End: Infinity,
+  decrement: -STEP_MS,
+  ArrowLeft: -STEP_MS,
+  ArrowDown: -STEP_MS,
+  Home: -Infinity,
+};
+
+interface SeekBarProps {
+  positionMs: number;
+  durationMs: number;
+  color: ColorName;
+  onSeek(positionMs: number): void;
+}
+
+export function SeekBar({ positionMs, durationMs, color, onSeek }: SeekBarProps): ReactNode {
+  const [width, setWidth] = useState(0);
+  const [dragPositionMs, setDragPositionMs] = useState<number | null>(null);
+  const leftEdgeX = useRef(0);
+  const clampPosition = (unclampedMs: number): number => Math.min(durationMs, Math.max(0, unclampedMs));
+  const shownPositionMs = clampPosition(dragPositionMs ?? positionMs);
+
+  function getPointerPosition({ nativeEvent }: GestureResponderEvent): number {
+    return clampPosition(((nativeEvent.pageX - leftEdgeX.current) / width) * durationMs);
+  }
+
+  function startDrag(event: GestureResponderEvent): void {
+    leftEdgeX.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    setDragPositionMs(getPointerPosition(event));
+  }
+
+  function endDrag(event: GestureResponderEvent): void {
+    setDragPositionMs(null);
+    onSeek(getPointerPosition(event));
+  }
+
+  function seekByCommand(command: string): void {
+    onSeek(clampPosition(positionMs + (SEEK_OFFSETS_MS[command] ?? 0)));
+  }
+
+  function handleKeyDown(event: { key: string; preventDefault(): void }): void {
+    if (!(event.key in SEEK_OFFSETS_MS)) return;
+    event.preventDefault();
+    seekByCommand(event.key);
+  }
+
+  const fraction = durationMs > 0 ? shownPositionMs / durationMs : 0;
+  return (
+    <View
+      accessible
+      focusable
+      role="slider"
+      aria-label="Position in voice note"
+      aria-valuemin={0}
+      aria-valuemax={Math.round(durationMs / SECOND_MS)}
+      aria-valuenow={Math.round(shownPositionMs / SECOND_MS)}
+      aria-valuetext={`${formatDuration(shownPositionMs)} of ${formatDuration(durationMs)}`}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => seekByCommand(nativeEvent.actionName)}
+      {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => width > 0}
+      onResponderGrant={startDrag}
+      onResponderMove={(event) => setDragPositionMs(getPointerPosition(event))}
+      onResponderRelease={endDrag}
+      onResponderTerminate={() => setDragPositionMs(null)}
+      style={styles.bar}
+    >
+      <View style={[styles.track(color), { flexGrow: fraction }]} />
+      <View style={styles.thumb(color)} />
+      <View style={[styles.track(color), styles.remainingTrack, { flexGrow: 1 - fraction }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  bar: { flex: 1, height: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', cursor: 'pointer' },
+  // The parts take no pointer events, so that `locationX` is relative to the whole bar.
+  track: (color: ColorName) => ({
+    height: 4,
+    borderRadius: 2,
+    pointerEvents: 'none',
+    backgroundColor: theme.colors[color],
+  }),
+  remainingTrack: { opacity: 0.35 },
+  thumb: (color: ColorName) => ({
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginHorizontal: -2,
+    borderRadius: THUMB_SIZE / 2,
+    pointerEvents: 'none',
+    backgroundColor: theme.colors[color],
+  }),
+}));
