@@ -14,7 +14,7 @@ export interface PreparedAttachment extends Omit<Attachment, 'blob' | 'thumbnail
 }
 
 export async function storeImage(
-  blobs: BlobClient,
+  blobs: Pick<BlobClient, 'createBlob'>,
   { source, ...fields }: PreparedImage,
 ): Promise<ImagePointer> {
   return { ...fields, blob: await blobs.createBlob(source) };
@@ -22,7 +22,7 @@ export async function storeImage(
 
 /** Encrypts the attachment and its thumbnail into local blobs. */
 export async function storeAttachment(
-  blobs: BlobClient,
+  blobs: Pick<BlobClient, 'createBlob'>,
   { source, thumbnail, ...fields }: PreparedAttachment,
   options?: TransferOptions,
 ): Promise<Attachment> {
