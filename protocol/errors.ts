@@ -58,6 +58,7 @@ export const ERRORS = defineErrors({
   notFound: [404, "We couldn't find that."],
   tooLarge: [413, "That's too large to send."],
   rateLimited: [429, "You're doing that too often. Wait a moment and try again."],
+  unavailable: [503, 'Fernline is unavailable for a moment. Try again.'],
   internal: [500, 'Something went wrong on our side. Try again.'],
 });
 

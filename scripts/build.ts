@@ -3,24 +3,10 @@ import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
-import { build } from 'esbuild';
+import { bundleServerEntries } from './bundle-server';
 
 const WEB_DIRECTORY = 'dist/web';
 const COMPRESSIBLE_FILE = /\.(css|html|js|json|ttf|wasm)$/;
-
-async function bundleServer(): Promise<void> {
-  await build({
-    entryPoints: ['server/main.ts', 'server/moderate.ts'],
-    outdir: 'dist/server',
-    outExtension: { '.js': '.mjs' },
-    bundle: true,
-    packages: 'external',
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    sourcemap: true,
-  });
-}
 
 async function precompressWebFiles(): Promise<void> {
   const fileNames = (await readdir(WEB_DIRECTORY, { recursive: true })).filter((name) =>
@@ -36,7 +22,7 @@ async function precompressWebFiles(): Promise<void> {
 
 async function buildRelease(): Promise<void> {
   await rm('dist', { recursive: true, force: true });
-  await bundleServer();
+  await bundleServerEntries(['server/main.ts', 'server/moderate.ts'], 'dist/server');
   const exportArguments = [
     require.resolve('expo/bin/cli'),
     'export',

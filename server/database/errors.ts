@@ -7,3 +7,15 @@ export function isUniqueViolation(error: unknown, constraintName: string): boole
     error instanceof DatabaseError && error.code === UNIQUE_VIOLATION && error.constraint === constraintName
   );
 }
+
+// SQLSTATE classes 08 (connection exception) and 57P (shutdown), then Node's socket errors.
+const OUTAGE_CODE = /^(08|57P|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)/;
+// pg reports these without a code.
+const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;
+
+export function isDatabaseOutage(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    ('code' in error ? OUTAGE_CODE.test(String(error.code)) : OUTAGE_MESSAGE.test(error.message))
+  );
+}

@@ -1,6 +1,7 @@
 import { ApiError, ERRORS, type ErrorBody } from '@protocol/errors';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
+import { isDatabaseOutage } from '../database/errors';
 
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const result = schema.safeParse(input);
@@ -24,5 +25,5 @@ export function toErrorBody(error: unknown, logger: Logger): ErrorBody {
   if (status === ERRORS.tooLarge.status) return ERRORS.tooLarge;
   if (status !== null) return { ...ERRORS.invalidInput, status };
   logger.error({ err: error }, 'request failed');
-  return ERRORS.internal;
+  return isDatabaseOutage(error) ? ERRORS.unavailable : ERRORS.internal;
 }

@@ -10,7 +10,7 @@ export class NetworkProxy {
   private readonly deviceSockets = new Set<Socket>();
   private mode: 'online' | 'offline' | 'droppingResponses' | 'holdingRequests' = 'online';
 
-  private constructor(private readonly targetPort: number) {}
+  private constructor(public targetPort: number) {}
 
   static async start(targetPort: number) {
     const proxy = new NetworkProxy(targetPort);
@@ -38,6 +38,7 @@ export class NetworkProxy {
 
   /** Delays what the device sends until `goOnline`. */
   holdRequests() {
+    this.goOnline();
     this.mode = 'holdingRequests';
     for (const socket of this.deviceSockets) socket.pause();
   }

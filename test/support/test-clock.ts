@@ -23,6 +23,12 @@ export class TestClock implements Clock {
     return () => this.removeTimer(timer);
   }
 
+  /** Sets the clock wrong, as a user can. Timers keep their remaining delays. */
+  setOffset(offsetMs: number) {
+    for (const timer of this.timers) timer.dueAt += offsetMs - this.offsetMs;
+    this.offsetMs = offsetMs;
+  }
+
   /** Fires each timer that the jump makes due once, in order, and waits for it. */
   async advanceBy(durationMs: number) {
     this.offsetMs += durationMs;

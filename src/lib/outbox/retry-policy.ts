@@ -11,6 +11,8 @@ import type { OutboxItem } from './outbox-items';
 
 const BASE_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+// These say nothing about the item, so it stays pending.
+const CONNECTIVITY_ERRORS = [ERRORS.offline, ERRORS.unavailable, ERRORS.unauthorized];
 
 export type RetryDecision =
   { action: 'retry'; delayMs: number; failedAttemptCount: number } | { action: 'fail'; error: ErrorBody };
@@ -28,7 +30,7 @@ export function decideRetry(
     const delayMs = rateLimitDetailsSchema.safeParse(error.details).data?.retryAfterMs ?? MAX_RETRY_DELAY_MS;
     return { action: 'retry', delayMs, failedAttemptCount };
   }
-  if (matchesError(error, ERRORS.offline) || matchesError(error, ERRORS.unauthorized)) {
+  if (CONNECTIVITY_ERRORS.some((expected) => matchesError(error, expected))) {
     return { action: 'retry', delayMs: BASE_RETRY_DELAY_MS, failedAttemptCount };
   }
 

@@ -1,0 +1,78 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { chmod, mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { waitUntil } from '../support/wait-until';
+
+const runProgram = promisify(execFile);
+
+async function findFreePort() {
+  const server = createServer();
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
+
+async function runPostgresProgram(name: string, parameters: string[]) {
+  const program = join((await runProgram('pg_config', ['--bindir'])).stdout.trim(), name);
+  // PostgreSQL refuses to run as root.
+  const [command, ...prefix] =
+    process.getuid() === 0 ? ['runuser', '--user', 'postgres', '--', program] : [program];
+  await runProgram(command, [...prefix, ...parameters], { cwd: '/' });
+}
+
+export async function startPostgres() {
+  const parentDirectory = await mkdtemp(join(tmpdir(), 'fernline-postgres-'));
+  await chmod(parentDirectory, 0o777);
+  const dataOption = `--pgdata=${join(parentDirectory, 'data')}`;
+  const port = await findFreePort();
+  const serverOptions = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=`;
+
+  const postgres = {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    start: () =>
+      runPostgresProgram('pg_ctl', [
+        dataOption,
+        '--wait',
+        `--log=${parentDirectory}/log`,
+        '--options',
+        serverOptions,
+        'start',
+      ]),
+    /** Stops without a checkpoint, so the next start runs crash recovery. */
+    crash: () => runPostgresProgram('pg_ctl', [dataOption, '--mode=immediate', 'stop']),
+    async close() {
+      await postgres.crash();
+      await rm(parentDirectory, { recursive: true });
+    },
+  };
+  await runPostgresProgram('initdb', [
+    dataOption,
+    '--username=postgres',
+    '--auth=trust',
+    '--encoding=UTF8',
+    '--locale=C.UTF-8',
+    '--no-sync',
+  ]);
+  await postgres.start();
+  return postgres;
+}
+
+export async function startRedis() {
+  const port = await findFreePort();
+  const child = spawn('redis-server', ['--bind', '127.0.0.1', '--port', String(port), '--save', '']);
+  let output = '';
+  child.stdout.on('data', (chunk) => (output += chunk));
+  await waitUntil(() => output.includes('Ready to accept connections'), 'Redis to start');
+  return {
+    url: `redis://127.0.0.1:${port}`,
+    async close() {
+      child.kill();
+      await once(child, 'exit');
+    },
+  };
+}
