@@ -3,6 +3,9 @@ const path = require('node:path');
 const APP_ID = process.env.APP_ID ?? 'app.fernline';
 const GOOGLE_IOS_CLIENT_ID = process.env.GOOGLE_IOS_CLIENT_ID;
 
+const cameraPermission = 'Fernline uses the camera for photos, videos and video calls.';
+const microphonePermission = 'Fernline uses the microphone for voice notes, videos and calls.';
+const photosPermission = 'Fernline uses your photos so that you can send and save them.';
 const faceIDPermission = 'Fernline uses Face ID to unlock your vault.';
 
 /** @param {import('expo/config').ConfigContext} context */
@@ -45,10 +48,13 @@ module.exports = function createAppConfig({ projectRoot }) {
         },
       ],
       'expo-apple-authentication',
+      ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
       'expo-image',
+      ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
       [
         'expo-media-library',
         {
+          photosPermission,
           savePhotosPermission: 'Fernline saves the photos and videos you choose to your library.',
           granularPermissions: [],
         },

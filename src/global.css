@@ -8,3 +8,12 @@
   scrollbar-width: thin;
   scrollbar-color: #8886 transparent;
 }
+
+/* On a touch screen, a long-press on a message opens its menu instead of selecting text. */
+@media (pointer: coarse) {
+  article {
+    -webkit-touch-callout: none;
+    -webkit-user-select: none;
+    user-select: none;
+  }
+}

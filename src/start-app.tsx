@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot, SplashScreen } from 'expo-router';
 import { ctx } from 'expo-router/_ctx';
 import type { ReactNode } from 'react';
+import { enableKeyboardNavigation } from './platform/keyboard-navigation';
 import { ServicesContext, type AppServices } from './state/services';
 import { startSession } from './state/session/startup';
 
@@ -17,6 +18,7 @@ export function startApp(services: AppServices): void {
     );
   }
 
+  enableKeyboardNavigation();
   void SplashScreen.preventAutoHideAsync();
   void startSession(services);
   registerRootComponent(App);

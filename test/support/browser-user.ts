@@ -7,7 +7,7 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
 // Chromium itself logs every refused request and failed connection, which tests cause on purpose.
-const BROWSER_NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+const BROWSER_NETWORK_LOG = /^(Failed to load resource|WebSocket connection to|Access to fetch at)/;
 
 /** One person in a browser context of their own, with their own network link. */
 export class BrowserUser {

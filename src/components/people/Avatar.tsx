@@ -1,6 +1,6 @@
 import type { BlobPointer } from '@protocol/blob-pointer';
 import type { Conversation } from '@protocol/conversations';
-import { MIB } from '@protocol/limits';
+import { MEDIA_LIMITS } from '@protocol/media';
 import type { Profile } from '@protocol/users';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
@@ -14,8 +14,6 @@ import { Text } from '../primitives/Text';
 
 // Image decoders go by content, so the declared type need not be exact.
 const AVATAR_FILE = { fileName: 'avatar.jpg', mimeType: 'image/jpeg' };
-// Avatars download without a tap, so someone else's must not be able to cost much.
-const MAX_AVATAR_BYTES = 2 * MIB;
 const IMAGE_STYLE = { width: '100%', height: '100%' } as const;
 
 interface AvatarProps {
@@ -33,7 +31,10 @@ function getAvatarColor(id: string): string | undefined {
 }
 
 export function Avatar({ id, name, image, shape, size = SIZES.avatar }: AvatarProps): ReactNode {
-  const { data: uri } = useBlobUri(image && image.size <= MAX_AVATAR_BYTES ? image : null, AVATAR_FILE);
+  const { data: uri } = useBlobUri(
+    image && image.size <= MEDIA_LIMITS.avatarBytes ? image : null,
+    AVATAR_FILE,
+  );
   const [initial = ''] = splitGraphemes(name.trim().toUpperCase());
   return (
     <View

@@ -32,6 +32,7 @@ export function createMenuTriggerProps(openMenu: (anchor: Anchor) => unknown): M
     },
     onContextMenu(event) {
       event.preventDefault();
+      event.stopPropagation();
       // Mobile browsers also fire this for a long-press, which has opened the menu already.
       const isTouch = 'pointerType' in event.nativeEvent && event.nativeEvent.pointerType === 'touch';
       if (!isTouch) openMenu(getPressAnchor(event));

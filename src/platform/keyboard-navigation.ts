@@ -1,0 +1,2 @@
+/** Phones handle hardware keyboards for every accessibility role by themselves. */
+export function enableKeyboardNavigation(): void {}
