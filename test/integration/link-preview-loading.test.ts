@@ -104,7 +104,7 @@ test('a site that does not answer times out', async ({ alice, site }) => {
   site.holdResponses();
   const result = loadPreview(alice, site.addPage('/page', { title: 'Title' }));
   await expect.poll(() => site.requests).toHaveLength(1);
-  await alice.clock.advanceTime(LINK_PREVIEW_LIMITS.timeoutMs);
+  await alice.clock.advanceBy(LINK_PREVIEW_LIMITS.timeoutMs);
   expect(await result).toEqual(UNAVAILABLE);
 });
 

@@ -92,7 +92,7 @@ describe('with 127.0.0.1 allowed', () => {
     );
     const resource = fetchThroughRelay(relayUser, url);
     await expect.poll(() => site.requests).toHaveLength(1);
-    await permissiveServer.clock.advanceTime(LINK_PREVIEW_LIMITS.timeoutMs);
+    await permissiveServer.clock.advanceBy(LINK_PREVIEW_LIMITS.timeoutMs);
     expect(await resource).toBeNull();
   });
 

@@ -147,7 +147,7 @@ test('a dismissed card stays dismissed while the text around its link changes', 
 
 test('the prefixes of a link that is being typed are not fetched', async ({ alice, draft, site, url }) => {
   for (const text of [url.slice(0, -2), url.slice(0, -1), url]) draft.setText(text);
-  await alice.clock.advanceTime(TYPING_DEBOUNCE_MS);
+  await alice.clock.advanceBy(TYPING_DEBOUNCE_MS);
   await expect.poll(() => draft.card?.status).toBe('ready');
   expect(site.requests.map((request) => request.url)).toEqual(['/lake', '/lake.png']);
 });
