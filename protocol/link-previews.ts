@@ -14,6 +14,9 @@ export const LINK_PREVIEW_LIMITS = {
   descriptionLength: 300,
 } as const;
 
+/** Further links in one text stay plain, since each link is a view of its own. */
+export const MAX_LINKS_PER_TEXT = 500;
+
 export const PREVIEW_ACCEPT_HEADER = 'text/html,application/xhtml+xml,image/*;q=0.9';
 export const PREVIEW_USER_AGENT = 'Mozilla/5.0 (compatible; LinkPreviewBot/1.0)';
 

@@ -1,3 +1,4 @@
+import { MAX_LINKS_PER_TEXT } from '@protocol/link-previews';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import linkCases from '../../../test/fixtures/link-cases.json';
@@ -61,6 +62,10 @@ test('an accented host is shown as typed', () => {
 
 test('a host that mixes scripts is shown in Punycode', () => {
   expect(findLinks('https://ex\u0430mple.org/größe')[0].label).toBe('https://xn--exmple-4nf.org/größe');
+});
+
+test('links past the limit stay plain text', () => {
+  expect(findLinks('example.org '.repeat(MAX_LINKS_PER_TEXT + 1))).toHaveLength(MAX_LINKS_PER_TEXT);
 });
 
 test('links are ordered, disjoint and always http or https', () => {

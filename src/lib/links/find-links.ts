@@ -1,3 +1,4 @@
+import { MAX_LINKS_PER_TEXT } from '@protocol/link-previews';
 import { LinkifyIt, type Match } from 'linkify-it';
 import topLevelDomains from 'tlds';
 import { toDisplayHostname } from './display-host';
@@ -63,7 +64,10 @@ export function findLinks(text: string): FoundLink[] {
   if (!POSSIBLE_LINK.test(text) || DIRECTION_OVERRIDE.test(text)) return [];
   // Spaces of equal length keep every offset valid.
   const maskedText = text.replace(EXTRA_DELIMITER, (delimiter) => ' '.repeat(delimiter.length));
-  return (linkifier.match(maskedText) ?? []).map(toFoundLink).filter((link) => link !== null);
+  return (linkifier.match(maskedText) ?? [])
+    .slice(0, MAX_LINKS_PER_TEXT)
+    .map(toFoundLink)
+    .filter((link) => link !== null);
 }
 
 export function containsLink(text: string, url: string): boolean {

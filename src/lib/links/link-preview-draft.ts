@@ -1,5 +1,5 @@
-import type { LinkPreview } from '@protocol/message-content';
 import type { CancelTimer } from '@protocol/clock';
+import { listContentBlobIds, type LinkPreview } from '@protocol/message-content';
 import { EventChannel } from '../async/event-channel';
 import type { Client } from '../client/client';
 import { attachLinkPreview } from './link-preview-edits';
@@ -53,7 +53,13 @@ export class LinkPreviewDraft {
   dismissCard(): void {
     this.request?.cancelDebounce?.();
     this.request?.controller.abort();
+    const blobIds = this.listBlobIds();
     this.detachRequest();
+    this.client.runInBackground(this.client.blobs.releaseBlobs(blobIds));
+  }
+
+  listBlobIds(): string[] {
+    return this.card?.status === 'ready' ? listContentBlobIds({ linkPreview: this.card.preview }) : [];
   }
 
   loadThroughRelay(): void {

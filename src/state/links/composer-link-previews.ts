@@ -1,11 +1,15 @@
 import { useValue } from '@legendapp/state/react';
 import { useEffect, useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
+import type { Unsubscribe } from '@/lib/async/event-channel';
+import type { Client } from '@/lib/client/client';
 import { LinkPreviewDraft, type DraftCard, type SendWithCard } from '@/lib/links/link-preview-draft';
 import { editMessageText } from '@/lib/links/link-preview-edits';
 import { LinkPreviewLoader } from '@/lib/links/link-preview-loader';
 import type { Message } from '@/lib/storage/stored-message';
+import { createPreviewImage } from '../attachments/create-attachment';
 import { getClient } from '../session/session-state';
+import { combineCleanups } from '../session/store-binding';
 import { listAppUrls } from './app-urls';
 import { linkPreviewPreferences$ } from './link-preview-preferences';
 
@@ -17,7 +21,7 @@ function createLoader(): LinkPreviewLoader {
     isBrowser: Platform.OS === 'web',
     appUrls: listAppUrls(),
     getPreferences: () => linkPreviewPreferences$.peek(),
-    createImage: async () => null,
+    createImage: createPreviewImage,
   });
 }
 
@@ -27,9 +31,12 @@ export function getLinkPreviewDraft(conversationId: string): LinkPreviewDraft {
   return draft;
 }
 
-export function clearLinkPreviewDrafts(): void {
-  for (const draft of drafts.values()) draft.dismissCard();
-  drafts.clear();
+export function bindLinkPreviewDrafts(client: Client): Unsubscribe {
+  return combineCleanups(
+    client.blobs.addHolder(() => [...drafts.values()].flatMap((draft) => draft.listBlobIds())),
+    () => drafts.forEach((draft) => draft.dismissCard()),
+    () => drafts.clear(),
+  );
 }
 
 /** The card for the first link in a composer's `text`. */
