@@ -4,6 +4,7 @@ import { ApiError, ERRORS } from '@protocol/errors';
 import {
   entryPayloadSchema,
   messageContentSchema,
+  messageTextSchema,
   type ChangePayload,
   type MessageContent,
 } from '@protocol/message-content';
@@ -29,6 +30,11 @@ function validateOutgoing<Schema extends z.ZodType>(
     ...ERRORS.invalidInput,
     message: result.error.issues[0]?.message ?? ERRORS.invalidInput.message,
   });
+}
+
+/** Throws an `ApiError` that names the limit when `text` exceeds it. */
+export function validateMessageText(text: string): void {
+  validateOutgoing(messageTextSchema, text);
 }
 
 /** Queues a message as part of a larger transaction, and returns its id. */
@@ -80,6 +86,23 @@ export function deleteMessagesForMe(core: ClientCore, messageIds: string[]): Pro
   });
 }
 
+async function queueChange(
+  core: ClientCore,
+  transaction: StoreTransaction,
+  message: Message,
+  payload: ChangePayload,
+): Promise<void> {
+  if (payload.kind === 'delete' && message.sendState !== 'sent') {
+    await withdrawUnsentMessage(transaction, message);
+    await hideMessages(transaction, [message.id]);
+    return;
+  }
+  const change = { id: generateId(), payload, createdAt: core.serverTime.now() };
+  transaction.putMessage({ ...message, pendingChanges: [...(message.pendingChanges ?? []), change] });
+  // The changes of a failed message are queued when it is retried.
+  if (message.sendState !== 'failed') await enqueueChange(transaction, message, change.id, payload);
+}
+
 /** Edits, reacts to or deletes a message for everyone. It shows at once, and is undone if the server refuses. */
 export function changeMessage(core: ClientCore, messageId: string, payload: ChangePayload): Promise<void> {
   return core.store.runTransaction(async (transaction) => {
@@ -87,15 +110,16 @@ export function changeMessage(core: ClientCore, messageId: string, payload: Chan
     const message = await transaction.getMessage(messageId);
     if (!message || (message.body.type !== 'content' && payload.kind !== 'delete'))
       throw new ApiError(ENTRY_ERRORS.targetNotFound);
+    await queueChange(core, transaction, message, payload);
+  });
+}
 
-    if (payload.kind === 'delete' && message.sendState !== 'sent') {
-      await withdrawUnsentMessage(transaction, message);
-      await hideMessages(transaction, [messageId]);
-      return;
+export function deleteMessagesForEveryone(core: ClientCore, messageIds: string[]): Promise<void> {
+  return core.store.runTransaction(async (transaction) => {
+    await transaction.prefetchRows([], messageIds);
+    for (const messageId of messageIds) {
+      const message = await transaction.getMessage(messageId);
+      if (message) await queueChange(core, transaction, message, { kind: 'delete' });
     }
-    const change = { id: generateId(), payload, createdAt: core.serverTime.now() };
-    transaction.putMessage({ ...message, pendingChanges: [...(message.pendingChanges ?? []), change] });
-    // The changes of a failed message are queued when it is retried.
-    if (message.sendState !== 'failed') await enqueueChange(transaction, message, change.id, payload);
   });
 }

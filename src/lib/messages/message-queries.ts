@@ -1,7 +1,13 @@
+import type { Conversation } from '@protocol/conversations';
 import type { ClientCore } from '../client/client-core';
+import { getUnreadBoundarySeq } from '../conversations/conversation-status';
+import { accountStates } from '../conversations/stored-conversations';
+import { SINGLETON_ID } from '../storage/collection';
 import type { SqlValue } from '../storage/sql-database';
-import type { Message } from '../storage/stored-message';
+import { getSortKeyOfSeq, type Message } from '../storage/stored-message';
 import { applyPendingChanges } from './message-changes';
+
+const SQL_NO_LIMIT = -1;
 
 /** Messages as the user sees them. `condition` is the SQL after `where`. */
 export async function queryMessages(
@@ -29,4 +35,46 @@ export async function loadMessagesBefore(
 ): Promise<Message[]> {
   const condition = 'conversation_id = ? and sort_key < ? order by sort_key desc limit ?';
   return (await queryMessages(core, condition, [conversationId, sortKey, limit])).reverse();
+}
+
+/** The first `limit` messages from `sortKey` on, oldest first. */
+export function loadMessagesFrom(
+  core: ClientCore,
+  conversationId: string,
+  sortKey: number,
+  limit = SQL_NO_LIMIT,
+): Promise<Message[]> {
+  return queryMessages(core, 'conversation_id = ? and sort_key >= ? order by sort_key limit ?', [
+    conversationId,
+    sortKey,
+    limit,
+  ]);
+}
+
+/** Undefined when `messageId` is unknown, or belongs to another conversation. */
+export async function loadConversationMessage(
+  core: ClientCore,
+  conversationId: string,
+  messageId: string,
+): Promise<Message | undefined> {
+  const [message] = await loadMessages(core, [messageId]);
+  return message?.conversationId === conversationId ? message : undefined;
+}
+
+export async function findFirstUnreadMessage(
+  core: ClientCore,
+  conversation: Conversation,
+): Promise<Message | undefined> {
+  const account = await core.store.getRecord(accountStates, SINGLETON_ID);
+  const [message] = await queryMessages(
+    core,
+    `conversation_id = ? and sort_key > ? and category = 'message'
+     and sender_id not in (select value from json_each(?)) order by sort_key limit 1`,
+    [
+      conversation.id,
+      getSortKeyOfSeq(getUnreadBoundarySeq(conversation)),
+      JSON.stringify([core.userId, ...(account?.blockedUserIds ?? [])]),
+    ],
+  );
+  return message;
 }

@@ -1,33 +1,74 @@
+import { useValue } from '@legendapp/state/react';
+import type { Conversation } from '@protocol/conversations';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { OfflineBanner } from '@/components/layout/OfflineBanner';
 import { Screen } from '@/components/layout/Screen';
 import { getConversationTitle } from '@/lib/conversations/conversation-status';
 import { useConversation } from '@/state/chats';
+import {
+  ConversationState,
+  ConversationStateContext,
+  useConversationState,
+} from '@/state/conversation/conversation-state';
 import { ChatNotFound } from './ChatNotFound';
-import { Composer } from './Composer';
-import { ConversationHeader } from './ConversationHeader';
-import { MessageList } from './MessageList';
+import { Composer } from './composer/Composer';
+import { ReadOnlyBar } from './composer/ReadOnlyBar';
+import { ConversationHeader } from './header/ConversationHeader';
+import { SearchHeader } from './header/SearchHeader';
+import { SelectionHeader } from './header/SelectionHeader';
+import { TimelineView } from './list/TimelineView';
+import { DeletePromptProvider } from './menu/delete-prompt';
+import { useCancelKey } from './use-cancel-key';
 
 const FILL_STYLE = { flex: 1 };
 
+function ActiveHeader({ conversation }: { conversation: Conversation }): ReactNode {
+  const { selectedIds$, searchQuery$ } = useConversationState();
+  const isSelecting = useValue(() => selectedIds$.get().length > 0);
+  const isSearching = useValue(() => searchQuery$.get() !== null);
+  if (isSelecting) return <SelectionHeader />;
+  return isSearching ? <SearchHeader /> : <ConversationHeader conversation={conversation} />;
+}
+
+function OpenConversation({
+  conversation,
+  messageId,
+}: {
+  conversation: Conversation;
+  messageId?: string;
+}): ReactNode {
+  const [state] = useState(() => new ConversationState(conversation));
+  const readOnlyReason = useValue(() => state.getReadOnlyReason());
+  useCancelKey(state);
+  return (
+    <ConversationStateContext value={state}>
+      <DeletePromptProvider>
+        <Screen
+          title={getConversationTitle(conversation)}
+          header={<ActiveHeader conversation={conversation} />}
+          isFullWidth
+          hasBottomInset
+        >
+          <OfflineBanner />
+          <KeyboardAvoidingView behavior="padding" automaticOffset style={FILL_STYLE}>
+            <TimelineView messageId={messageId} />
+            {readOnlyReason ? (
+              <ReadOnlyBar conversation={conversation} reason={readOnlyReason} />
+            ) : (
+              <Composer />
+            )}
+          </KeyboardAvoidingView>
+        </Screen>
+      </DeletePromptProvider>
+    </ConversationStateContext>
+  );
+}
+
 export function ConversationScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, messageId } = useLocalSearchParams<{ id: string; messageId?: string }>();
   const conversation = useConversation(id);
   if (!conversation) return <ChatNotFound />;
-  return (
-    <Screen
-      title={getConversationTitle(conversation)}
-      header={<ConversationHeader conversation={conversation} />}
-      isFullWidth
-      hasBottomInset
-    >
-      <OfflineBanner />
-      <KeyboardAvoidingView key={id} behavior="padding" automaticOffset style={FILL_STYLE}>
-        <MessageList conversation={conversation} />
-        <Composer conversationId={id} />
-      </KeyboardAvoidingView>
-    </Screen>
-  );
+  return <OpenConversation key={id} conversation={conversation} messageId={messageId} />;
 }

@@ -1,0 +1,98 @@
+import {
+  LegendList,
+  type LegendListProps,
+  type LegendListRef,
+  type OnViewableItemsChangedInfo,
+} from '@legendapp/list/react-native';
+import { observablePrimitive } from '@legendapp/state';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { WindowSnapshot } from '@/lib/messages/message-window';
+import { findMessageRowIndex, type TimelineRow } from '@/lib/messages/timeline-rows';
+import { useConversationState } from '@/state/conversation/conversation-state';
+import { ConversationIntro } from './ConversationIntro';
+import { TimelineRowView } from './TimelineRowView';
+import { useTimelineRows } from './use-timeline-rows';
+import { ViewportObserver } from './ViewportObserver';
+
+const FILL_STYLE = { flex: 1 };
+const CONTENT_STYLE = { paddingBottom: 10 };
+const ESTIMATED_ROW_HEIGHT = 52;
+// Enough that a row's padding alone does not make it count as seen.
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 2 };
+// Dividers and collapsed rows can change their key or extent when a page loads.
+const POSITION_ANCHORING = {
+  data: true,
+  size: true,
+  shouldRestorePosition: ({ type }: TimelineRow) => type === 'bubble' || type === 'notice',
+};
+const CENTERED = { viewPosition: 0.5, viewPositionFallback: 'start' } as const;
+// Leaves the end of the last read message in view.
+const UNREAD_DIVIDER_OFFSET = 48;
+
+type InitialScrollProps = Pick<LegendListProps<TimelineRow>, 'initialScrollAtEnd' | 'initialScrollIndex'>;
+
+function getInitialScrollProps(rows: TimelineRow[], anchorId: string | null): InitialScrollProps {
+  const index = findMessageRowIndex(rows, anchorId);
+  if (index < 0) return { initialScrollAtEnd: true };
+  if (rows[index - 1]?.type === 'unread')
+    return { initialScrollIndex: { index: index - 1, viewPosition: 0, viewOffset: UNREAD_DIVIDER_OFFSET } };
+  return { initialScrollIndex: { index, ...CENTERED } };
+}
+
+/** Mount it anew for each `snapshot.generation`. */
+export function MessageList({ snapshot }: { snapshot: WindowSnapshot }): ReactNode {
+  const { timeline } = useConversationState();
+  const { hasOlder, hasNewer, anchorId } = snapshot;
+  const rows = useTimelineRows(snapshot);
+  const listRef = useRef<LegendListRef>(null);
+  const [initialScrollProps] = useState(() => getInitialScrollProps(rows, anchorId));
+  // An observable, so that scrolling does not re-render the list.
+  const [visibleKeys$] = useState(() => observablePrimitive<string[]>([]));
+  const [isPositioned, setIsPositioned] = useState(false);
+  // Without this, the last page of a long scroll would be followed like a new message.
+  const [hasReachedEnd, setHasReachedEnd] = useState(!hasNewer);
+
+  useEffect(
+    () =>
+      timeline.scrollRequested.addListener((messageId) => {
+        const index = findMessageRowIndex(rows, messageId);
+        if (index < 0) void listRef.current?.scrollToEnd({ animated: false });
+        else void listRef.current?.scrollToIndex({ index, animated: false, ...CENTERED });
+      }),
+    [timeline, rows],
+  );
+
+  function handleViewableItems({ viewableItems }: OnViewableItemsChangedInfo<TimelineRow>): void {
+    visibleKeys$.set(viewableItems.map(({ key }) => key));
+    if (hasNewer) setHasReachedEnd(false);
+    else if (viewableItems.at(-1)?.key === rows.at(-1)?.key) setHasReachedEnd(true);
+  }
+
+  return (
+    <View style={FILL_STYLE}>
+      <LegendList
+        ref={listRef}
+        data={rows}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={({ item }) => <TimelineRowView row={item} />}
+        ListHeaderComponent={hasOlder ? null : ConversationIntro}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        recycleItems={false}
+        alignItemsAtEnd
+        {...initialScrollProps}
+        maintainScrollAtEnd={hasReachedEnd && !hasNewer}
+        maintainVisibleContentPosition={POSITION_ANCHORING}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItems}
+        onReady={() => setIsPositioned(true)}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CONTENT_STYLE}
+        style={FILL_STYLE}
+      />
+      {isPositioned && <ViewportObserver rows={rows} hasNewer={hasNewer} visibleKeys$={visibleKeys$} />}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Copy from 'lucide-react-native/icons/copy';
+import Forward from 'lucide-react-native/icons/forward';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Reply from 'lucide-react-native/icons/reply';
+import Trash from 'lucide-react-native/icons/trash';
+import type { Anchor } from '@/components/popups/menu-trigger';
+import { showMenu, type MenuAction } from '@/components/popups/show-menu';
+import { QuickReactionRow } from '@/components/reactions/QuickReactionRow';
+import { canEditMessage } from '@/lib/messages/message-permissions';
+import { getMessageContent, type Message } from '@/lib/storage/stored-message';
+import { useConversationState, type ConversationState } from '@/state/conversation/conversation-state';
+import { getClient } from '@/state/session/session-state';
+import { copyMessages, forwardMessages } from './message-flows';
+import { useDeleteFlow } from './use-delete-flow';
+
+export const MESSAGE_MENU_LABEL = 'Message options';
+
+/** `attachmentIndex` is the pressed item of a set, which Reply then names. */
+export type OpenMessageMenu = (anchor: Anchor, attachmentIndex?: number) => Promise<void>;
+
+function listContentActions(
+  state: ConversationState,
+  message: Message,
+  attachmentIndex?: number,
+): MenuAction[] {
+  const content = getMessageContent(message);
+  if (!content) return [];
+  const { text } = content;
+  const isWritable = !state.getReadOnlyReason();
+  const actions: MenuAction[] = [];
+  if (isWritable)
+    actions.push({
+      label: 'Reply',
+      icon: Reply,
+      onSelect: () => state.startReply({ messageId: message.id, attachmentIndex }),
+    });
+  actions.push({ label: 'Forward', icon: Forward, onSelect: () => forwardMessages([message]) });
+  if (text !== '') actions.push({ label: 'Copy', icon: Copy, onSelect: () => copyMessages([message]) });
+  if (isWritable && canEditMessage(getClient(), message))
+    actions.push({ label: 'Edit', icon: Pencil, onSelect: () => state.edit$.set({ message, text }) });
+  return actions;
+}
+
+export function useMessageMenu(message: Message): OpenMessageMenu {
+  const state = useConversationState();
+  const confirmAndDelete = useDeleteFlow();
+  return (anchor, attachmentIndex) => {
+    const canReact = message.body.type === 'content' && !state.getReadOnlyReason();
+    return showMenu({
+      label: MESSAGE_MENU_LABEL,
+      anchor,
+      renderHeader: (close) => canReact && <QuickReactionRow message={message} close={close} />,
+      actions: [
+        ...listContentActions(state, message, attachmentIndex),
+        { label: 'Select', icon: CircleCheck, onSelect: () => state.toggleSelection(message.id) },
+        { label: 'Delete', icon: Trash, isDestructive: true, onSelect: () => confirmAndDelete([message]) },
+      ],
+    });
+  };
+}
