@@ -1,5 +1,5 @@
-import type { Attachment } from '@protocol/message-content';
-import { getDisplayKind } from '../attachments/attachment-kind';
+import type { Attachment, MessageContent } from '@protocol/message-content';
+import { getDisplayKind, isVisualMedia } from '../attachments/attachment-kind';
 import { getMessageContent, type Message } from '../storage/stored-message';
 import { formatDuration } from '../text/quantity-labels';
 import { truncateText } from '../text/truncate-text';
@@ -45,15 +45,22 @@ export function getLeadAttachment(message: Message, attachmentIndex = 0): Attach
   return getMessageContent(message)?.attachments?.[attachmentIndex];
 }
 
-/** One line of plain text for a chat row, a quote or a notification. `attachmentIndex` names one item of a set. */
-export function describeMessage({ body }: Message, { attachmentIndex = -1 } = {}): string {
-  if (body.type === 'notice') return '';
-  if (body.type !== 'content') return PLACEHOLDER_TEXTS[body.type];
+export function describeContent({ text, attachments = [] }: MessageContent): string {
+  return toSnippet(text || describeAttachments(attachments));
+}
 
-  const { text, attachments = [] } = body.content;
-  const namedAttachment = attachments.length > 1 ? attachments[attachmentIndex] : undefined;
-  const description = namedAttachment
-    ? `${describeAttachment(namedAttachment)} ${attachmentIndex + 1} of ${attachments.length}`
-    : text || describeAttachments(attachments);
-  return toSnippet(description);
+/** One line of plain text for a chat row, a quote or a notification. */
+export function describeMessage({ body }: Message): string {
+  if (body.type === 'notice') return '';
+  return body.type === 'content' ? describeContent(body.content) : PLACEHOLDER_TEXTS[body.type];
+}
+
+/** Like `describeMessage`, but names the item of a set that `attachmentIndex` selects. */
+export function describeReplyTarget(message: Message, attachmentIndex: number | undefined): string {
+  const attachments = getMessageContent(message)?.attachments ?? [];
+  if (attachmentIndex === undefined || attachments.length < 2) return describeMessage(message);
+  const attachment = attachments[attachmentIndex];
+  if (!attachment) return describeMessage(message);
+  const label = toSnippet(describeAttachment(attachment));
+  return isVisualMedia(attachment) ? `${label} ${attachmentIndex + 1} of ${attachments.length}` : label;
 }

@@ -14,7 +14,7 @@ const hideMessagesControl = defineControl({
   schema: z.object({ messageIds: z.array(idSchema).max(MAX_IDS_PER_CONTROL) }),
 });
 
-async function hideLocalMessages(transaction: StoreTransaction, messageIds: string[]): Promise<void> {
+export async function hideLocalMessages(transaction: StoreTransaction, messageIds: string[]): Promise<void> {
   await transaction.prefetchRows([], messageIds);
   for (const messageId of messageIds) {
     transaction.putRecord(hiddenMessages, messageId, true);

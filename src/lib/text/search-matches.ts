@@ -1,5 +1,5 @@
+import { foldSearchText } from '@protocol/search-text';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { foldSearchText } from './search-text';
 
 export interface TextSegment {
   text: string;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { QuoteFrame, type QuoteSurface } from '@/components/messages/QuoteFrame';
-import { describeMessage, getLeadAttachment, PLACEHOLDER_TEXTS } from '@/lib/messages/describe-message';
+import { describeReplyTarget, getLeadAttachment, PLACEHOLDER_TEXTS } from '@/lib/messages/describe-message';
 import type { QuoteResolution } from '@/lib/messages/quotes';
 import type { Message } from '@/lib/storage/stored-message';
 import { useIsUserBlocked } from '@/state/account';
@@ -32,7 +32,7 @@ function AvailableQuote({
   return (
     <QuoteFrame
       title={isInComposer ? `Replying to ${name}` : name}
-      snippet={describeMessage(message, { attachmentIndex })}
+      snippet={describeReplyTarget(message, attachmentIndex)}
       attachment={getLeadAttachment(message, attachmentIndex)}
       surface={surface}
     />

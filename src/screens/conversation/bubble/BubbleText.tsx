@@ -48,9 +48,9 @@ function ContentText({ text, ...partProps }: BubblePartProps & { text: string })
       >
         <LinkedText
           text={visibleText}
-          isOutgoing={isOutgoing}
-          onOpenMenu={onOpenMenu}
-          renderText={isSearchMatch ? (run) => renderSearchMatches(run, terms) : undefined}
+          linkColor={isOutgoing ? 'onOutgoingBubble' : 'link'}
+          onLinkLongPress={createMenuTriggerProps(onOpenMenu).onLongPress}
+          renderRun={isSearchMatch ? (run) => renderSearchMatches(run, terms) : undefined}
         />
         {!isRightToLeft && !isCollapsed && <StatusSpacer {...partProps} />}
       </Text>
