@@ -1,7 +1,6 @@
 import type { Attachment } from '@protocol/message-content';
 import Download from 'lucide-react-native/icons/download';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { VideoSurface } from '@/platform/video/VideoSurface';
 import type { VideoSurfaceProps } from '@/platform/video/video-surface-props';
@@ -83,7 +82,7 @@ export function VideoPlayer({
   }
 
   return (
-    <View style={styles.frame}>
+    <MediaOverlay>
       {(playback === 'loading' || playback === 'unsupported') && (
         <AttachmentImage attachment={attachment} contentFit="contain" />
       )}
@@ -98,12 +97,11 @@ export function VideoPlayer({
           onUnsupported={() => setPlayback('unsupported')}
         />
       )}
-      <MediaOverlay>{renderControl()}</MediaOverlay>
-    </View>
+      {renderControl()}
+    </MediaOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', width: '100%', height: '100%' },
   playButton: { padding: 16, transform: [{ scale: 1.4 }] },
 });

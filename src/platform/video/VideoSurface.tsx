@@ -47,7 +47,7 @@ export function VideoSurface({
       fullscreenOptions={{ enable: false }}
       // A SurfaceView ignores the transform of a page that is being swiped.
       surfaceType="textureView"
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, { pointerEvents: hasControls ? 'auto' : 'none' }]}
     />
   );
 }

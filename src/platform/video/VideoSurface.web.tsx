@@ -27,6 +27,7 @@ export function VideoSurface({
   const videoRef = useRef<HTMLVideoElement>(null);
   const [isReady, setIsReady] = useState(false);
   const [isAutoplayBlocked, setIsAutoplayBlocked] = useState(false);
+  const showsControls = hasControls || isAutoplayBlocked;
   useEffect(() => {
     if (!isReady) return;
     if (isPaused) videoRef.current?.pause();
@@ -48,7 +49,7 @@ export function VideoSurface({
       ref={videoRef}
       src={uri}
       aria-label={label}
-      controls={hasControls || isAutoplayBlocked}
+      controls={showsControls}
       // The browser's own download would lose the file name.
       controlsList="nodownload"
       playsInline
@@ -57,7 +58,7 @@ export function VideoSurface({
       onTimeUpdate={({ currentTarget: video }) => isReady && onProgress?.(video.currentTime / video.duration)}
       onEnded={() => isReady && onEnd?.()}
       onError={onUnsupported}
-      style={{ ...VIDEO_STYLE, opacity: isReady ? 1 : 0 }}
+      style={{ ...VIDEO_STYLE, opacity: isReady ? 1 : 0, pointerEvents: showsControls ? 'auto' : 'none' }}
     />
   );
 }

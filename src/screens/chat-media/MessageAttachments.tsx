@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { FileCard } from '@/components/media/FileCard';
 import { MediaGrid } from '@/components/media/MediaGrid';
 import { createMenuTriggerProps, type Anchor, type MenuTriggerProps } from '@/components/popups/menu-trigger';
+import { VoiceNotePlayer } from '@/components/voice/VoiceNotePlayer';
 import { getMessageMediaWidth } from '@/lib/attachments/media-layout';
 import { listSharedFiles, listSharedMedia, type SharedAttachment } from '@/lib/attachments/shared-items';
 import { getMessageContent, type Message } from '@/lib/storage/stored-message';
@@ -80,6 +81,12 @@ export function MessageAttachments({
           />
         </View>
       ))}
+      {attachments.map(
+        (attachment, index) =>
+          attachment.kind === 'voice' && (
+            <VoiceNotePlayer key={index} attachment={attachment} isOutgoing={isOutgoing} />
+          ),
+      )}
     </>
   );
 }
