@@ -6,6 +6,7 @@ import { invertLastByte } from '../support/blob-faults';
 import { dumpBrowserStorage } from '../support/browser-storage';
 import type { BrowserUser } from '../support/browser-user';
 import { computeSha256, createFileAttachment, getBlobPath } from '../support/test-attachments';
+import { auditScreen } from './audit-screen';
 import { captureSavedFile, expect, getButton, stallAfterFirstChunk, test } from './media-chat';
 
 function getFileCard({ page }: BrowserUser, fileName = 'data.bin') {

@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { basename, extname, join } from 'node:path';
 import type { BlobPointer } from '@protocol/blob-pointer';
 import type { Attachment } from '@protocol/message-content';
 import type { Client } from '@/lib/client/client';
 import { sendMessage } from '@/lib/messages/message-actions';
 import { createMemoryByteSource } from '@/lib/storage/byte-source';
+import { readFixture } from './media-fixtures';
 import type { TestDevice } from './test-device';
 
 const MIME_TYPES: Record<string, string> = {
@@ -17,10 +17,6 @@ const MIME_TYPES: Record<string, string> = {
   '.webm': 'video/webm',
 };
 const THUMBHASH = '3OcRJYB4d3h/iIeHeEh3eIhw+j2w';
-
-export function readMediaFixture(path: string) {
-  return readFile(join(__dirname, '../fixtures', path));
-}
 
 export async function computeSha256(chunks: AsyncIterable<Uint8Array> | Uint8Array[]) {
   const hash = createHash('sha256');
@@ -46,7 +42,7 @@ export async function createMediaAttachment(
   fields: Partial<Attachment> = {},
 ) {
   const mimeType = MIME_TYPES[extname(path)] ?? '';
-  return createFileAttachment(device, await readMediaFixture(path), {
+  return createFileAttachment(device, readFixture(path), {
     kind: mimeType.startsWith('video/') ? 'video' : 'photo',
     mimeType,
     fileName: basename(path),

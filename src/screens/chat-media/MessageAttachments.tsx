@@ -18,7 +18,7 @@ interface MessageAttachmentsProps {
   isOutgoing: boolean;
   /** The space inside the bubble. */
   maxWidth: number;
-  /** Shown at the end of the last file card. */
+  /** Shown at the end of the last file card or voice note. */
   footer?: ReactNode;
   onOpenMenu(anchor: Anchor, attachmentIndex?: number): unknown;
 }
@@ -49,6 +49,7 @@ export function MessageAttachments({
   const attachments = getMessageContent(message)?.attachments ?? [];
   const mediaItems = listSharedMedia(message);
   const fileItems = listSharedFiles(message);
+  const voiceNotes = attachments.filter(({ kind }) => kind === 'voice');
   const media = mediaItems.map(({ attachment }) => attachment);
   const mediaWidth = getMessageMediaWidth(attachments, maxWidth);
   const mediaUpload = useMessageUpload(message, media);
@@ -76,19 +77,20 @@ export function MessageAttachments({
           <MessageFile
             item={item}
             isOutgoing={isOutgoing}
-            footer={item === fileItems.at(-1) && footer}
+            footer={item === fileItems.at(-1) && voiceNotes.length === 0 && footer}
             menuTriggerProps={getMenuTriggerProps(item)}
           />
         </View>
       ))}
-      {attachments.map(
-        (attachment, index) =>
-          attachment.kind === 'voice' && (
-            <VoiceNotePlayer key={index} attachment={attachment} isOutgoing={isOutgoing} />
-          ),
-      )}
+      {voiceNotes.map((attachment, index) => (
+        <VoiceNotePlayer key={index} attachment={attachment} isOutgoing={isOutgoing} />
+      ))}
+      {footer && voiceNotes.length > 0 ? <View style={styles.voiceFooter}>{footer}</View> : null}
     </>
   );
 }
 
-const styles = StyleSheet.create({ file: { minWidth: 180, paddingHorizontal: 10, paddingVertical: 4 } });
+const styles = StyleSheet.create({
+  file: { minWidth: 180, paddingHorizontal: 10, paddingVertical: 4 },
+  voiceFooter: { alignItems: 'flex-end', paddingRight: 8, paddingBottom: 2 },
+});
