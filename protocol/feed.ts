@@ -22,6 +22,7 @@ export const FEED_ERRORS = defineErrors({
   postUnavailable: [404, "This post isn't available"],
   postGroupUnavailable: [403, "You're no longer in this group. Choose another audience."],
   postMediaInUse: [403, "A photo or video can't be used here. Remove it and add it again."],
+  unsupportedPostMedia: [400, 'Only photos and videos can be published.'],
   tooManyPostMedia: [400, `You can add at most ${FEED_LIMITS.mediaPerPost} photos or videos.`],
   tooManyStories: [409, `You can have at most ${FEED_LIMITS.activeStoriesPerAuthor} stories at a time.`],
 });
@@ -37,8 +38,10 @@ export type Audience = z.infer<typeof audienceSchema>;
 
 const postMediaSchema = attachmentSchema.refine(
   ({ kind }) => kind === 'photo' || kind === 'video',
-  'Only photos and videos can be published.',
+  FEED_ERRORS.unsupportedPostMedia.message,
 );
+
+export const postTextSchema = createTextSchema({ label: 'Text', maxLength: FEED_LIMITS.postTextLength });
 
 export const postInputSchema = z
   .object({
@@ -46,7 +49,7 @@ export const postInputSchema = z
     postId: idSchema,
     kind: postKindSchema,
     audience: audienceSchema,
-    text: createTextSchema({ label: 'Text', maxLength: FEED_LIMITS.postTextLength }),
+    text: postTextSchema,
     media: z.array(postMediaSchema).max(FEED_LIMITS.mediaPerPost, FEED_ERRORS.tooManyPostMedia.message),
   })
   .refine(({ text, media }) => text !== '' || media.length > 0, {
@@ -180,7 +183,7 @@ export const deleteCommentEndpoint = defineEndpoint({
   output: emptySchema,
 });
 
-/** Authors with unseen stories come first, then the most recent. */
+/** The caller comes first, then authors with unseen stories, then the most recent. */
 export const listStoryAuthorsEndpoint = defineEndpoint({
   method: 'GET',
   path: '/api/stories',

@@ -21,6 +21,7 @@ export function listStoryAuthors(database: Database, viewer: Viewer): Promise<St
     )
     .where(buildCanReadPost(viewer))
     .groupBy('authorId')
+    .orderBy(sql`author_id = ${userId}`, 'desc')
     .orderBy('hasUnseen', 'desc')
     .orderBy(({ fn }) => fn.max('seq'), 'desc')
     .execute();

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { QueryView } from '@/components/layout/QueryView';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { StatusView } from '@/components/layout/StatusView';
+import { navigateToProfile } from '@/components/people/profile-navigation';
 import { ProfileRow } from '@/components/people/ProfileRow';
 import { Button } from '@/components/primitives/Button';
 import { useEndpointQuery } from '@/state/queries/endpoint-queries';
@@ -20,6 +21,7 @@ export function BlockedUsersScreen(): ReactNode {
               <ProfileRow
                 key={profile.id}
                 profile={profile}
+                onPress={() => navigateToProfile(profile.id)}
                 actions={
                   <Button
                     label="Unblock"
@@ -34,7 +36,7 @@ export function BlockedUsersScreen(): ReactNode {
             <StatusView
               icon={Ban}
               title="You haven't blocked anyone"
-              description="You can block someone from Chat info."
+              description="You can block someone from their profile or from Chat info."
             />
           )
         }

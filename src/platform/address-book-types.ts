@@ -1,0 +1,2 @@
+export type AddressBookResult =
+  { status: 'granted'; emails: string[] } | { status: 'denied' | 'unsupported' };

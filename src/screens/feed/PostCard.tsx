@@ -1,0 +1,55 @@
+import type { Post } from '@protocol/feed';
+import type { Attachment } from '@protocol/message-content';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useLayoutMode } from '@/components/layout/use-layout-mode';
+import { LinkedText } from '@/components/links/LinkedText';
+import { MediaGrid } from '@/components/media/MediaGrid';
+import { getPressAnchor } from '@/components/popups/menu-trigger';
+import { IconButton } from '@/components/primitives/IconButton';
+import { openMediaViewer } from '@/components/viewer/open-media-viewer';
+import { SIZES } from '@/constants/layout';
+import { AuthorLine } from './AuthorLine';
+import { showPostMenu } from './post-flows';
+import { PostResponses } from './PostResponses';
+
+/** Computes its width instead of measuring it, so that a row has its final height at first render. */
+function PostMedia({ attachments }: { attachments: Attachment[] }): ReactNode {
+  const { width: windowWidth } = useWindowDimensions();
+  const { hasSidebar } = useLayoutMode();
+  const columnWidth = Math.min(SIZES.contentMaxWidth, windowWidth - (hasSidebar ? SIZES.sidebar : 0));
+  return (
+    <MediaGrid
+      attachments={attachments}
+      width={columnWidth - 2 * SIZES.gutter}
+      onOpen={(initialIndex) => openMediaViewer({ attachments, initialIndex })}
+    />
+  );
+}
+
+export function PostCard({ post, onCommentsPress }: { post: Post; onCommentsPress(): void }): ReactNode {
+  return (
+    <View role="article" aria-label={`Post by ${post.author.displayName}`} style={styles.card}>
+      <AuthorLine publication={post}>
+        <IconButton
+          label="Post options"
+          icon={Ellipsis}
+          color="secondaryText"
+          onPress={(event) => showPostMenu('post', post, getPressAnchor(event))}
+        />
+      </AuthorLine>
+      <View style={styles.content}>
+        {post.text !== '' && <LinkedText text={post.text} selectable />}
+        {post.media.length > 0 && <PostMedia attachments={post.media} />}
+      </View>
+      {post.canRespond && <PostResponses post={post} onCommentsPress={onCommentsPress} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: { paddingTop: 12, paddingBottom: 4, borderBottomWidth: 1, borderColor: theme.colors.hairline },
+  content: { gap: 12, paddingHorizontal: SIZES.gutter, paddingTop: 8, paddingBottom: 4 },
+}));

@@ -1,0 +1,14 @@
+import type { PostKind } from '@protocol/feed';
+import { router } from 'expo-router';
+
+export function navigateToComposer(kind: PostKind): void {
+  router.push({ pathname: '/compose', params: { kind } });
+}
+
+export function navigateToPost(postId: string): void {
+  router.push({ pathname: '/post/[id]', params: { id: postId } });
+}
+
+export function navigateToStories(authorId: string): void {
+  router.push({ pathname: '/story/[id]', params: { id: authorId } });
+}

@@ -1,0 +1,62 @@
+import { useValue } from '@legendapp/state/react';
+import type { PostComment } from '@protocol/feed';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { LinkedText } from '@/components/links/LinkedText';
+import { ProfileAvatar } from '@/components/people/Avatar';
+import { navigateToProfile } from '@/components/people/profile-navigation';
+import { getPressAnchor } from '@/components/popups/menu-trigger';
+import { IconButton } from '@/components/primitives/IconButton';
+import { Text } from '@/components/primitives/Text';
+import { Touchable } from '@/components/primitives/Touchable';
+import { SIZES } from '@/constants/layout';
+import { formatListTime } from '@/lib/text/time-labels';
+import { coarseNow$ } from '@/state/connection';
+import { showCommentMenu } from '../feed/post-flows';
+
+const AVATAR_SIZE = 32;
+const AVATAR_GAP = 12;
+
+export function CommentRow({ comment }: { comment: PostComment }): ReactNode {
+  const { author, text, createdAt } = comment;
+  const now = useValue(coarseNow$);
+  return (
+    <View role="article" aria-label={`Comment by ${author.displayName}`} style={styles.comment}>
+      <View style={styles.heading}>
+        <Touchable feedback="fade" onPress={() => navigateToProfile(author.id)} style={styles.author}>
+          <ProfileAvatar profile={author} size={AVATAR_SIZE} />
+          <Text variant="smallStrong" numberOfLines={1} style={styles.name}>
+            {author.displayName}
+          </Text>
+        </Touchable>
+        <Text variant="caption" color="secondaryText" style={styles.time}>
+          {formatListTime(createdAt, now)}
+        </Text>
+        <IconButton
+          label="Comment options"
+          icon={Ellipsis}
+          color="secondaryText"
+          onPress={(event) => showCommentMenu(comment, getPressAnchor(event))}
+        />
+      </View>
+      <LinkedText text={text} selectable style={styles.text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  comment: { paddingLeft: SIZES.gutter, paddingRight: 8, paddingVertical: 4 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  author: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: AVATAR_GAP,
+    minHeight: SIZES.touchTarget,
+  },
+  name: { flexShrink: 1 },
+  time: { flexGrow: 1, flexShrink: 0 },
+  text: { marginTop: -8, marginLeft: AVATAR_SIZE + AVATAR_GAP, marginRight: 12 },
+});

@@ -1,0 +1,110 @@
+import { useObservable, useValue } from '@legendapp/state/react';
+import { markStorySeenEndpoint } from '@protocol/feed';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { navigateBack } from '@/components/layout/navigation';
+import { usePageTitle } from '@/components/layout/use-page-title';
+import { getPressAnchor } from '@/components/popups/menu-trigger';
+import { IconButton } from '@/components/primitives/IconButton';
+import { SIZES } from '@/constants/layout';
+import type { StorySlide } from '@/lib/feed/story-slides';
+import { isAppFocused$ } from '@/state/app-focus';
+import { openPopups$ } from '@/state/popups';
+import { getClient } from '@/state/session/session-state';
+import { AuthorLine } from '../feed/AuthorLine';
+import { showPostMenu } from '../feed/post-flows';
+import { SlideContent } from './SlideContent';
+import { StoryProgress } from './StoryProgress';
+import { TapZones } from './TapZones';
+
+const CONTROL_PROPS = { color: 'white', feedback: 'fade' } as const;
+
+function closePlayer(): void {
+  navigateBack('/feed');
+}
+
+function useMarkStorySeen(storyId: string | undefined): void {
+  useEffect(() => {
+    const client = getClient();
+    if (storyId) client.runInBackground(client.rest.callEndpoint(markStorySeenEndpoint, { storyId }));
+  }, [storyId]);
+}
+
+/** Plays one author's slides from the first unseen one, and closes after the last. */
+export function StoryPlayer({ slides }: { slides: StorySlide[] }): ReactNode {
+  const [currentKey, setCurrentKey] = useState(() => slides.find(({ story }) => !story.isSeen)?.key);
+  const [isPausedByUser, setIsPausedByUser] = useState(false);
+  const [isHeld, setIsHeld] = useState(false);
+  const fraction$ = useObservable(0);
+  const isFocused = useIsFocused();
+  const isObscured = useValue(() => openPopups$.get().length > 0 || !isAppFocused$.get());
+  // A slide that expires or is deleted gives way to the first one.
+  const index = Math.max(
+    0,
+    slides.findIndex(({ key }) => key === currentKey),
+  );
+  const slide = slides[index];
+
+  function moveBy(offset: number): void {
+    const target = slides[Math.max(0, index + offset)];
+    if (target) setCurrentKey(target.key);
+    else closePlayer();
+  }
+
+  usePageTitle('Story');
+  useMarkStorySeen(slide?.story.id);
+  if (!slide) return null;
+
+  return (
+    <View style={[styles.page, slide.attachment === null && styles.textPage]}>
+      {isFocused && <StatusBar style="light" />}
+      <View style={styles.column}>
+        <StoryProgress slideCount={slides.length} currentIndex={index} fraction$={fraction$} />
+        <AuthorLine publication={slide.story} isOnDarkSurface>
+          <IconButton
+            {...CONTROL_PROPS}
+            label={isPausedByUser ? 'Play' : 'Pause'}
+            icon={isPausedByUser ? Play : Pause}
+            onPress={() => setIsPausedByUser(!isPausedByUser)}
+          />
+          <IconButton
+            {...CONTROL_PROPS}
+            label="Story options"
+            icon={Ellipsis}
+            onPress={(event) => showPostMenu('story', slide.story, getPressAnchor(event))}
+          />
+          <IconButton {...CONTROL_PROPS} label="Close" icon={X} onPress={closePlayer} />
+        </AuthorLine>
+        <SlideContent
+          key={slide.key}
+          slide={slide}
+          fraction$={fraction$}
+          isPaused={isPausedByUser || isHeld || isObscured || !isFocused}
+          tapZones={
+            <TapZones onPrevious={() => moveBy(-1)} onNext={() => moveBy(1)} onHoldChange={setIsHeld} />
+          }
+          onEnd={() => moveBy(1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  page: {
+    flex: 1,
+    alignItems: 'center',
+    paddingTop: runtime.insets.top,
+    paddingBottom: runtime.insets.bottom,
+    backgroundColor: theme.colors.black,
+  },
+  textPage: { backgroundColor: theme.colors.outgoingBubble },
+  column: { flex: 1, width: '100%', maxWidth: SIZES.contentMaxWidth },
+}));
