@@ -27,7 +27,7 @@ function listActions({ profile, incomingFollow }: ProfileDetails, isBlocked: boo
   actions.push({
     label: 'Report',
     icon: Flag,
-    onSelect: () => showReportDialog({ kind: 'user', id: profile.id }),
+    onSelect: () => showReportDialog({ kind: 'person', id: profile.id }),
   });
   if (!isBlocked) {
     actions.push({
