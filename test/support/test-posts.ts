@@ -1,6 +1,4 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { BLOBS_PATH } from '@protocol/blobs';
 import { addCommentEndpoint, listFeedEndpoint, type PostInput } from '@protocol/feed';
 import type { Attachment } from '@protocol/message-content';
@@ -9,16 +7,15 @@ import { followUserEndpoint } from '@protocol/social';
 import type { Client } from '@/lib/client/client';
 import { publishPost } from '@/lib/feed/publish-post';
 import { createMemoryByteSource } from '@/lib/storage/byte-source';
+import { readFixture } from './media-fixtures';
 
 interface Actor {
   client: Client;
 }
 
-export const PHOTO_DIRECTORY = join(__dirname, '../fixtures/photos');
-
-/** Stores a photo on the device. Without `fixtureName` its bytes are random. */
-export async function createTestPhoto({ client }: Actor, fixtureName?: string): Promise<Attachment> {
-  const bytes = fixtureName ? await readFile(join(PHOTO_DIRECTORY, fixtureName)) : randomBytes(64);
+/** Stores a photo on the device. Without `fixturePath` its bytes are random. */
+export async function createTestPhoto({ client }: Actor, fixturePath?: string): Promise<Attachment> {
+  const bytes = fixturePath ? readFixture(fixturePath) : randomBytes(64);
   const blob = await client.blobs.createBlob(createMemoryByteSource(new Uint8Array(bytes)));
   return { kind: 'photo', blob, mimeType: 'image/jpeg', fileName: 'photo.jpg', width: 800, height: 600 };
 }

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLayoutMode } from '@/components/layout/use-layout-mode';
-import { LinkedText } from '@/components/links/LinkedText';
 import { MediaGrid } from '@/components/media/MediaGrid';
 import { getPressAnchor } from '@/components/popups/menu-trigger';
 import { IconButton } from '@/components/primitives/IconButton';
@@ -14,6 +13,7 @@ import { SIZES } from '@/constants/layout';
 import { AuthorLine } from './AuthorLine';
 import { showPostMenu } from './post-flows';
 import { PostResponses } from './PostResponses';
+import { PostText } from './PostText';
 
 /** Computes its width instead of measuring it, so that a row has its final height at first render. */
 function PostMedia({ attachments }: { attachments: Attachment[] }): ReactNode {
@@ -41,7 +41,7 @@ export function PostCard({ post, onCommentsPress }: { post: Post; onCommentsPres
         />
       </AuthorLine>
       <View style={styles.content}>
-        {post.text !== '' && <LinkedText text={post.text} selectable />}
+        {post.text !== '' && <PostText text={post.text} />}
         {post.media.length > 0 && <PostMedia attachments={post.media} />}
       </View>
       {post.canRespond && <PostResponses post={post} onCommentsPress={onCommentsPress} />}

@@ -4,7 +4,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { LinkedText } from '@/components/links/LinkedText';
 import { ProfileAvatar } from '@/components/people/Avatar';
 import { navigateToProfile } from '@/components/people/profile-navigation';
 import { getPressAnchor } from '@/components/popups/menu-trigger';
@@ -15,6 +14,7 @@ import { SIZES } from '@/constants/layout';
 import { formatListTime } from '@/lib/text/time-labels';
 import { coarseNow$ } from '@/state/connection';
 import { showCommentMenu } from '../feed/post-flows';
+import { PostText } from '../feed/PostText';
 
 const AVATAR_SIZE = 32;
 const AVATAR_GAP = 12;
@@ -41,7 +41,7 @@ export function CommentRow({ comment }: { comment: PostComment }): ReactNode {
           onPress={(event) => showCommentMenu(comment, getPressAnchor(event))}
         />
       </View>
-      <LinkedText text={text} selectable style={styles.text} />
+      <PostText text={text} style={styles.text} />
     </View>
   );
 }

@@ -2,9 +2,9 @@ import type { Observable } from '@legendapp/state';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { AttachmentImage } from '@/components/media/AttachmentImage';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
 import { getSlideDurationMs, type StorySlide } from '@/lib/feed/story-slides';
+import { StoryPhoto } from './StoryPhoto';
 import { StoryCaption, StoryText } from './StoryText';
 import { useSlideTimer } from './use-slide-timer';
 
@@ -33,6 +33,7 @@ export function SlideContent({ slide, fraction$, isPaused, tapZones, onEnd }: Sl
   return (
     <>
       <View style={styles.media}>
+        {tapZones}
         {attachment.kind === 'video' ? (
           <VideoPlayer
             attachment={attachment}
@@ -43,14 +44,8 @@ export function SlideContent({ slide, fraction$, isPaused, tapZones, onEnd }: Sl
             onEnd={onEnd}
           />
         ) : (
-          <AttachmentImage
-            attachment={attachment}
-            contentFit="contain"
-            rendition="full"
-            onLoad={() => setIsPhotoLoaded(true)}
-          />
+          <StoryPhoto attachment={attachment} onLoad={() => setIsPhotoLoaded(true)} />
         )}
-        {tapZones}
       </View>
       {story.text !== '' && <StoryCaption text={story.text} />}
     </>

@@ -13,6 +13,7 @@ import { navigateBack } from '@/components/layout/navigation';
 import { usePageTitle } from '@/components/layout/use-page-title';
 import { getPressAnchor } from '@/components/popups/menu-trigger';
 import { IconButton } from '@/components/primitives/IconButton';
+import { useKeyHandlers } from '@/components/viewer/desktop-input';
 import { SIZES } from '@/constants/layout';
 import type { StorySlide } from '@/lib/feed/story-slides';
 import { isAppFocused$ } from '@/state/app-focus';
@@ -44,7 +45,8 @@ export function StoryPlayer({ slides }: { slides: StorySlide[] }): ReactNode {
   const [isHeld, setIsHeld] = useState(false);
   const fraction$ = useObservable(0);
   const isFocused = useIsFocused();
-  const isObscured = useValue(() => openPopups$.get().length > 0 || !isAppFocused$.get());
+  const isCovered = useValue(openPopups$).length > 0 || !isFocused;
+  const isAppFocused = useValue(isAppFocused$);
   // A slide that expires or is deleted gives way to the first one.
   const index = Math.max(
     0,
@@ -58,6 +60,9 @@ export function StoryPlayer({ slides }: { slides: StorySlide[] }): ReactNode {
     else closePlayer();
   }
 
+  useKeyHandlers(
+    isCovered ? {} : { ArrowLeft: () => moveBy(-1), ArrowRight: () => moveBy(1), Escape: closePlayer },
+  );
   usePageTitle('Story');
   useMarkStorySeen(slide?.story.id);
   if (!slide) return null;
@@ -86,7 +91,7 @@ export function StoryPlayer({ slides }: { slides: StorySlide[] }): ReactNode {
           key={slide.key}
           slide={slide}
           fraction$={fraction$}
-          isPaused={isPausedByUser || isHeld || isObscured || !isFocused}
+          isPaused={isPausedByUser || isHeld || isCovered || !isAppFocused}
           tapZones={
             <TapZones onPrevious={() => moveBy(-1)} onNext={() => moveBy(1)} onHoldChange={setIsHeld} />
           }

@@ -1,6 +1,11 @@
 import type { Endpoint } from '@protocol/contract';
 import type { Page } from '@protocol/paging';
-import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { z } from 'zod';
 import { getClient } from '../session/session-state';
@@ -16,7 +21,7 @@ export function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] 
 export function usePagedQuery<Input extends { cursor?: string }, Item>(
   endpoint: Endpoint<z.ZodType<unknown, Input>, z.ZodType<Page<Item>>>,
   input: NoInfer<Input>,
-  { isEnabled = true } = {},
+  { isEnabled = true, keepsPreviousData = false } = {},
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey: getEndpointQueryKey(endpoint, input),
@@ -26,6 +31,7 @@ export function usePagedQuery<Input extends { cursor?: string }, Item>(
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: flattenPages<Item>,
     enabled: isEnabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
   });
 }

@@ -1,0 +1,116 @@
+import { DAY_MS, MINUTE_MS } from '@protocol/limits';
+import type { BrowserUser } from '../support/browser-user';
+import type { TestDevice } from '../support/test-device';
+import { createTestPhoto, publishTestPost } from '../support/test-posts';
+import { auditScreen } from './audit-screen';
+import { addDraftMedia, publishDraft, startDraft } from './feed-actions';
+import { expect, test as baseTest } from './fixtures';
+
+const test = baseTest.extend<{ alice: BrowserUser; noor: TestDevice }>({
+  alice: async ({ createUser }, provide) => provide(await createUser('Alice')),
+  /** Followed by `alice`. */
+  noor: async ({ server, alice, createDevice }, provide) => {
+    const noor = await createDevice('Noor');
+    await server.context.database
+      .insertInto('follows')
+      .values({ followerId: alice.userId, followeeId: noor.userId, createdAt: new Date() })
+      .execute();
+    await provide(noor);
+  },
+});
+
+async function openTextStories(viewer: BrowserUser, author: TestDevice, texts: string[]) {
+  for (const text of texts) await publishTestPost(author, { kind: 'story', text });
+  await viewer.openTab('Feed');
+  await viewer.getButton(`${author.identity.displayName}, unseen story`).click();
+  await expect(viewer.getText(texts[0])).toBeVisible();
+}
+
+function listStoredFileNames({ page }: BrowserUser) {
+  return page.evaluate(async () => {
+    const names = [];
+    const directories = [await navigator.storage.getDirectory()];
+    for (const directory of directories) {
+      for await (const handle of directory.values()) {
+        if (handle.kind === 'directory') directories.push(handle);
+        else names.push(handle.name);
+      }
+    }
+    return names.join();
+  });
+}
+
+test('acceptance 10: a story is visible in the strip, and after 24 hours it is gone', async ({
+  server,
+  alice,
+}) => {
+  await startDraft(alice, 'story', 'On the ridge until sunset');
+  await publishDraft(alice);
+  await expect(alice.getButton('Your story')).toBeVisible();
+
+  await server.clock.advanceBy(DAY_MS - 5 * MINUTE_MS);
+  await alice.page.reload();
+  await alice.getButton('Your story').click();
+  await expect(alice.getText('On the ridge until sunset')).toBeVisible();
+  await expect(alice.getButton('Your story')).toBeVisible();
+
+  await server.clock.advanceBy(5 * MINUTE_MS);
+  await expect(alice.getButton('Your story')).toBeHidden();
+  await expect(alice.getButton('New story')).toBeVisible();
+  expect(await server.dumpDatabase()).not.toContain('On the ridge');
+});
+
+test('an offline device drops a story and its media after 24 hours', async ({ alice, noor }) => {
+  const photo = await createTestPhoto(noor, 'photos/order-1.jpg');
+  await publishTestPost(noor, { kind: 'story', text: 'The ridge last spring', media: [photo] });
+  await alice.openTab('Feed');
+  await alice.getButton('Noor, unseen story').click();
+  await alice.getButton('Pause').click();
+  await expect(alice.page.getByRole('img', { name: 'Photo' })).toBeVisible();
+  await auditScreen(alice.page, 'story-photo');
+  await alice.getButton('Close').click();
+  expect(await listStoredFileNames(alice)).toContain(photo.blob.blobId);
+
+  alice.network.goOffline();
+  await expect(alice.getText("You're offline")).toBeVisible();
+  await alice.page.clock.install();
+  await alice.page.reload();
+  await expect(alice.getButton('Noor, seen story')).toBeVisible();
+  await alice.page.clock.fastForward(DAY_MS);
+  await expect(alice.getButton('Noor, seen story')).toBeHidden();
+  await expect.poll(() => listStoredFileNames(alice)).not.toContain(photo.blob.blobId);
+});
+
+test('taps move between stories, and the ring then shows as seen', async ({ alice, noor }) => {
+  await publishTestPost(noor, { text: 'The route for Sunday: https://example.org/lake' });
+  await openTextStories(alice, noor, ['first', 'second']);
+  await alice.getButton('Pause').click();
+  await alice.getButton('Next story').click();
+  await expect(alice.page.getByRole('progressbar', { name: 'Story 2 of 2' })).toBeVisible();
+  await auditScreen(alice.page, 'story-text');
+  await alice.getButton('Previous story').click();
+  await expect(alice.getText('first')).toBeVisible();
+  await alice.page.keyboard.press('Escape');
+  await expect(alice.getButton('Noor, seen story')).toBeVisible();
+  await auditScreen(alice.page, 'feed');
+});
+
+test('a story advances by itself only while it is not paused', async ({ alice, noor }) => {
+  await alice.page.clock.install();
+  await openTextStories(alice, noor, ['first', 'second']);
+  await alice.getButton('Pause').click();
+  await alice.page.clock.fastForward(10_000);
+  await expect(alice.getText('first')).toBeVisible();
+  await alice.getButton('Play').click();
+  await expect(alice.getText('second')).toBeVisible();
+});
+
+test('a video story closes when its video ends', async ({ alice }) => {
+  await startDraft(alice, 'story', '');
+  await addDraftMedia(alice, ['video/vp9.webm']);
+  await expect(alice.getButton('Remove video 1')).toBeVisible();
+  await publishDraft(alice);
+  await alice.getButton('Your story').click();
+  await expect(alice.page.locator('video')).toBeVisible();
+  await expect(alice.page).toHaveURL(/\/feed$/);
+});
