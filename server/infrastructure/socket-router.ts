@@ -1,7 +1,7 @@
 import { socketAuthSchema } from '@protocol/auth';
 import type { Acknowledgement, SocketRequest } from '@protocol/contract';
 import { ApiError, ERRORS } from '@protocol/errors';
-import type { RateLimitName } from '@protocol/limits';
+import { SECOND_MS, type RateLimitName } from '@protocol/limits';
 import type { Logger } from 'pino';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import type { z } from 'zod';
@@ -14,6 +14,12 @@ import { parseInput, toErrorBody } from './request-errors';
 export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
 type DeviceSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
 type ConnectionListener = (caller: Caller) => Promise<unknown>;
+
+/** Per socket. It bounds the memory that one device's unanswered requests can hold. */
+export const MAX_CONCURRENT_REQUESTS = 64;
+const TOO_MANY_REQUESTS: Acknowledgement = {
+  error: { ...ERRORS.rateLimited, details: { retryAfterMs: SECOND_MS } },
+};
 
 /** Binds protocol socket requests to handlers, with authentication, rate limiting and input validation. */
 export class SocketRouter {
@@ -68,14 +74,18 @@ export class SocketRouter {
       this.logger.warn({ err: error }, 'joining socket rooms failed');
       socket.conn.close();
     });
+    let concurrentCount = 0;
     socket.onAny(async (event: string, input: unknown, acknowledge: unknown) => {
       if (typeof acknowledge !== 'function') return;
       await roomsJoined;
       if (!socket.connected) return;
+      if (concurrentCount >= MAX_CONCURRENT_REQUESTS) return acknowledge(TOO_MANY_REQUESTS);
+      concurrentCount++;
       const request = this.handleRequest(event, input, socket.data);
       this.activeRequests.add(request);
       acknowledge(await request);
       this.activeRequests.delete(request);
+      concurrentCount--;
     });
     socket.on('disconnect', (reason) => {
       if (reason === 'server shutting down') return;
