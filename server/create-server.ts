@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from './context';
 import { openDatabase } from './database/open-database';
 import { createTransactionRunner } from './database/transaction';
@@ -12,7 +13,7 @@ import { createSocketServer } from './infrastructure/socket-server';
 import { MODULES } from './modules';
 import type { ServerServices } from './services';
 
-const SHUTDOWN_GRACE_MS = 3000;
+const SHUTDOWN_GRACE_MS = 2000;
 
 export interface FernlineServer {
   context: ServerContext;
@@ -52,10 +53,13 @@ export async function createServer(services: ServerServices): Promise<FernlineSe
       return (http.server.address() as AddressInfo).port;
     },
     async close() {
-      const graceTimer = setTimeout(() => http.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
       await context.jobs.stopJobs();
-      await Promise.all([io.close(), http.close()]);
-      clearTimeout(graceTimer);
+      // A device on a dead link never completes the closing handshake, so the wait is bounded.
+      await Promise.race([
+        io.close().then(() => http.close()),
+        sleep(SHUTDOWN_GRACE_MS, null, { ref: false }),
+      ]);
+      http.server.closeAllConnections();
       await context.sockets.waitForActiveRequests();
       await database.destroy();
     },

@@ -14,6 +14,7 @@ async function runServer(): Promise<void> {
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   await server.close();
   services.logger.info('server stopped');
+  process.exit(0);
 }
 
 runServer().catch((error: unknown) => {
