@@ -9,7 +9,7 @@ import type { ForwardSource } from '@/lib/forwarding/forward-messages';
 import { formatTargetNames, getTargetKey, type ForwardTarget } from '@/lib/forwarding/forward-targets';
 import type { ClosePopup } from '@/state/popups';
 import { describeError } from '@/state/toast';
-import { TextInput } from '../primitives/TextInput';
+import { MessageInput } from '../messages/MessageInput';
 import { Panel } from '../popups/Panel';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
@@ -79,7 +79,12 @@ export function ForwardPicker({ sources, contents, close }: ForwardPickerProps):
         )}
         <ForwardSummary contents={contents} />
         <View style={styles.commentRow}>
-          <TextInput aria-label="Add a comment" value={comment} onChangeText={setComment} />
+          <MessageInput
+            label="Add a comment"
+            value={comment}
+            onChangeText={setComment}
+            onSubmit={submitPicker}
+          />
           <IconButton
             label="Send"
             icon={SendHorizontal}
@@ -102,5 +107,5 @@ const styles = StyleSheet.create((theme) => ({
     borderTopWidth: 1,
     borderColor: theme.colors.hairline,
   },
-  commentRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  commentRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, marginTop: 4 },
 }));

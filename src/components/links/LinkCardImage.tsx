@@ -5,6 +5,7 @@ import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { getMediaExtension } from '@/lib/attachments/attachment-kind';
 import { useBlobUri } from '@/state/blobs/use-blob-uri';
 import { Icon } from '../primitives/Icon';
 
@@ -21,7 +22,12 @@ export function LinkCardImage({
 }): ReactNode {
   // The image downloads without a tap, so a sender must not be able to make it large.
   const pointer = image && image.blob.size <= LINK_PREVIEW_LIMITS.imageBytes ? image.blob : null;
-  const { data: uri } = useBlobUri(pointer, { fileName: 'preview.jpg', mimeType: image?.mimeType ?? '' });
+  const mimeType = image?.mimeType ?? '';
+  const extension = getMediaExtension(mimeType);
+  const { data: uri } = useBlobUri(extension ? pointer : null, {
+    fileName: `preview.${extension}`,
+    mimeType,
+  });
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {uri ? (

@@ -1,4 +1,4 @@
-import { foldSearchText } from '../text/search-text';
+import { foldSearchText } from '@protocol/search-text';
 
 export interface CatalogEmoji {
   label: string;
