@@ -11,7 +11,6 @@ import {
   decryptGroupEnvelope,
   takeGroupMessageKey,
   type GroupEnvelope,
-  type ReceivingChain,
   type SenderKey,
 } from '../e2ee/sender-key';
 import type { PairwiseCipher } from '../keys/pairwise-cipher';
@@ -89,14 +88,29 @@ export class GroupEntryReceiver {
     }
 
     try {
-      transaction.putRecord(
-        receivingChains,
-        chainId,
-        await this.decryptAndApply(transaction, entry, envelope, receiving),
-      );
+      const step = takeGroupMessageKey(receiving, envelope.index);
+      await this.decryptAndApply(transaction, entry, envelope, step.messageKey);
+      transaction.putRecord(receivingChains, chainId, step.receiving);
     } catch (error) {
       if (!(error instanceof CryptoError)) throw error;
       await applyEntry(this.core, transaction, entry, null);
+    }
+  }
+
+  /** Returns false, and writes nothing, unless the author's signature verifies and `messageKey` decrypts. */
+  async receiveHistoryEntry(
+    transaction: StoreTransaction,
+    entry: MemberEntry,
+    messageKey: MessageKey,
+  ): Promise<boolean> {
+    const envelope = parseEnvelope(entry);
+    if (!envelope) return false;
+    try {
+      await this.decryptAndApply(transaction, entry, envelope, messageKey);
+      return true;
+    } catch (error) {
+      if (error instanceof CryptoError) return false;
+      throw error;
     }
   }
 
@@ -104,8 +118,8 @@ export class GroupEntryReceiver {
     transaction: StoreTransaction,
     entry: MemberEntry,
     envelope: GroupEnvelope,
-    startChain: ReceivingChain,
-  ): Promise<ReceivingChain> {
+    messageKey: MessageKey,
+  ): Promise<void> {
     const isOwnEntry = entry.senderDeviceId === this.core.device.id;
     const author = isOwnEntry
       ? this.core.device
@@ -113,7 +127,6 @@ export class GroupEntryReceiver {
     if (author?.userId !== entry.senderId)
       throw new CryptoError(`device ${entry.senderDeviceId} is not pinned to senderId`);
 
-    const { receiving, messageKey } = takeGroupMessageKey(startChain, envelope.index);
     const plaintext = decryptGroupEnvelope(
       envelope,
       messageKey,
@@ -122,7 +135,6 @@ export class GroupEntryReceiver {
     );
     await applyEntry(this.core, transaction, entry, decodePlaintext(plaintext, entryPayloadSchema));
     for (const listener of this.decryptionListeners) await listener(transaction, entry, messageKey);
-    return receiving;
   }
 
   private async installSenderKey(

@@ -1,4 +1,4 @@
-import { defineCollection } from '../storage/collection';
+import { defineCollection, type RecordReader } from '../storage/collection';
 import type { StoreTransaction } from '../storage/store-transaction';
 
 export interface LogCursor {
@@ -10,6 +10,10 @@ export interface LogCursor {
 
 /** By group id. */
 export const logCursors = defineCollection<LogCursor>('logCursors');
+
+export async function getStoredSeq(reader: RecordReader, groupId: string): Promise<number> {
+  return (await reader.getRecord(logCursors, groupId))?.storedSeq ?? 0;
+}
 
 export async function raiseLogCursor(
   transaction: StoreTransaction,

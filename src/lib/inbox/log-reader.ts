@@ -8,7 +8,7 @@ import type { Receipts } from '../delivery/receipts';
 import { applyNoticeEntry, prefetchEntryState } from '../messages/apply-entry';
 import type { GroupEntryReceiver } from './group-entry-receiver';
 import { isolateItemFailure } from './isolate-item-failure';
-import { logCursors, raiseLogCursor } from './log-cursors';
+import { getStoredSeq, logCursors, raiseLogCursor } from './log-cursors';
 import { ITEMS_PER_TRANSACTION, type MailboxReader } from './mailbox-reader';
 
 /** Stores group logs in sequence order, committing each cursor together with its entries. */
@@ -38,20 +38,16 @@ export class LogReader {
   /** Stores announced entries that continue the log, and fetches the log instead when there is a gap. */
   async storeAnnouncedEntries(groupId: string, announcedEntries: Entry[]): Promise<void> {
     if ((await this.core.store.getRecord(conversations, groupId))?.kind !== 'group') return;
-    const storedSeq = await this.getStoredSeq(groupId);
+    const storedSeq = await getStoredSeq(this.core.store, groupId);
     const entries = announcedEntries.filter(({ seq }) => seq > storedSeq);
     if (entries.every(({ seq }, index) => seq === storedSeq + index + 1))
       await this.storeEntries(groupId, entries);
     else await this.drainLog(groupId);
   }
 
-  private async getStoredSeq(groupId: string): Promise<number> {
-    return (await this.core.store.getRecord(logCursors, groupId))?.storedSeq ?? 0;
-  }
-
   private async drainLog(groupId: string): Promise<void> {
     for (;;) {
-      const input = { conversationId: groupId, afterSeq: await this.getStoredSeq(groupId) };
+      const input = { conversationId: groupId, afterSeq: await getStoredSeq(this.core.store, groupId) };
       const { entries, throughSeq, hasMore } = await this.core.socket.sendRequest(
         fetchLogRequest,
         input,

@@ -1,3 +1,6 @@
 import { combineCleanups, type StoreBinding } from '../session/store-binding';
+import { bindAwaitedHistory } from './awaited-history';
+import { bindInvitationCount } from './invitation-count';
 
-export const bindGroups: StoreBinding = () => combineCleanups();
+export const bindGroups: StoreBinding = async (client) =>
+  combineCleanups(await bindAwaitedHistory(client), bindInvitationCount(client));

@@ -1,0 +1,1 @@
+export { EditGroupScreen as default } from '@/screens/group-form/EditGroupScreen';

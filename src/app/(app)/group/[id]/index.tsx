@@ -1,0 +1,1 @@
+export { GroupPreviewScreen as default } from '@/screens/group-preview/GroupPreviewScreen';

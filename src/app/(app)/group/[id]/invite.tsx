@@ -1,0 +1,1 @@
+export { InvitePeopleScreen as default } from '@/screens/group-info/InvitePeopleScreen';

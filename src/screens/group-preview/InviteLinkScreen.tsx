@@ -1,0 +1,41 @@
+import { getInviteLinkEndpoint, requestToJoinEndpoint } from '@protocol/group-invitations';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { Text } from '@/components/primitives/Text';
+import { useEndpointQuery } from '@/state/queries/endpoint-queries';
+import { AsyncButton } from '../groups/AsyncButton';
+import { submitGroupChange } from '../groups/group-flows';
+import { GroupPreview } from './GroupPreview';
+
+function JoinRequestControl({ code, isRequested }: { code: string; isRequested: boolean }): ReactNode {
+  return (
+    <>
+      <AsyncButton
+        label={isRequested ? 'Request sent' : 'Ask to join'}
+        disabled={isRequested}
+        onPress={() => submitGroupChange(requestToJoinEndpoint, { code })}
+      />
+      <Text role="status" variant="small" color="secondaryText" isCentered>
+        {isRequested
+          ? 'The group will appear in your chats once an admin approves.'
+          : 'An admin approves each request.'}
+      </Text>
+    </>
+  );
+}
+
+export function InviteLinkScreen(): ReactNode {
+  const { code } = useLocalSearchParams<{ code: string }>();
+  const query = useEndpointQuery(getInviteLinkEndpoint, { code });
+  return (
+    <ScrollScreen title="Group invite" backHref="/groups">
+      <GroupPreview
+        query={query}
+        renderJoinControl={({ viewerStatus }) => (
+          <JoinRequestControl code={code} isRequested={viewerStatus === 'requested'} />
+        )}
+      />
+    </ScrollScreen>
+  );
+}

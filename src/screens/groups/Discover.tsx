@@ -1,0 +1,86 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { GROUP_LIMITS, type GroupSummary } from '@protocol/groups';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { useDebounce } from 'use-debounce';
+import { SearchField } from '@/components/forms/SearchField';
+import { ErrorView, QueryView } from '@/components/layout/QueryView';
+import { LoadingView, StatusView } from '@/components/layout/StatusView';
+import { useDiscover } from '@/state/groups/use-discover';
+import { SEARCH_DEBOUNCE_MS } from '@/state/queries/user-search';
+import { DISCOVER_ROW_HEIGHT, DiscoverRow } from './DiscoverRow';
+
+const LIST_STYLE = { flex: 1 };
+
+function EmptyResults({ isSearching }: { isSearching: boolean }): ReactNode {
+  return (
+    <StatusView
+      icon={isSearching ? SearchX : Compass}
+      title={isSearching ? 'No groups match' : 'No public groups yet'}
+      description={
+        isSearching ? 'Try fewer words, or start this group yourself.' : 'Yours could be the first.'
+      }
+      action={{ label: 'Start a group', onPress: () => router.push('/group/new') }}
+    />
+  );
+}
+
+function ResultList({
+  groups,
+  search,
+}: {
+  groups: GroupSummary[];
+  search: UseInfiniteQueryResult;
+}): ReactNode {
+  const { hasNextPage, isFetchNextPageError, error, fetchNextPage } = search;
+  const nextPageStatus = isFetchNextPageError ? (
+    <ErrorView error={error} onRetry={fetchNextPage} />
+  ) : (
+    <LoadingView />
+  );
+  return (
+    <LegendList
+      data={groups}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <DiscoverRow group={item} />}
+      estimatedItemSize={DISCOVER_ROW_HEIGHT}
+      recycleItems={false}
+      onEndReached={() => hasNextPage && fetchNextPage()}
+      onEndReachedThreshold={1}
+      ListFooterComponent={hasNextPage ? nextPageStatus : null}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      style={LIST_STYLE}
+    />
+  );
+}
+
+export function Discover(): ReactNode {
+  const [typedQuery, setTypedQuery] = useState('');
+  const [query] = useDebounce(typedQuery.trim(), SEARCH_DEBOUNCE_MS);
+  const search = useDiscover(query);
+  return (
+    <>
+      <SearchField
+        label="Search public groups"
+        value={typedQuery}
+        onChangeText={setTypedQuery}
+        maxLength={GROUP_LIMITS.searchQueryLength}
+      />
+      <QueryView query={search}>
+        {(groups) =>
+          // The key starts each new search at the top.
+          groups.length > 0 ? (
+            <ResultList key={query} groups={groups} search={search} />
+          ) : (
+            <EmptyResults isSearching={query !== ''} />
+          )
+        }
+      </QueryView>
+    </>
+  );
+}

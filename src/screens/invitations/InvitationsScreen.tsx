@@ -1,0 +1,91 @@
+import {
+  declineInvitationEndpoint,
+  listInvitationsEndpoint,
+  type Invitation,
+} from '@protocol/group-invitations';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { navigateToChat } from '@/components/layout/navigation';
+import { QueryView } from '@/components/layout/QueryView';
+import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { StatusView } from '@/components/layout/StatusView';
+import { Text } from '@/components/primitives/Text';
+import { SIZES } from '@/constants/layout';
+import { acceptInvitation } from '@/lib/groups/group-actions';
+import { describeGroupSize } from '@/lib/groups/group-labels';
+import { useEndpointQuery } from '@/state/queries/endpoint-queries';
+import { runWriteOrToast } from '@/state/queries/writes';
+import { AsyncButton } from '../groups/AsyncButton';
+import { GroupAvatar } from '../groups/GroupAvatar';
+import { FIND_GROUP_BUTTON, submitGroupChange } from '../groups/group-flows';
+
+async function acceptAndOpenGroup(groupId: string): Promise<void> {
+  if (await runWriteOrToast((client) => acceptInvitation(client, groupId))) navigateToChat(groupId);
+}
+
+function InvitationRow({ invitation: { group, inviter } }: { invitation: Invitation }): ReactNode {
+  return (
+    <View role="group" aria-label={group.name} style={styles.row}>
+      <GroupAvatar group={group} />
+      <View style={styles.lines}>
+        <Text variant="bodyStrong">{group.name}</Text>
+        <Text variant="small" color="secondaryText">
+          {describeGroupSize(group)}
+        </Text>
+        {group.description !== '' && (
+          <Text variant="small" numberOfLines={3}>
+            {group.description}
+          </Text>
+        )}
+        <Text variant="small" color="secondaryText">
+          Invited by {inviter.displayName} (@{inviter.handle})
+        </Text>
+        <View style={styles.buttons}>
+          <AsyncButton
+            label="Accept"
+            accessibilityHint={group.name}
+            onPress={() => acceptAndOpenGroup(group.id)}
+          />
+          <AsyncButton
+            label="Decline"
+            variant="leaf"
+            accessibilityHint={group.name}
+            onPress={() => submitGroupChange(declineInvitationEndpoint, { groupId: group.id })}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function InvitationsScreen(): ReactNode {
+  const query = useEndpointQuery(listInvitationsEndpoint, {});
+  return (
+    <ScrollScreen title="Invitations" backHref="/groups">
+      <QueryView query={query}>
+        {(invitations) =>
+          invitations.length > 0 ? (
+            invitations.map((invitation) => (
+              <InvitationRow key={invitation.group.id} invitation={invitation} />
+            ))
+          ) : (
+            <StatusView
+              icon={MailOpen}
+              title="No invitations"
+              description="When someone invites you to a group, it waits here."
+              action={FIND_GROUP_BUTTON}
+            />
+          )
+        }
+      </QueryView>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12, paddingHorizontal: SIZES.gutter, paddingVertical: 12 },
+  lines: { flex: 1, gap: 2 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 8 },
+});
