@@ -4,6 +4,7 @@ import { defineEndpoint } from './contract';
 import { groupTypeSchema, memberRoleSchema, type GroupType, type MemberRole } from './conversations';
 import { defineErrors } from './errors';
 import { LIMITS } from './limits';
+import { createPageSchema } from './paging';
 import { createTextSchema, emptySchema, idSchema, timestampSchema } from './primitives';
 import { profileSchema } from './users';
 
@@ -89,12 +90,6 @@ export const createGroupEndpoint = defineEndpoint({
   output: z.object({ refusedInviteeIds: z.array(idSchema) }),
 });
 
-const discoverPageSchema = z.object({
-  groups: z.array(groupSummarySchema),
-  nextCursor: z.string().nullable(),
-});
-export type DiscoverPage = z.infer<typeof discoverPageSchema>;
-
 export const discoverGroupsEndpoint = defineEndpoint({
   method: 'GET',
   path: '/api/groups',
@@ -108,7 +103,7 @@ export const discoverGroupsEndpoint = defineEndpoint({
       .default(''),
     cursor: z.string().optional(),
   }),
-  output: discoverPageSchema,
+  output: createPageSchema(groupSummarySchema),
 });
 
 export const getGroupEndpoint = defineEndpoint({

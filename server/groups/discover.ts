@@ -1,4 +1,5 @@
-import { GROUP_LIMITS, type DiscoverPage, type GroupSummary } from '@protocol/groups';
+import { GROUP_LIMITS, type GroupSummary } from '@protocol/groups';
+import type { Page } from '@protocol/paging';
 import { idSchema } from '@protocol/primitives';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
@@ -81,7 +82,7 @@ async function loadPage(
   viewerId: string,
   { spelling, tiers }: Search,
   after: Position | null,
-): Promise<DiscoverPage> {
+): Promise<Page<GroupSummary>> {
   const pageSize = GROUP_LIMITS.discoverPageSize;
   // One result past the page shows that there is a next page.
   const results: (Position & { summary: GroupSummary })[] = [];
@@ -104,7 +105,7 @@ async function loadPage(
 
   const lastResult = results.length > pageSize ? results[pageSize - 1] : undefined;
   return {
-    groups: results.slice(0, pageSize).map(({ summary }) => summary),
+    items: results.slice(0, pageSize).map(({ summary }) => summary),
     nextCursor: lastResult ? encodeCursor(lastResult) : null,
   };
 }
@@ -114,16 +115,16 @@ export async function discoverGroups(
   database: Database,
   viewerId: string,
   { query, cursor }: { query: string; cursor?: string },
-): Promise<DiscoverPage> {
+): Promise<Page<GroupSummary>> {
   const after = cursor ? decodeCursor(cursor) : null;
   if (query.trim() === '')
     return loadPage(database, viewerId, { spelling: 'literal', tiers: [sql`true`] }, after);
 
   const words = splitSearchWords(query);
-  if (words.length === 0) return { groups: [], nextCursor: null };
+  if (words.length === 0) return { items: [], nextCursor: null };
   if (after?.spelling !== 'corrected') {
     const page = await loadPage(database, viewerId, buildLiteralSearch(words), after);
-    if (after || page.groups.length > 0) return page;
+    if (after || page.items.length > 0) return page;
   }
   return loadPage(database, viewerId, await buildCorrectedSearch(database, words), after);
 }

@@ -2,7 +2,7 @@ import { ApiError, ERRORS } from '@protocol/errors';
 import type { ReportSubject } from '@protocol/reports';
 import { sql, type NotNull, type RawBuilder } from 'kysely';
 import type { Database, DatabaseSchema } from '../database/schema';
-import { buildCanReadPost, type Viewer } from '../feed/access-rules';
+import { buildCanReadPost, buildIsInAudience, type Viewer } from '../feed/access-rules';
 
 type Evidence = Pick<DatabaseSchema['reports'], 'reportedUserId' | 'groupId' | 'content'>;
 
@@ -73,7 +73,7 @@ function findEvidence(
         .innerJoin('posts', 'posts.id', 'postId')
         .select(['comments.authorId as reportedUserId', 'groupId', 'comments.text as content'])
         .where('comments.id', '=', subject.id)
-        .where(buildCanReadPost(reporter))
+        .where(buildIsInAudience(reporter.userId))
         .executeTakeFirst();
   }
 }

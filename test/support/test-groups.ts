@@ -1,10 +1,13 @@
+import { deepStrictEqual } from 'node:assert';
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { removeMemberEndpoint, type NewGroup } from '@protocol/groups';
 import { acceptInvitation, createGroup, joinGroup } from '@/lib/groups/group-actions';
 import { lockGroup } from '../../server/groups/group-access';
 import { admitMember } from '../../server/groups/membership';
 import type { TestDevice } from './test-device';
 import type { TestServer } from './test-server';
+import { waitUntil } from './wait-until';
 
 /** Creates a group, public by default, that `members` have joined. Resolves to its id once all have caught up. */
 export async function createTestGroup(
@@ -40,4 +43,23 @@ export function addTestMember(server: TestServer, groupId: string, { userId }: {
 
 export function removeTestMember(admin: TestDevice, groupId: string, { userId }: { userId: string }) {
   return admin.client.rest.callEndpoint(removeMemberEndpoint, { groupId, userId });
+}
+
+/** Rejects with the difference unless the device comes to show exactly `expectedTexts`. */
+export async function waitForTexts(device: TestDevice, groupId: string, expectedTexts: string[]) {
+  await waitUntil(
+    async () => isDeepStrictEqual(await device.listTexts(groupId), expectedTexts),
+    'the expected texts',
+  ).catch(async () => deepStrictEqual(await device.listTexts(groupId), expectedTexts));
+}
+
+/** Resolves once the server knows that the device has stored the whole log. */
+export function waitForLogCursor(server: TestServer, { deviceId }: TestDevice, groupId: string) {
+  const query = server.context.database
+    .selectFrom('logGrants')
+    .innerJoin('conversations', 'id', 'conversationId')
+    .select('deviceId')
+    .where((where) => where.and({ deviceId, conversationId: groupId }))
+    .whereRef('cursorSeq', '=', 'lastSeq');
+  return waitUntil(() => query.executeTakeFirst(), 'the log cursor to be reported');
 }

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AvatarPicker } from '@/components/attachments/AvatarPicker';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SwitchRow } from '@/components/forms/SwitchRow';
+import { useDiscardConfirmation } from '@/components/forms/use-discard-confirmation';
 import { Button } from '@/components/primitives/Button';
 import { Text } from '@/components/primitives/Text';
 import { SIZES } from '@/constants/layout';
@@ -35,7 +36,8 @@ export function GroupForm({
     resolver: zodResolver(groupSettingsSchema),
     defaultValues: initialValues,
   });
-  const { errors, isSubmitting } = useFormState({ control });
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  useDiscardConfirmation(isDirty && !isSubmitting && !isSubmitSuccessful);
   const name = useWatch({ control, name: 'name' });
 
   const submitForm = handleSubmit(async (settings) => {
