@@ -20,6 +20,7 @@ export function buildHistoryEntries(
   return sql`(
     select entry.* from entries entry
     join entries message on message.id = coalesce(entry.target_id, entry.id)
-    where entry.conversation_id = ${groupId} and entry.seq <= ${throughSeq} and not message.is_deleted
+    where entry.conversation_id = ${groupId} and entry.seq <= ${throughSeq}
+      and message.kind = 'message' and not message.is_deleted
       and entry.seq > ${buildHistoryAfterSeq(groupId)} and message.seq > ${buildHistoryAfterSeq(groupId)})`;
 }

@@ -1,15 +1,15 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { GROUP_LIMITS, type GroupSummary } from '@protocol/groups';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { discoverGroupsEndpoint, GROUP_LIMITS, type GroupSummary } from '@protocol/groups';
 import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 import { SearchField } from '@/components/forms/SearchField';
-import { ErrorView, QueryView } from '@/components/layout/QueryView';
-import { LoadingView, StatusView } from '@/components/layout/StatusView';
-import { useDiscover } from '@/state/groups/use-discover';
+import { NextPageButton } from '@/components/layout/NextPageButton';
+import { QueryView } from '@/components/layout/QueryView';
+import { StatusView } from '@/components/layout/StatusView';
+import { loadNextPage, usePagedQuery, type PagedQuery } from '@/state/queries/paged-queries';
 import { SEARCH_DEBOUNCE_MS } from '@/state/queries/user-search';
 import { DISCOVER_ROW_HEIGHT, DiscoverRow } from './DiscoverRow';
 
@@ -33,24 +33,20 @@ function ResultList({
   search,
 }: {
   groups: GroupSummary[];
-  search: UseInfiniteQueryResult;
+  search: PagedQuery<GroupSummary>;
 }): ReactNode {
-  const { hasNextPage, isFetchNextPageError, error, fetchNextPage } = search;
-  const nextPageStatus = isFetchNextPageError ? (
-    <ErrorView error={error} onRetry={fetchNextPage} />
-  ) : (
-    <LoadingView />
-  );
+  // A group whose rank changes between two requests can be on both pages.
+  const uniqueGroups = [...new Map(groups.map((group) => [group.id, group])).values()];
   return (
     <LegendList
-      data={groups}
+      data={uniqueGroups}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <DiscoverRow group={item} />}
       estimatedItemSize={DISCOVER_ROW_HEIGHT}
       recycleItems={false}
-      onEndReached={() => hasNextPage && fetchNextPage()}
+      onEndReached={() => loadNextPage(search)}
       onEndReachedThreshold={1}
-      ListFooterComponent={hasNextPage ? nextPageStatus : null}
+      ListFooterComponent={<NextPageButton query={search} label="Show more groups" />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets
@@ -62,7 +58,7 @@ function ResultList({
 export function Discover(): ReactNode {
   const [typedQuery, setTypedQuery] = useState('');
   const [query] = useDebounce(typedQuery.trim(), SEARCH_DEBOUNCE_MS);
-  const search = useDiscover(query);
+  const search = usePagedQuery(discoverGroupsEndpoint, { query }, { keepsPreviousData: true });
   return (
     <>
       <SearchField
