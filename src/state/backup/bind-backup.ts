@@ -1,3 +1,4 @@
-import { combineCleanups, type StoreBinding } from '../session/store-binding';
+import { bindAlbumKeyring } from '../albums/albums';
+import type { StoreBinding } from '../session/store-binding';
 
-export const bindBackup: StoreBinding = () => combineCleanups();
+export const bindBackup: StoreBinding = bindAlbumKeyring;
