@@ -18,7 +18,7 @@ export const BACKUP_LIMITS = {
 
 export const BACKUP_ERRORS = defineErrors({
   backupNotFound: [404, 'This account has no backup.'],
-  backupChanged: [409, 'Another device has just made a backup. Check it under Backup, then start again.'],
+  backupChanged: [409, 'The backup has changed since you started. Check it under Backup, then start again.'],
   wrongPassphrase: [422, 'Wrong passphrase. Check it and try again.'],
   backupDamaged: [422, "This backup is damaged and can't be restored. Nothing on this device has changed."],
   archiveTooNew: [

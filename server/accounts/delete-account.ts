@@ -24,12 +24,6 @@ async function deleteIdentities({ database, now }: Transaction, userId: string):
   );
 }
 
-async function deleteRelationships(database: Database, userId: string): Promise<void> {
-  await sql`delete from blocks where blocker_id = ${userId} or blocked_id = ${userId}`.execute(database);
-  await sql`delete from follows where follower_id = ${userId} or followee_id = ${userId}`.execute(database);
-  await sql`delete from contacts where owner_id = ${userId} or contact_id = ${userId}`.execute(database);
-}
-
 /** A direct conversation belongs to both people, so its entries go only with the second account. */
 async function deleteOrphanedEntries(database: Database, userId: string): Promise<void> {
   await sql`
@@ -58,7 +52,6 @@ export async function deleteAccount(
   await revokeAllSessions(transaction, userId);
   for (const runHook of hooks.accountDeletion) await runHook(transaction, userId);
   await deleteIdentities(transaction, userId);
-  await deleteRelationships(database, userId);
   await deleteOrphanedEntries(database, userId);
   await deleteBlobReferences(database, 'userAvatar', [userId]);
   await database.deleteFrom('uploadUsage').where('userId', '=', userId).execute();

@@ -56,7 +56,7 @@ async function uploadPart({ blobs }: Client, plaintext: Uint8Array): Promise<Blo
   try {
     await blobs.uploadBlobs([part.blobId]);
   } finally {
-    await blobs.deleteLocalBlobs([part.blobId]);
+    await blobs.releaseBlobs([part.blobId]);
   }
   return part;
 }

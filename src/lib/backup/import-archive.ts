@@ -14,6 +14,7 @@ import {
   type ArchiveManifest,
   type ProgressListener,
 } from './archive-format';
+import { NO_HISTORY_OFFER, updateHistoryOffer } from './history-offer';
 import { mergeRecords } from './merge-records';
 
 const RECORDS_PER_TRANSACTION = 500;
@@ -57,5 +58,6 @@ export async function importArchive(
     onProgress?.(DOWNLOAD_PROGRESS_SHARE + ((1 - DOWNLOAD_PROGRESS_SHARE) * (index + 1)) / parts.length);
   }
   await rewrapAlbumKeys(client);
-  await client.blobs.deleteLocalBlobs(parts.map(({ blobId }) => blobId));
+  await updateHistoryOffer(client, NO_HISTORY_OFFER);
+  await client.blobs.releaseBlobs(parts.map(({ blobId }) => blobId));
 }

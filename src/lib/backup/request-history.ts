@@ -55,10 +55,10 @@ export function closeHistoryRequest({ store }: Client): Promise<void> {
   return store.runTransaction(deleteOutgoingRequest);
 }
 
-/** The approval stays stored until the import succeeds, so an interrupted import can run again. */
+/** Does nothing without an approval. One stays stored until its import succeeds, so an interrupted import can run again. */
 export async function importApprovedHistory(client: Client, onProgress?: ProgressListener): Promise<void> {
   const response = (await client.store.getRecord(outgoingHistoryRequests, SINGLETON_ID))?.response;
-  if (response?.outcome !== 'approved') throw new ApiError(BACKUP_ERRORS.historyUnavailable);
+  if (response?.outcome !== 'approved') return;
   try {
     await importArchive(client, response.manifest, onProgress);
   } catch (error) {

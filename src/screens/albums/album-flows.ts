@@ -1,0 +1,69 @@
+import { deleteAlbumEndpoint, removeAlbumItemEndpoint } from '@protocol/albums';
+import type { Attachment } from '@protocol/message-content';
+import { navigateBack } from '@/components/layout/navigation';
+import { confirmAction } from '@/components/popups/confirm-action';
+import { addAlbumItem, isAlbumMedia } from '@/lib/albums/album-actions';
+import type { Album, AlbumAccess } from '@/lib/albums/album-cipher';
+import type { PickedFile } from '@/lib/media/picked-file';
+import { runAlbumWrite } from '@/state/albums/albums';
+import { createAttachment } from '@/state/attachments/create-attachment';
+import { runWriteOrToast } from '@/state/queries/writes';
+import { getClient } from '@/state/session/session-state';
+import { showErrorToast, showToast } from '@/state/toast';
+
+async function addPickedFile(album: AlbumAccess, file: PickedFile): Promise<void> {
+  const attachment = await createAttachment(file);
+  if (isAlbumMedia(attachment)) return runAlbumWrite((client) => addAlbumItem(client, album, attachment));
+  showToast(`${file.name} isn't a photo or video.`);
+  await getClient().blobs.releaseBlobs([attachment.blob.blobId]);
+}
+
+/** Stops at the first failure, which is shown as a toast. */
+export async function addPickedFiles(
+  album: AlbumAccess,
+  files: PickedFile[],
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  for (const [index, file] of files.entries()) {
+    onProgress(index / files.length);
+    try {
+      await addPickedFile(album, file);
+    } catch (error) {
+      for (const remainingFile of files.slice(index + 1)) remainingFile.release();
+      return showErrorToast(error);
+    }
+  }
+}
+
+export async function confirmAndRemoveAlbumItem(
+  albumId: string,
+  { kind, blob }: Attachment,
+): Promise<boolean> {
+  const isConfirmed = await confirmAction({
+    title: `Remove this ${kind}?`,
+    message: 'It leaves this album on all your devices. Copies in chats stay where they are.',
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  });
+  return (
+    isConfirmed &&
+    runWriteOrToast(({ rest }) =>
+      rest.callEndpoint(removeAlbumItemEndpoint, { albumId, blobId: blob.blobId }),
+    )
+  );
+}
+
+export async function confirmAndDeleteAlbum(album: Album): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: album.isLocked ? 'Delete this album?' : `Delete ${album.name}?`,
+    message:
+      'The album and everything in it will be gone from all your devices. Copies in chats stay where they are.',
+    confirmLabel: 'Delete',
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  const isDeleted = await runWriteOrToast(({ rest }) =>
+    rest.callEndpoint(deleteAlbumEndpoint, { albumId: album.id }),
+  );
+  if (isDeleted) navigateBack('/albums');
+}

@@ -1,0 +1,23 @@
+import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { dismissHistoryOffer, historyOffer$ } from '@/state/backup/history-offer';
+import { historyTaskStatus$ } from '@/state/backup/history-tasks';
+import { DismissibleBanner } from './DismissibleBanner';
+import { HistoryTaskBanner } from './HistoryTaskBanner';
+
+/** Sits above the chat list: history on its way, or on a new device the offer to get it. */
+export function HistoryBanner(): ReactNode {
+  const hasTask = useValue(() => historyTaskStatus$.get() !== null);
+  const { offersRequest } = useValue(historyOffer$);
+  if (hasTask) return <HistoryTaskBanner />;
+  if (!offersRequest) return null;
+  return (
+    <DismissibleBanner
+      title="This device is new"
+      description="Earlier messages are on your other device."
+      action={{ label: 'Get history', onPress: () => router.push('/settings/devices') }}
+      onDismiss={() => dismissHistoryOffer('offersRequest')}
+    />
+  );
+}
