@@ -1,70 +1,72 @@
 import { LegendList } from '@legendapp/list/react-native';
+import { splitIntoChunks } from '@protocol/collections';
 import type { Attachment } from '@protocol/message-content';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TILE_GAP } from '@/lib/attachments/media-layout';
+import { MeasuredView } from '../layout/MeasuredView';
 import { MediaTile } from '../media/MediaTile';
 import { createMenuTriggerProps } from '../popups/menu-trigger';
 import { showMenu, type MenuAction } from '../popups/show-menu';
 import { openMediaViewer } from '../viewer/open-media-viewer';
 
 const COLUMN_COUNT = 3;
-const TILE_PADDING = 1;
-const FILL_STYLE = { flex: 1 };
-const TILE_STYLE = { padding: TILE_PADDING };
 
 interface AttachmentGridProps {
   attachments: Attachment[];
   header?: ReactElement;
   /** Offered on long-press and in the viewer. `onSelect` resolves to whether the attachment was removed. */
-  removeAction: Omit<MenuAction, 'onSelect'> & { onSelect(attachment: Attachment): Promise<boolean> };
+  removeAction: Pick<MenuAction, 'label' | 'icon'> & { onSelect(attachment: Attachment): Promise<boolean> };
 }
 
 /** A scrolling grid of a user's own photos and videos, which open in the viewer. */
 export function AttachmentGrid({ attachments, header, removeAction }: AttachmentGridProps): ReactNode {
-  const [width, setWidth] = useState(0);
-  const cellSize = width / COLUMN_COUNT;
-  const tileSize = cellSize - 2 * TILE_PADDING;
-
   function listActions(index: number, onRemoved?: () => void): MenuAction[] {
     const attachment = attachments[index];
-    if (!attachment) return [];
-    const onSelect = async (): Promise<void> => {
-      if (await removeAction.onSelect(attachment)) onRemoved?.();
-    };
-    return [{ ...removeAction, onSelect }];
+    async function removeAttachment(): Promise<void> {
+      if (attachment && (await removeAction.onSelect(attachment))) onRemoved?.();
+    }
+    return [{ ...removeAction, isDestructive: true, onSelect: removeAttachment }];
+  }
+
+  function renderTile(attachment: Attachment, gridWidth: number): ReactNode {
+    const index = attachments.indexOf(attachment);
+    const tileSize = (gridWidth - TILE_GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT;
+    return (
+      <MediaTile
+        key={attachment.blob.blobId}
+        attachment={attachment}
+        width={tileSize}
+        height={tileSize}
+        onOpen={() => openMediaViewer({ attachments, initialIndex: index, getActions: listActions })}
+        menuTriggerProps={createMenuTriggerProps((anchor) =>
+          showMenu({ label: 'Photo or video', anchor, actions: listActions(index) }),
+        )}
+      />
+    );
   }
 
   return (
-    <View
-      style={FILL_STYLE}
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
-    >
-      {width > 0 && (
+    <MeasuredView>
+      {({ width }) => (
         <LegendList
-          data={attachments}
-          extraData={listActions}
-          key={width}
-          keyExtractor={({ blob }) => blob.blobId}
-          numColumns={COLUMN_COUNT}
-          estimatedItemSize={cellSize}
+          data={splitIntoChunks(attachments, COLUMN_COUNT)}
+          extraData={[width, renderTile]}
+          keyExtractor={(row) => row.map(({ blob }) => blob.blobId).join()}
+          renderItem={({ item: row }) => (
+            <View style={styles.row}>{row.map((attachment) => renderTile(attachment, width))}</View>
+          )}
+          estimatedItemSize={width / COLUMN_COUNT}
           recycleItems={false}
           ListHeaderComponent={header}
-          style={FILL_STYLE}
-          renderItem={({ item, index }) => (
-            <View style={TILE_STYLE}>
-              <MediaTile
-                attachment={item}
-                width={tileSize}
-                height={tileSize}
-                onOpen={() => openMediaViewer({ attachments, initialIndex: index, getActions: listActions })}
-                menuTriggerProps={createMenuTriggerProps((anchor) =>
-                  showMenu({ label: 'Item actions', anchor, actions: listActions(index) }),
-                )}
-              />
-            </View>
-          )}
+          style={styles.list}
         />
       )}
-    </View>
+    </MeasuredView>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  row: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },
+});

@@ -5,8 +5,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
-import { addAlbumItem, isAlbumMedia } from '@/lib/albums/album-actions';
+import { addAlbumItem } from '@/lib/albums/album-actions';
 import { formatItemCount } from '@/lib/albums/album-labels';
+import { isVisualMedia } from '@/lib/attachments/attachment-kind';
 import { runAlbumWrite, useAlbums } from '@/state/albums/albums';
 import { showPopup, type ClosePopup } from '@/state/popups';
 import { queryClient } from '@/state/queries/query-client';
@@ -63,7 +64,7 @@ export async function addToAlbum(attachments: Attachment[]): Promise<void> {
   if (!album) return;
   try {
     await runAlbumWrite(async (client) => {
-      for (const attachment of attachments.filter(isAlbumMedia))
+      for (const attachment of attachments.filter(isVisualMedia))
         await addAlbumItem(client, album, attachment);
     });
     showToast(`Added to ${album.name}`);

@@ -13,10 +13,6 @@ import { generateId, generateSymmetricKey } from '../e2ee/sodium';
 import { sealAlbumItem, sealAlbumName, unsealAlbum, wrapAlbumKey, type AlbumAccess } from './album-cipher';
 import { ensureAlbumKeyring, loadAlbumKeyring } from './album-keyring';
 
-export function isAlbumMedia({ kind }: Attachment): boolean {
-  return kind === 'photo' || kind === 'video';
-}
-
 /** Separate from `createAlbum`, so that repeating that call creates no second album. */
 export function generateAlbumAccess(): AlbumAccess {
   return { id: generateId(), key: generateSymmetricKey() };

@@ -39,13 +39,11 @@ async function mergePart({ blobs, rest, store }: Client, part: BlobPointer): Pro
   }
 }
 
-/** Merges an archive into the store. Nothing is merged until every part is downloaded and verified. */
-export async function importArchive(
+async function downloadAndMergeParts(
   client: Client,
-  { version, parts }: ArchiveManifest,
+  parts: BlobPointer[],
   onProgress?: ProgressListener,
 ): Promise<void> {
-  if (version > ARCHIVE_VERSION) throw new ApiError(BACKUP_ERRORS.archiveTooNew);
   for (const [index, part] of parts.entries()) {
     await client.blobs.downloadBlob(part);
     onProgress?.((DOWNLOAD_PROGRESS_SHARE * (index + 1)) / parts.length);
@@ -57,7 +55,20 @@ export async function importArchive(
     await mergePart(client, part);
     onProgress?.(DOWNLOAD_PROGRESS_SHARE + ((1 - DOWNLOAD_PROGRESS_SHARE) * (index + 1)) / parts.length);
   }
+}
+
+/** Merges an archive into the store. Nothing is merged until every part is downloaded and verified. */
+export async function importArchive(
+  client: Client,
+  { version, parts }: ArchiveManifest,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  if (version > ARCHIVE_VERSION) throw new ApiError(BACKUP_ERRORS.archiveTooNew);
+  const partBlobIds = parts.map(({ blobId }) => blobId);
+  // Without a holder, the parts of a large archive would be evicted from the cache before they are merged.
+  const removeHolder = client.blobs.addHolder(() => partBlobIds);
+  await downloadAndMergeParts(client, parts, onProgress).finally(removeHolder);
+  await client.blobs.releaseBlobs(partBlobIds);
   await rewrapAlbumKeys(client);
   await updateHistoryOffer(client, NO_HISTORY_OFFER);
-  await client.blobs.releaseBlobs(parts.map(({ blobId }) => blobId));
 }

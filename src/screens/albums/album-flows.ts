@@ -2,8 +2,9 @@ import { deleteAlbumEndpoint, removeAlbumItemEndpoint } from '@protocol/albums';
 import type { Attachment } from '@protocol/message-content';
 import { navigateBack } from '@/components/layout/navigation';
 import { confirmAction } from '@/components/popups/confirm-action';
-import { addAlbumItem, isAlbumMedia } from '@/lib/albums/album-actions';
+import { addAlbumItem } from '@/lib/albums/album-actions';
 import type { Album, AlbumAccess } from '@/lib/albums/album-cipher';
+import { isVisualMedia } from '@/lib/attachments/attachment-kind';
 import type { PickedFile } from '@/lib/media/picked-file';
 import { runAlbumWrite } from '@/state/albums/albums';
 import { createAttachment } from '@/state/attachments/create-attachment';
@@ -13,7 +14,7 @@ import { showErrorToast, showToast } from '@/state/toast';
 
 async function addPickedFile(album: AlbumAccess, file: PickedFile): Promise<void> {
   const attachment = await createAttachment(file);
-  if (isAlbumMedia(attachment)) return runAlbumWrite((client) => addAlbumItem(client, album, attachment));
+  if (isVisualMedia(attachment)) return runAlbumWrite((client) => addAlbumItem(client, album, attachment));
   showToast(`${file.name} isn't a photo or video.`);
   await getClient().blobs.releaseBlobs([attachment.blob.blobId]);
 }

@@ -6,9 +6,9 @@ import { unsealAlbum, unsealAlbumItem, type Album, type AlbumAccess } from '@/li
 import { albumKeyrings, type AlbumKeyring } from '@/lib/albums/album-keyring';
 import type { Unsubscribe } from '@/lib/async/event-channel';
 import type { Client } from '@/lib/client/client';
-import { bindSingletonRecord } from '../backup/bind-singleton-record';
 import { invalidateEndpoints, useEndpointQuery } from '../queries/endpoint-queries';
 import { runWrite } from '../queries/writes';
+import { bindSingletonRecord } from '../session/bind-singleton-record';
 
 interface DecryptedQuery<Data> {
   data: Data | undefined;

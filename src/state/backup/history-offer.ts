@@ -9,9 +9,9 @@ import {
   type HistoryOffer,
 } from '@/lib/backup/history-offer';
 import type { Client } from '@/lib/client/client';
+import { bindSingletonRecord } from '../session/bind-singleton-record';
 import { getClient } from '../session/session-state';
 import { combineCleanups } from '../session/store-binding';
-import { bindSingletonRecord } from './bind-singleton-record';
 
 export const historyOffer$ = observablePrimitive(NO_HISTORY_OFFER);
 

@@ -7,8 +7,8 @@ import {
   type OutgoingHistoryRequest,
 } from '@/lib/backup/history-requests';
 import type { Client } from '@/lib/client/client';
+import { bindSingletonRecord } from '../session/bind-singleton-record';
 import { combineCleanups } from '../session/store-binding';
-import { bindSingletonRecord } from './bind-singleton-record';
 import { runHistoryReceiveTask } from './history-tasks';
 
 export const outgoingHistoryRequest$ = observablePrimitive<OutgoingHistoryRequest | null>(null);

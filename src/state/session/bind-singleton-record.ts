@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@/lib/async/event-channel';
 import type { Client } from '@/lib/client/client';
 import { SINGLETON_ID, type Collection } from '@/lib/storage/collection';
-import { combineCleanups } from '../session/store-binding';
+import { combineCleanups } from './store-binding';
 
 /** Calls `setValue` with the collection's only record now and after each change, and with `undefined` on cleanup. */
 export async function bindSingletonRecord<Value>(
