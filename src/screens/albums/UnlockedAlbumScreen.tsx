@@ -49,7 +49,6 @@ export function UnlockedAlbumScreen({ album }: { album: UnlockedAlbum }): ReactN
               removeAction={{
                 label: 'Remove from album',
                 icon: ImageMinus,
-                isDestructive: true,
                 onSelect: (attachment) => confirmAndRemoveAlbumItem(album.id, attachment),
               }}
             />

@@ -1,12 +1,17 @@
 import { VAULT_LIMITS } from '@protocol/vault';
 import { useRef, useState, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, View, type KeyboardTypeOptions } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { Spinner } from '@/components/primitives/Spinner';
 import { Text } from '@/components/primitives/Text';
 
 const CELL_STYLE = { flex: 1, width: 'auto', height: 52 } as const;
+// In some locales the default iOS number pad types non-ASCII digits, which the field refuses.
+// React Native implements the ASCII variant, but its TypeScript declarations omit it.
+const KEYBOARD_TYPE = (
+  Platform.OS === 'ios' ? 'ascii-capable-number-pad' : 'number-pad'
+) as KeyboardTypeOptions;
 
 interface PinFieldProps {
   label: string;
@@ -49,9 +54,8 @@ export function PinField({ label, error, isDisabled = false, onSubmit }: PinFiel
           autoComplete: 'off',
           textContentType: 'none',
           keyboardAppearance: rt.themeName,
-          // In some locales the default iOS number pad types non-ASCII digits, which the field refuses.
           inputMode: undefined,
-          keyboardType: Platform.OS === 'ios' ? 'ascii-capable-number-pad' : 'number-pad',
+          keyboardType: KEYBOARD_TYPE,
         }}
         theme={{
           containerStyle: { gap: 8 },

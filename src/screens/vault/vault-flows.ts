@@ -1,5 +1,5 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { saveFileChunks } from '@/components/media/export-flows';
+import { saveChunks } from '@/components/media/export-flows';
 import { confirmAction } from '@/components/popups/confirm-action';
 import type { VaultItem, VaultNote } from '@/lib/vault/vault-items';
 import { showErrorToast } from '@/state/toast';
@@ -28,5 +28,5 @@ async function* encodeNote({ text }: VaultNote): AsyncGenerator<Uint8Array> {
 }
 
 export function exportNote(note: VaultNote): Promise<void> {
-  return saveFileChunks(encodeNote(note), { fileName: 'Note.txt', mimeType: 'text/plain' });
+  return saveChunks(encodeNote(note), { fileName: 'Note.txt', mimeType: 'text/plain' });
 }

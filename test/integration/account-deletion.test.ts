@@ -1,0 +1,122 @@
+import { existsSync } from 'node:fs';
+import { text as readText } from 'node:stream/consumers';
+import { deleteAccountEndpoint } from '@protocol/accounts';
+import { ERRORS } from '@protocol/errors';
+import { HOUR_MS } from '@protocol/limits';
+import { getAccountEndpoint } from '@protocol/users';
+import { expect, onTestFinished, vi } from 'vitest';
+import { deleteUnreferencedBlobs } from '../../server/blobs/garbage-collection';
+import { createFileAttachment, getBlobPath, sendAttachments } from '../support/test-attachments';
+import type { TestDevice } from '../support/test-device';
+import { createTestGroup } from '../support/test-groups';
+import { backUpDevice, createTestAlbum } from '../support/test-history';
+import type { TestServer } from '../support/test-server';
+import { test } from './fixtures';
+
+function deleteAccount({ client }: TestDevice) {
+  return client.rest.callEndpoint(deleteAccountEndpoint, {});
+}
+
+test('every device of the account is revoked', async ({ createDevice, alice }) => {
+  const laptop = await createDevice(alice);
+  await deleteAccount(alice);
+  await expect(laptop.client.rest.callEndpoint(getAccountEndpoint, {})).rejects.toMatchObject(
+    ERRORS.deviceRevoked,
+  );
+});
+
+test('the database keeps no name, handle or email', async ({ server, createDevice }) => {
+  const device = await createDevice('Wilhelmina');
+  await deleteAccount(device);
+  expect(await server.dumpDatabase()).not.toMatch(/wilhelmina/i);
+});
+
+test('the blobs of albums and of the backup are deleted', async ({ server, alice }) => {
+  await createTestAlbum(alice, 'Alps', [await createFileAttachment(alice, 'pixels', { kind: 'photo' })]);
+  await backUpDevice(alice);
+  await deleteAccount(alice);
+  await deleteUnreferencedBlobs(server.context);
+  const blobs = await server.context.database
+    .selectFrom('blobs')
+    .select('id')
+    .where('ownerId', '=', alice.userId)
+    .execute();
+  expect(blobs).toEqual([]);
+});
+
+test('the other person of a chat sees a deleted account', async ({ alice, bob, chatId }) => {
+  await deleteAccount(alice);
+  await expect
+    .poll(async () => (await bob.getChat(chatId)).conversation.peer)
+    .toMatchObject({ displayName: 'Deleted account', handle: '' });
+});
+
+test('a sent attachment stays available to its recipient', async ({ server, alice, bob, chatId }) => {
+  const attachment = await createFileAttachment(alice, 'lease');
+  await sendAttachments(alice, chatId, [attachment]);
+  await deleteAccount(alice);
+  await deleteUnreferencedBlobs(server.context);
+  expect(await readText(bob.client.blobs.readBlob(attachment.blob))).toBe('lease');
+});
+
+test("a chat's attachments are deleted with its second account", async ({ server, alice, bob, chatId }) => {
+  const attachment = await createFileAttachment(alice, 'lease');
+  await sendAttachments(alice, chatId, [attachment]);
+  await deleteAccount(alice);
+  await deleteAccount(bob);
+  await deleteUnreferencedBlobs(server.context);
+  expect(existsSync(getBlobPath(server, attachment.blob))).toBe(false);
+});
+
+test('an owned group passes to a remaining member', async ({ alice, bob }) => {
+  const groupId = await createTestGroup(alice, [bob]);
+  await deleteAccount(alice);
+  await bob.synchronize();
+  expect((await bob.getChat(groupId)).conversation).toMatchObject({
+    role: 'admin',
+    group: { memberCount: 1, isDeleted: false },
+  });
+});
+
+test('a group without other members is deleted', async ({ server, alice }) => {
+  const groupId = await createTestGroup(alice);
+  await deleteAccount(alice);
+  const group = await server.context.database
+    .selectFrom('groups')
+    .select('deletedAt')
+    .where('id', '=', groupId)
+    .executeTakeFirst();
+  expect(group).toEqual({ deletedAt: expect.any(Date) });
+});
+
+test('signing in again makes a new account, which can take the same handle', async ({
+  createDevice,
+  alice,
+}) => {
+  await deleteAccount(alice);
+  expect((await createDevice(alice)).userId).not.toBe(alice.userId);
+});
+
+/** Stores the token that an Apple sign-in would have left, and spies on the verifier that revokes it. */
+async function spyOnRevocation(server: TestServer, { userId }: TestDevice, revocationToken: string) {
+  const { database, services } = server.context;
+  await database.updateTable('identities').set({ revocationToken }).where('userId', '=', userId).execute();
+  const revokeAccess = vi.spyOn(services.identityVerifier, 'revokeAccess');
+  onTestFinished(() => revokeAccess.mockRestore());
+  return revokeAccess;
+}
+
+test('the Apple token is revoked', async ({ server, alice }) => {
+  const revokeAccess = await spyOnRevocation(server, alice, 'apple-token');
+  await deleteAccount(alice);
+  expect(revokeAccess.mock.calls).toEqual([['apple-token']]);
+});
+
+test('a failed revocation is repeated until it succeeds', async ({ server, alice }) => {
+  const revokeAccess = await spyOnRevocation(server, alice, 'apple-token');
+  revokeAccess.mockRejectedValueOnce(new Error('Apple /auth/revoke returned status 503'));
+  await deleteAccount(alice);
+  await server.clock.advanceBy(HOUR_MS);
+  await server.clock.advanceBy(HOUR_MS);
+  expect(revokeAccess.mock.calls).toEqual([['apple-token'], ['apple-token']]);
+});
