@@ -15,7 +15,7 @@ export function registerAccountManagement(context: ServerContext): void {
     return {};
   });
 
-  rest.addRoute(deleteAccountEndpoint, async (_input, { userId }) => {
+  rest.addSetupRoute(deleteAccountEndpoint, async (_input, { userId }) => {
     await runTransaction((transaction) => deleteAccount(transaction, hooks, userId));
     await revokeProviderTokens(context, userId);
     return {};

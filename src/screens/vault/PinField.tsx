@@ -50,7 +50,6 @@ export function PinField({ label, error, isDisabled = false, onSubmit }: PinFiel
         onFilled={submitPin}
         textInputProps={{
           'aria-label': label,
-          'aria-invalid': error !== null,
           autoComplete: 'off',
           textContentType: 'none',
           keyboardAppearance: rt.themeName,
