@@ -45,16 +45,20 @@ test('a backup holds no private key of the device', async ({ alice, chatId }) =>
   expect(plaintext).not.toContain(alice.client.device.agreementPrivateKey);
 });
 
-test('a large history is uploaded in several parts, with rising progress', async ({ alice, chatId }) => {
-  await seedMultipartHistory(alice, chatId);
+test('a large history is uploaded in several parts, with rising progress', async ({
+  server,
+  alice,
+  chatId,
+}) => {
+  await seedMultipartHistory(server, alice, chatId);
   const fractions: number[] = [];
   await backUpDevice(alice, (fraction) => fractions.push(fraction));
   expect(await listBackupParts(alice)).toHaveLength(3);
   expect(fractions).toEqual([0.42, 0.84, 1]);
 });
 
-test('a backup leaves no part on the device', async ({ alice, chatId }) => {
-  await seedMultipartHistory(alice, chatId);
+test('a backup leaves no part on the device', async ({ server, alice, chatId }) => {
+  await seedMultipartHistory(server, alice, chatId);
   await backUpDevice(alice);
   expect(await alice.client.files.listFileNames()).toEqual([]);
 });
@@ -67,7 +71,7 @@ test('an interrupted backup leaves the previous one restorable', async ({
 }) => {
   await alice.sendText(chatId, 'in the first backup');
   await backUpDevice(alice);
-  await seedMultipartHistory(alice, chatId);
+  await seedMultipartHistory(server, alice, chatId);
   await expect(backUpDevice(alice, () => alice.goOffline())).rejects.toMatchObject(ERRORS.offline);
   await deleteUnreferencedBlobs(server.context);
 
@@ -151,7 +155,7 @@ test('the archive of an interrupted backup expires, and the backup does not', as
 }) => {
   await backUpDevice(alice);
   const { archiveId } = await fetchBackup(alice.client);
-  await seedMultipartHistory(alice, chatId);
+  await seedMultipartHistory(server, alice, chatId);
   await expect(backUpDevice(alice, () => alice.goOffline())).rejects.toMatchObject(ERRORS.offline);
 
   await server.clock.advanceBy(BACKUP_LIMITS.archiveLifetimeMs + HOUR_MS);

@@ -176,7 +176,7 @@ test.for([
 ])(
   'a backup whose last part is $damage changes nothing',
   async ({ damageFile }, { server, createDevice, alice, chatId }) => {
-    await seedMultipartHistory(alice, chatId);
+    await seedMultipartHistory(server, alice, chatId);
     await backUpDevice(alice);
     const { parts } = await unlockBackup(alice.client, TEST_PASSPHRASE);
     await damageFile(getBlobPath(server, parts.at(-1)));
@@ -188,11 +188,12 @@ test.for([
 );
 
 test('an interrupted restore completes when it runs again after a restart', async ({
+  server,
   createDevice,
   alice,
   chatId,
 }) => {
-  const messageCount = await seedMultipartHistory(alice, chatId);
+  const messageIds = await seedMultipartHistory(server, alice, chatId);
   await backUpDevice(alice);
   const laptop = await createDevice(alice);
   await expect(
@@ -202,7 +203,7 @@ test('an interrupted restore completes when it runs again after a restart', asyn
   await laptop.restart();
   await laptop.goOnline();
   await restoreDevice(laptop);
-  expect(await laptop.listTexts(chatId)).toHaveLength(messageCount);
+  expect(await laptop.listTexts(chatId)).toHaveLength(messageIds.length);
 });
 
 test("the tombstones of other people's chats are not revealed", async ({ createDevice, alice, chatId }) => {

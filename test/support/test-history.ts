@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { listAlbumItemsEndpoint, listAlbumsEndpoint } from '@protocol/albums';
@@ -12,7 +11,7 @@ import type { ProgressListener } from '@/lib/backup/archive-format';
 import { createBackup, fetchBackup, restoreBackup, unlockBackup } from '@/lib/backup/backup-actions';
 import { incomingHistoryRequests } from '@/lib/backup/history-requests';
 import { importApprovedHistory, requestHistory } from '@/lib/backup/request-history';
-import { getSortKeyOfSeq } from '@/lib/storage/stored-message';
+import { seedMessages } from './seed-messages';
 import type { TestDevice } from './test-device';
 import type { TestServer } from './test-server';
 
@@ -27,24 +26,10 @@ export async function restoreDevice({ client }: TestDevice, onProgress?: Progres
   await restoreBackup(client, await unlockBackup(client, TEST_PASSPHRASE), onProgress);
 }
 
-/** Stores enough long messages on `device` to fill three archive parts. Resolves to their count. */
-export async function seedMultipartHistory({ client }: TestDevice, conversationId: string) {
-  const messageCount = 50;
-  await client.store.runTransaction((transaction) => {
-    for (let seq = 1; seq <= messageCount; seq++) {
-      transaction.putMessage({
-        id: randomUUID(),
-        conversationId,
-        ...client.sender,
-        seq,
-        sortKey: getSortKeyOfSeq(seq),
-        sentAt: Date.now(),
-        sendState: 'sent',
-        body: { type: 'content', content: { text: 'x'.repeat(50_000) } },
-      });
-    }
-  });
-  return messageCount;
+/** Stores enough long messages on the device to fill three archive parts. Resolves to their ids. */
+export function seedMultipartHistory(server: TestServer, { client }: TestDevice, conversationId: string) {
+  const createContent = () => ({ text: 'x'.repeat(50_000) });
+  return seedMessages(server, client, { conversationId, messageCount: 50, createContent });
 }
 
 /** Resolves once `recipient` has stored everything that `sender` had queued. */
