@@ -1,0 +1,119 @@
+import { describe, expect } from 'vitest';
+import { changeMessage, deleteMessagesForMe } from '@/lib/messages/message-actions';
+import { findFirstUnreadMessage } from '@/lib/messages/message-queries';
+import { MAX_WINDOW_SIZE, MessageWindow, PAGE_SIZE } from '@/lib/messages/message-window';
+import { searchMessages } from '@/lib/messages/search-messages';
+import { getMessageContent } from '@/lib/storage/stored-message';
+import { seedMessages } from '../support/seed-messages';
+import type { TestDevice } from '../support/test-device';
+import { test as baseTest } from './fixtures';
+
+const MESSAGE_COUNT = 1200;
+
+const test = baseTest.extend<{ messageIds: string[] }>({
+  messageIds: async ({ server, alice, chatId }, provide) =>
+    provide(
+      await seedMessages(server, alice.client, {
+        conversationId: chatId,
+        messageCount: MESSAGE_COUNT,
+        unreadCount: 200,
+      }),
+    ),
+});
+
+async function openWindow(device: TestDevice, chatId: string, anchorId?: string) {
+  const messageWindow = new MessageWindow(device.client, chatId);
+  messageWindow.subscribeToStore();
+  await messageWindow.openAt(anchorId ? await device.getMessage(anchorId) : null);
+  return messageWindow;
+}
+
+function listIds({ snapshot }: MessageWindow) {
+  return snapshot.messages.map(({ id }) => id);
+}
+
+describe('MessageWindow', () => {
+  test('opens with only the last page', async ({ alice, chatId, messageIds }) => {
+    const messageWindow = await openWindow(alice, chatId);
+    expect([messageWindow.snapshot.precedingMessage.id, ...listIds(messageWindow)]).toEqual(
+      messageIds.slice(-PAGE_SIZE),
+    );
+  });
+
+  test('pages back to the first message within the size limit', async ({ alice, chatId, messageIds }) => {
+    const messageWindow = await openWindow(alice, chatId);
+    while (messageWindow.snapshot.hasOlder) await messageWindow.loadOlderPage();
+    expect(listIds(messageWindow)).toEqual(messageIds.slice(0, MAX_WINDOW_SIZE));
+  });
+
+  test('pages forward to the last message within the size limit', async ({ alice, chatId, messageIds }) => {
+    const messageWindow = await openWindow(alice, chatId, messageIds[0]);
+    while (messageWindow.snapshot.hasNewer) await messageWindow.loadNewerPage();
+    expect(listIds(messageWindow)).toEqual(messageIds.slice(-MAX_WINDOW_SIZE + 1));
+  });
+
+  test('concurrent requests for a page load it once', async ({ alice, chatId, messageIds }) => {
+    const messageWindow = await openWindow(alice, chatId, messageIds[0]);
+    await Promise.all([messageWindow.loadNewerPage(), messageWindow.loadNewerPage()]);
+    expect(listIds(messageWindow)).toHaveLength(2 * PAGE_SIZE);
+  });
+
+  test('a new message does not join a window that has newer pages', async ({ alice, chatId, messageIds }) => {
+    const messageWindow = await openWindow(alice, chatId, messageIds[0]);
+    await alice.sendText(chatId, 'new');
+    expect(listIds(messageWindow)).toEqual(messageIds.slice(0, PAGE_SIZE));
+  });
+
+  test('a message deleted for me leaves the window', async ({ alice, chatId, messageIds }) => {
+    const messageWindow = await openWindow(alice, chatId);
+    await deleteMessagesForMe(alice.client, messageIds.slice(-1));
+    await expect.poll(() => listIds(messageWindow).at(-1)).toBe(messageIds.at(-2));
+  });
+
+  test('more than a page of pending messages stays in the window once sent', async ({ alice, chatId }) => {
+    alice.goOffline();
+    const pendingIds = [];
+    for (let index = 0; index < PAGE_SIZE + 5; index++)
+      pendingIds.push(await alice.queueText(chatId, `${index}`));
+    const messageWindow = await openWindow(alice, chatId);
+    await alice.goOnline();
+    await alice.waitForEmptyOutbox();
+    expect(listIds(messageWindow)).toEqual(pendingIds);
+  });
+
+  test('an edit shows before the server accepts it', async ({ alice, chatId }) => {
+    const messageId = await alice.sendText(chatId, 'tpyo');
+    const messageWindow = await openWindow(alice, chatId);
+    alice.goOffline();
+    await changeMessage(alice.client, messageId, { kind: 'edit', text: 'typo' });
+    await expect.poll(() => getMessageContent(messageWindow.snapshot.messages[0]).text).toBe('typo');
+  });
+});
+
+test('the first unread message follows the read watermark', async ({ alice, chatId, messageIds }) => {
+  const { conversation } = await alice.getChat(chatId);
+  expect((await findFirstUnreadMessage(alice.client, conversation)).id).toBe(messageIds.at(-200));
+});
+
+describe('searchMessages', () => {
+  test('finds matches on every page, newest first', async ({ alice, chatId, messageIds }) => {
+    const foundIds = await searchMessages(alice.client, { conversationId: chatId, terms: ['123'] });
+    expect(foundIds).toEqual([messageIds[1123], messageIds[123]]);
+  });
+
+  test('does not match text that an edit replaced', async ({ alice, chatId }) => {
+    await changeMessage(alice.client, await alice.sendText(chatId, 'north'), { kind: 'edit', text: 'south' });
+    expect(await searchMessages(alice.client, { conversationId: chatId, terms: ['north'] })).toEqual([]);
+  });
+
+  test('stops scanning when aborted', async ({ alice, chatId, messageIds }) => {
+    const controller = new AbortController();
+    const foundIds = await searchMessages(alice.client, {
+      conversationId: chatId,
+      terms: ['123'],
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    });
+    expect(foundIds).toEqual([messageIds[1123]]);
+  });
+});
