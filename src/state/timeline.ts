@@ -17,6 +17,8 @@ export class Timeline {
   readonly messageWindow: MessageWindow;
   /** Asks the list to scroll to a loaded message, or to its end for null. */
   readonly scrollRequested = new EventChannel<string | null>();
+  /** Asks the list to keep the top of a message where it is, because the message is about to grow. */
+  readonly anchorRequested = new EventChannel<string>();
   readonly unreadMarker$ = observablePrimitive<UnreadMarker | null>(null);
   readonly highlightedId$ = observablePrimitive<string | null>(null);
   /** The replies whose quotes were followed, the latest last. */

@@ -32,14 +32,21 @@ function renderSearchMatches(text: string, terms: string[]): ReactNode {
 }
 
 function ContentText({ text, ...partProps }: BubblePartProps & { text: string }): ReactNode {
-  const { isOutgoing, onOpenMenu } = partProps;
+  const { message, isOutgoing, onOpenMenu } = partProps;
+  const { timeline, searchQuery$ } = useConversationState();
   const [isExpanded, setIsExpanded] = useState(false);
-  const terms = parseSearchTerms(useValue(useConversationState().searchQuery$) ?? '');
+  const terms = parseSearchTerms(useValue(searchQuery$) ?? '');
   const isSearchMatch = terms.length > 0 && containsAllTerms(text, terms);
   const visibleText = isExpanded || isSearchMatch ? text : collapseText(text);
   const isCollapsed = visibleText !== text;
   // The last line of right-to-left text occupies the corner where the status is.
   const isRightToLeft = getTextDirection(text) === 'rtl';
+
+  function expandText(): void {
+    timeline.anchorRequested.emitEvent(message.id);
+    setIsExpanded(true);
+  }
+
   return (
     <>
       <Text
@@ -55,7 +62,7 @@ function ContentText({ text, ...partProps }: BubblePartProps & { text: string })
         {!isRightToLeft && !isCollapsed && <StatusSpacer {...partProps} />}
       </Text>
       {isCollapsed && (
-        <Touchable feedback="fade" onPress={() => setIsExpanded(true)} style={styles.readMore}>
+        <Touchable feedback="fade" onPress={expandText} style={styles.readMore}>
           <Text variant="smallStrong" color={isOutgoing ? 'onOutgoingBubble' : 'link'}>
             Read more
           </Text>

@@ -63,6 +63,16 @@ export function MessageList({ snapshot }: { snapshot: WindowSnapshot }): ReactNo
     [timeline, rows],
   );
 
+  useEffect(
+    () =>
+      timeline.anchorRequested.addListener((messageId) => {
+        // The list ignores an anchor while it follows its end.
+        listRef.current?.cancelScroll();
+        listRef.current?.anchorVisibleContent({ key: messageId });
+      }),
+    [timeline],
+  );
+
   function handleViewableItems({ viewableItems }: OnViewableItemsChangedInfo<TimelineRow>): void {
     visibleKeys$.set(viewableItems.map(({ key }) => key));
     if (hasNewer) setHasReachedEnd(false);
