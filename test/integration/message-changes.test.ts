@@ -77,13 +77,13 @@ describe('the one-hour window', () => {
   );
 
   test.for([canEditMessage, canDeleteForEveryone])(
-    "%o follows the server's clock",
+    "$name follows the server's clock",
     async (isAllowed, { server, alice, chatId }) => {
       const message = await alice.getMessage(await alice.sendText(chatId, 'original'));
-      expect(isAllowed(alice.client, message)).toBe(true);
+      expect(isAllowed(alice.client, message, 'member')).toBe(true);
       await server.clock.advanceBy(LIMITS.editWindowMs + SECOND_MS);
       await alice.synchronize();
-      expect(isAllowed(alice.client, message)).toBe(false);
+      expect(isAllowed(alice.client, message, 'member')).toBe(false);
     },
   );
 });
@@ -152,7 +152,7 @@ describe('delete for me', () => {
 });
 
 describe('the server refuses', () => {
-  test.for([EDIT, DELETION])("a $kind of someone else's message", async (payload, { alice, bob, chatId }) => {
+  test.for([EDIT, DELETION])("$kind of someone else's message", async (payload, { alice, bob, chatId }) => {
     const messageId = await alice.sendText(chatId, 'original');
     await bob.synchronize();
     const refusalCodes = recordRefusalCodes(bob);
@@ -163,7 +163,7 @@ describe('the server refuses', () => {
   });
 
   test.for([EDIT, DELETION, REACTION])(
-    'a $kind of a message of another chat',
+    '$kind of a message of another chat',
     async (payload, { alice, chatId, createDevice }) => {
       const otherChatId = await alice.openChatWith(await createDevice('Carol'));
       const original = await alice.getMessage(await alice.sendText(chatId, 'original'));
@@ -196,14 +196,14 @@ describe('a device ignores, even if the server delivers it,', () => {
     return client.store.runTransaction((transaction) => applyEntry(client, transaction, header, payload));
   }
 
-  test.for([EDIT, DELETION])("a $kind of someone else's message", async (payload, { alice, bob, chatId }) => {
+  test.for([EDIT, DELETION])("$kind of someone else's message", async (payload, { alice, bob, chatId }) => {
     const targetId = await alice.sendText(chatId, 'original');
     await deliverChange(alice, bob, { conversationId: chatId, targetId }, payload);
     expect(await alice.listTexts(chatId)).toEqual(['original']);
   });
 
   test.for([EDIT, DELETION, REACTION])(
-    'a $kind of a message of another chat',
+    '$kind of a message of another chat',
     async (payload, { alice, chatId, createDevice }) => {
       const otherChatId = await alice.openChatWith(await createDevice('Carol'));
       const original = await alice.getMessage(await alice.sendText(chatId, 'original'));

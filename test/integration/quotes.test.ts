@@ -35,7 +35,7 @@ test('a snippet does not split a joined emoji', async ({ alice, chatId }) => {
 });
 
 test.for([deleteMessagesForEveryone, deleteMessagesForMe])(
-  'a quote is "deleted" after %o',
+  'a quote is "deleted" after $name',
   async (deleteMessages, { alice, chatId }) => {
     const messageId = await alice.sendText(chatId, 'code 4471');
     await deleteMessages(alice.client, [messageId]);

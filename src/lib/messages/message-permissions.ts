@@ -1,3 +1,4 @@
+import type { MemberRole } from '@protocol/conversations';
 import { LIMITS } from '@protocol/limits';
 import type { ClientCore } from '../client/client-core';
 import { getMessageContent, type Message } from '../storage/stored-message';
@@ -17,8 +18,8 @@ export function canEditMessage(core: ClientCore, message: Message): boolean {
   return isOwnMessageWithin(core, message, LIMITS.editWindowMs);
 }
 
-export function canDeleteForEveryone(core: ClientCore, message: Message): boolean {
-  return (
-    message.body.type !== 'deleted' && isOwnMessageWithin(core, message, LIMITS.deleteForEveryoneWindowMs)
-  );
+/** A group's admin may delete anyone's message, at any age. */
+export function canDeleteForEveryone(core: ClientCore, message: Message, role: MemberRole): boolean {
+  if (message.body.type === 'deleted') return false;
+  return role === 'admin' || isOwnMessageWithin(core, message, LIMITS.deleteForEveryoneWindowMs);
 }

@@ -7,6 +7,7 @@ import { Text } from '@/components/primitives/Text';
 import { SIZES } from '@/constants/layout';
 import type { ReadOnlyReason } from '@/state/conversation/conversation-state';
 import { unblockUser } from '../../blocking/block-flows';
+import { LeftGroupBar } from '../../group-chat/LeftGroupBar';
 
 /** Replaces the composer where the user cannot write. */
 export function ReadOnlyBar({
@@ -16,7 +17,7 @@ export function ReadOnlyBar({
   conversation: Conversation;
   reason: ReadOnlyReason;
 }): ReactNode {
-  if (conversation.kind === 'group') return null;
+  if (conversation.kind === 'group') return <LeftGroupBar conversation={conversation} />;
   const { id, displayName } = conversation.peer;
   const isBlocked = reason === 'peerBlocked';
   return (

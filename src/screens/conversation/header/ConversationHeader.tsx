@@ -14,6 +14,7 @@ import { Text } from '@/components/primitives/Text';
 import { Touchable } from '@/components/primitives/Touchable';
 import { SIZES } from '@/constants/layout';
 import { getConversationTitle } from '@/lib/conversations/conversation-status';
+import { describeGroupSize } from '@/lib/groups/group-labels';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { useLastSeenLabel } from '@/state/feed/last-seen';
 
@@ -55,7 +56,11 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
             <Text headingLevel={1} variant="title" numberOfLines={1} style={styles.title}>
               {getConversationTitle(conversation)}
             </Text>
-            {conversation.kind === 'direct' && <PeerSubtitle peer={conversation.peer} />}
+            {conversation.kind === 'direct' ? (
+              <PeerSubtitle peer={conversation.peer} />
+            ) : (
+              <Subtitle>{describeGroupSize(conversation.group)}</Subtitle>
+            )}
           </View>
         </View>
       </View>

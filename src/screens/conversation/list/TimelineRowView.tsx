@@ -1,3 +1,4 @@
+import type { GroupNotice } from '@protocol/notices';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '@/components/primitives/Text';
@@ -8,10 +9,17 @@ import type { TimelineRow } from '@/lib/messages/timeline-rows';
 import type { Message } from '@/lib/storage/stored-message';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { getClient } from '@/state/session/session-state';
+import { GroupNoticeLine } from '../../group-chat/GroupNoticeLine';
 import { MessageRow } from '../bubble/MessageRow';
 import { DeviceNoticeLine } from '../DeviceNoticeLine';
 import { NoticeLine } from '../NoticeLine';
 import { DayLabel, LabeledDivider } from './Dividers';
+
+function listGroupNotices(messages: Message[]): GroupNotice[] {
+  return messages.flatMap(({ body }) =>
+    body.type === 'notice' && body.notice.type === 'group' ? [body.notice] : [],
+  );
+}
 
 function NoticeRow({ message: { body } }: { message: Message }): ReactNode {
   if (body.type !== 'notice') return null;
@@ -19,7 +27,7 @@ function NoticeRow({ message: { body } }: { message: Message }): ReactNode {
   if (notice.type === 'deviceAdded') return <DeviceNoticeLine notice={notice} />;
   if (notice.type === 'call') return null;
   const isOwnJoin = notice.action === 'joined' && notice.actorId === getClient().userId;
-  return isOwnJoin ? <LabeledDivider label="You joined" /> : null;
+  return isOwnJoin ? <LabeledDivider label="You joined" /> : <GroupNoticeLine notices={[notice]} />;
 }
 
 function BlockedMessagesRow({ messages }: { messages: Message[] }): ReactNode {
@@ -52,7 +60,7 @@ export function TimelineRowView({ row }: { row: TimelineRow }): ReactNode {
     case 'notice':
       return <NoticeRow message={row.message} />;
     case 'membership':
-      return null;
+      return <GroupNoticeLine notices={listGroupNotices(row.messages)} />;
     case 'blocked':
       return <BlockedMessagesRow messages={row.messages} />;
     case 'deleted':

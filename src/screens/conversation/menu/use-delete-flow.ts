@@ -29,8 +29,9 @@ export function useDeleteFlow(): (messages: Message[]) => Promise<boolean> {
   const promptForScope = useDeletePrompt();
   return async (messages) => {
     const client = getClient();
+    const { role } = state.getConversation();
     const offersEveryone =
-      !state.getReadOnlyReason() && messages.every((message) => canDeleteForEveryone(client, message));
+      !state.getReadOnlyReason() && messages.every((message) => canDeleteForEveryone(client, message, role));
     Keyboard.dismiss();
     const scope = await promptForScope(buildDeletePrompt(messages.length, offersEveryone));
     if (!scope) return false;

@@ -1,16 +1,20 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Forward from 'lucide-react-native/icons/forward';
+import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
+import { addToAlbum } from '@/components/albums/add-to-album';
 import type { Anchor } from '@/components/popups/menu-trigger';
 import { showMenu, type MenuAction } from '@/components/popups/show-menu';
 import { QuickReactionRow } from '@/components/reactions/QuickReactionRow';
+import { isVisualMedia } from '@/lib/attachments/attachment-kind';
 import { canEditMessage } from '@/lib/messages/message-permissions';
 import { getMessageContent, type Message } from '@/lib/storage/stored-message';
 import { useConversationState, type ConversationState } from '@/state/conversation/conversation-state';
 import { getClient } from '@/state/session/session-state';
+import { listGroupMessageActions } from '../../group-chat/group-message-actions';
 import { copyMessages, forwardMessages } from './message-flows';
 import { useDeleteFlow } from './use-delete-flow';
 
@@ -26,7 +30,8 @@ function listContentActions(
 ): MenuAction[] {
   const content = getMessageContent(message);
   if (!content) return [];
-  const { text } = content;
+  const { text, attachments = [] } = content;
+  const media = attachments.filter(isVisualMedia);
   const isWritable = !state.getReadOnlyReason();
   const actions: MenuAction[] = [];
   if (isWritable)
@@ -39,6 +44,8 @@ function listContentActions(
   if (text !== '') actions.push({ label: 'Copy', icon: Copy, onSelect: () => copyMessages([message]) });
   if (isWritable && canEditMessage(getClient(), message))
     actions.push({ label: 'Edit', icon: Pencil, onSelect: () => state.edit$.set({ message, text }) });
+  if (media.length > 0)
+    actions.push({ label: 'Add to album', icon: Images, onSelect: () => addToAlbum(media) });
   return actions;
 }
 
@@ -55,6 +62,7 @@ export function useMessageMenu(message: Message): OpenMessageMenu {
         ...listContentActions(state, message, attachmentIndex),
         { label: 'Select', icon: CircleCheck, onSelect: () => state.toggleSelection(message.id) },
         { label: 'Delete', icon: Trash, isDestructive: true, onSelect: () => confirmAndDelete([message]) },
+        ...listGroupMessageActions(state.getConversation(), message),
       ],
     });
   };
