@@ -52,6 +52,7 @@ test('photos download by themselves, and several show as one grid in order', asy
   const tiles = getButton(alice.getMessage('The ridge last spring'), 'Open photo');
   for (const index of [0, 1, 2])
     await expect(tiles.nth(index)).toHaveAccessibleDescription(`photo ${index + 1}`);
+  await expect(getImage(alice.page, 'photo 9')).toBeVisible();
   await expect(alice.getText('+2')).toBeVisible();
   await auditScreen(alice.page, 'media-bubbles');
 });
@@ -83,7 +84,9 @@ test('a damaged photo says so, and can be retried', async ({ server, alice, noor
   await noor.client.blobs.uploadBlobs([photo.blob.blobId]);
   await invertLastByte(getBlobPath(server, photo.blob));
   await sendToAlice([photo]);
-  await expect(alice.getButton('Retry download')).toContainText(BLOB_ERRORS.blobCorrupt.message);
+  await expect(alice.getButton('Retry download')).toHaveAccessibleDescription(
+    BLOB_ERRORS.blobCorrupt.message,
+  );
   await auditScreen(alice.page, 'damaged-photo');
 
   await invertLastByte(getBlobPath(server, photo.blob));
@@ -114,23 +117,25 @@ test("the viewer moves through the chat's media by key, button and swipe", async
   await auditScreen(alice.page, 'viewer');
 });
 
-test('the viewer closes with Esc, with a downward swipe, and when its message is deleted', async ({
-  alice,
-  noor,
-  sendToAlice,
-  viewer,
-}) => {
+test('the viewer closes with Esc and with a downward swipe', async ({ alice, noor, sendToAlice, viewer }) => {
+  await sendToAlice(await createNumberedPhotos(noor, [2]));
+  await alice.getButton('Open photo').click();
+  await expect(getImage(viewer, 'photo 2')).toBeVisible();
+  await alice.page.keyboard.press('Escape');
+  await expect(viewer).toBeHidden();
+
+  await alice.getButton('Open photo').click();
+  await expect(getImage(viewer, 'photo 2')).toBeVisible();
+  await dragFromCenter(alice.page, 0, 250);
+  await expect(viewer).toBeHidden();
+});
+
+test('the viewer closes when its message is deleted', async ({ alice, noor, sendToAlice, viewer }) => {
   const messageId = await sendToAlice(await createNumberedPhotos(noor, [2]));
-  for (const closeViewer of [
-    () => alice.page.keyboard.press('Escape'),
-    () => dragFromCenter(alice.page, 0, 250),
-    () => changeMessage(noor.client, messageId, { kind: 'delete' }),
-  ]) {
-    await alice.getButton('Open photo').click();
-    await expect(getImage(viewer, 'photo 2')).toBeVisible();
-    await closeViewer();
-    await expect(viewer).toBeHidden();
-  }
+  await alice.getButton('Open photo').click();
+  await expect(viewer).toBeVisible();
+  await changeMessage(noor.client, messageId, { kind: 'delete' });
+  await expect(viewer).toBeHidden();
 });
 
 test('a panorama zooms to its full resolution', async ({ alice, noor, sendToAlice, viewer }) => {
@@ -215,7 +220,7 @@ test('videos download on a tap, then play and seek, one at a time', async ({
   const requestUrls: string[] = [];
   alice.page.on('request', (request) => requestUrls.push(request.url()));
   await sendToAlice(videos);
-  await expect(alice.getButton('Play video').first()).toContainText('0:03 · 66 KB');
+  await expect(alice.getButton('Play video').first()).toHaveAccessibleDescription(/0:03 · 66 KB/);
 
   for (const [index, { fileName, blob }] of videos.entries()) {
     if (index > 0) await getButton(viewer, 'Next').click();

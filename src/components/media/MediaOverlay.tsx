@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { StyleSheet as NativeStyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
 import { THEMES } from '@/constants/theme';
@@ -9,7 +9,12 @@ import { Text } from '../primitives/Text';
 
 /** Centres controls over a picture. Presses beside them reach the picture. */
 export function MediaOverlay({ children }: { children: ReactNode }): ReactNode {
-  return <View style={[NativeStyleSheet.absoluteFill, nativeStyles.overlay]}>{children}</View>;
+  // A prop, because Unistyles passes the style "box-none" to CSS, which has no such value.
+  return (
+    <View pointerEvents="box-none" style={styles.overlay}>
+      {children}
+    </View>
+  );
 }
 
 export function PlayMark(): ReactNode {
@@ -33,12 +38,14 @@ export function MediaNotice({ text, action }: { text: string; action: ButtonProp
   );
 }
 
-// Only react-native-web's own StyleSheet translates "box-none" to CSS.
-const nativeStyles = NativeStyleSheet.create({
-  overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
-});
-
 const styles = StyleSheet.create((theme) => ({
+  overlay: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   playMark: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,

@@ -1,6 +1,6 @@
 import type { Attachment } from '@protocol/message-content';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useId, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { canAutoDownload } from '@/lib/attachments/auto-download';
@@ -15,6 +15,9 @@ import { Touchable } from '../primitives/Touchable';
 import { AttachmentImage } from './AttachmentImage';
 import { MediaOverlay, PlayMark } from './MediaOverlay';
 import { ProgressButton } from './ProgressButton';
+
+// Most photos arrive sooner, and a progress ring would only flash.
+const SLOW_PHOTO_DELAY_MS = 1500;
 
 interface MediaTileProps {
   attachment: Attachment;
@@ -36,6 +39,16 @@ function getBadgeText({ kind, durationMs, blob }: Attachment, isLocal: boolean):
     .join(' · ');
 }
 
+function useIsSlow(isWaiting: boolean): boolean {
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  useEffect(() => {
+    if (!isWaiting) return undefined;
+    const timer = setTimeout(() => setHasDelayElapsed(true), SLOW_PHOTO_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isWaiting]);
+  return isWaiting && hasDelayElapsed;
+}
+
 /** One pressable photo or video, with the state of its download. */
 export function MediaTile({
   attachment,
@@ -47,52 +60,61 @@ export function MediaTile({
   onOpen,
 }: MediaTileProps): ReactNode {
   const { blob, description, kind } = attachment;
-  const contentId = useId();
+  const imageId = useId();
+  const labelsId = useId();
   const status = useDownloadStatus(blob);
   const preview = usePreviewUri(attachment);
   const isVideo = kind === 'video';
-  const showsProgress = status.phase === 'downloading' && (isVideo || !preview.data);
+  const isPhotoSlow = useIsSlow(status.phase === 'downloading' && !preview.data);
+  const showsProgress = status.phase === 'downloading' && (isVideo || isPhotoSlow);
   // A video without its poster still plays.
-  const photoError = isVideo || showsProgress ? null : preview.error;
+  const errorText =
+    preview.error && !isVideo && status.phase !== 'downloading' ? describeError(preview.error) : '';
+  const overflowText = overflowCount > 0 && !showsProgress ? `+${overflowCount}` : '';
   const badgeText = getBadgeText(attachment, status.phase === 'local');
 
   return (
     <View style={{ width, height }}>
       <Touchable
         {...menuTriggerProps}
-        aria-label={photoError ? 'Retry download' : isVideo ? 'Play video' : 'Open photo'}
-        aria-describedby={contentId}
-        accessibilityValue={{ text: photoError ? describeError(photoError) : description }}
+        aria-label={errorText ? 'Retry download' : isVideo ? 'Play video' : 'Open photo'}
+        aria-describedby={`${imageId} ${labelsId}`}
+        accessibilityValue={{ text: [description, badgeText, errorText].filter(Boolean).join(', ') }}
         feedback="fade"
-        onPress={() => (photoError ? preview.refetch() : onOpen())}
-        style={styles.fill}
+        onPress={() => (errorText ? preview.refetch() : onOpen())}
+        style={styles.button}
       >
-        <View id={contentId} style={[styles.fill, styles.centered]}>
+        <View id={imageId} style={[styles.layer, styles.imageLayer]}>
           <AttachmentImage attachment={attachment} />
-          {isVideo && !showsProgress && !isUploading && overflowCount === 0 && <PlayMark />}
-          {badgeText ? (
-            <View style={styles.badge}>
-              <Text variant="timestamp" color="white" maxFontSizeMultiplier={1.3}>
-                {badgeText}
-              </Text>
-            </View>
-          ) : null}
-          {photoError ? (
-            <View style={[styles.scrim, styles.centered]}>
-              <Icon glyph={RotateCw} color="white" />
-              <Text variant="caption" color="white" isCentered numberOfLines={3}>
-                {describeError(photoError)}
-              </Text>
-            </View>
-          ) : (
-            overflowCount > 0 && (
-              <View style={[styles.scrim, styles.centered]}>
-                <Text variant="title" color="white">{`+${overflowCount}`}</Text>
-              </View>
-            )
-          )}
         </View>
       </Touchable>
+      <View
+        aria-hidden
+        id={labelsId}
+        style={[styles.layer, Boolean(errorText || overflowText) && styles.scrim]}
+      >
+        {errorText ? (
+          <>
+            <Icon glyph={RotateCw} color="white" />
+            <Text variant="caption" color="white" isCentered numberOfLines={3}>
+              {errorText}
+            </Text>
+          </>
+        ) : overflowText ? (
+          <Text variant="title" color="white">
+            {overflowText}
+          </Text>
+        ) : (
+          isVideo && !showsProgress && !isUploading && <PlayMark />
+        )}
+        {badgeText ? (
+          <View style={styles.badge}>
+            <Text variant="timestamp" color="white" maxFontSizeMultiplier={1.3}>
+              {badgeText}
+            </Text>
+          </View>
+        ) : null}
+      </View>
       {showsProgress && (
         <MediaOverlay>
           <ProgressButton transfer={status.transfer} />
@@ -103,8 +125,17 @@ export function MediaTile({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  fill: { flex: 1 },
-  centered: { alignItems: 'center', justifyContent: 'center' },
+  button: { flex: 1 },
+  layer: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  // Beneath the button's focus ring.
+  imageLayer: { _web: { zIndex: -1 } },
   badge: {
     position: 'absolute',
     top: 6,
@@ -115,12 +146,5 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: 10,
     backgroundColor: theme.colors.mediaOverlay,
   },
-  scrim: {
-    position: 'absolute',
-    width: '100%',
-    height: '100%',
-    gap: 4,
-    padding: 6,
-    backgroundColor: theme.colors.mediaOverlay,
-  },
+  scrim: { gap: 4, padding: 6, backgroundColor: theme.colors.mediaOverlay },
 }));

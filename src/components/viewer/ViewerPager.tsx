@@ -15,6 +15,7 @@ import { ViewerPage } from './ViewerPage';
 
 const PAGE_GAP = 16;
 const SETTLE_ANIMATION = { duration: 200 };
+const AXIS_LOCK_DISTANCE = 4;
 const SWIPE_THRESHOLD = 90;
 // A flick counts as the distance that it would cover in this time.
 const FLICK_PROJECTION_SECONDS = 0.15;
@@ -45,7 +46,7 @@ export function ViewerPager<Item extends ViewerItem>({
   const [isZoomed, setIsZoomed] = useState(false);
   const position = useSharedValue(0);
   const pullDistance = useSharedValue(0);
-  const isPulling = useSharedValue(false);
+  const swipeAxis = useSharedValue<'horizontal' | 'vertical' | null>(null);
   const pageStride = size.width + PAGE_GAP;
 
   function turnPage(step: PageStep | 0): void {
@@ -60,19 +61,22 @@ export function ViewerPager<Item extends ViewerItem>({
     .enabled(!isZoomed)
     .maxPointers(1)
     .hitSlop({ bottom: current.attachment.kind === 'video' ? -VIDEO_CONTROLS_HEIGHT : 0 })
-    .onStart(({ velocityX, velocityY }) => isPulling.set(Math.abs(velocityY) > Math.abs(velocityX)))
+    .onStart(() => swipeAxis.set(null))
     .onUpdate(({ translationX, translationY }) => {
-      if (isPulling.get()) pullDistance.set(translationY);
-      else position.set(pageNumber - translationX / pageStride);
+      if (swipeAxis.get() === null && Math.hypot(translationX, translationY) >= AXIS_LOCK_DISTANCE)
+        swipeAxis.set(Math.abs(translationY) > Math.abs(translationX) ? 'vertical' : 'horizontal');
+      if (swipeAxis.get() === 'vertical') pullDistance.set(translationY);
+      if (swipeAxis.get() === 'horizontal') position.set(pageNumber - translationX / pageStride);
     })
     .onEnd(({ translationX, translationY, velocityX, velocityY }, isCompleted) => {
-      const distance = isPulling.get()
+      const isVertical = swipeAxis.get() === 'vertical';
+      const distance = isVertical
         ? translationY + velocityY * FLICK_PROJECTION_SECONDS
         : translationX + velocityX * FLICK_PROJECTION_SECONDS;
       if (!isCompleted || Math.abs(distance) < SWIPE_THRESHOLD) {
         pullDistance.set(withTiming(0, SETTLE_ANIMATION));
         scheduleOnRN(turnPage, 0);
-      } else if (isPulling.get()) scheduleOnRN(onDismiss);
+      } else if (isVertical) scheduleOnRN(onDismiss);
       else scheduleOnRN(turnPage, distance > 0 ? -1 : 1);
     });
   const stripStyle = useAnimatedStyle(() => ({

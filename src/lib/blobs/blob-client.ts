@@ -19,6 +19,7 @@ import {
 import { localBlobs, type LocalBlob } from './local-blobs';
 import { TransferRunner, type TransferProgress } from './transfer-runner';
 import { uploadFile } from './upload-file';
+import { WriteBatcher } from './write-batcher';
 
 // tus answers these while an interrupted request for the same upload is still being processed.
 const UPLOAD_CONFLICT_STATUSES = [409, 423];
@@ -36,6 +37,7 @@ export class BlobClient implements BlobUploader {
   readonly progressChanged: EventChannel<TransferProgress>;
   readonly downloads: DownloadQueue;
   private readonly transfers: TransferRunner;
+  private readonly writes: WriteBatcher;
   private readonly cleanup: BlobCleanup;
   private readonly mountedStores = new Set<MountedBlobStore>();
   private readonly limitChunkDownloads = pLimit(MAX_CONCURRENT_CHUNK_DOWNLOADS);
@@ -43,7 +45,8 @@ export class BlobClient implements BlobUploader {
   constructor(private readonly core: ClientCore) {
     this.transfers = new TransferRunner(core);
     this.progressChanged = this.transfers.progressChanged;
-    this.downloads = new DownloadQueue(core, this);
+    this.writes = new WriteBatcher(core.store);
+    this.downloads = new DownloadQueue(core, this, this.writes);
     this.cleanup = new BlobCleanup(core, this.transfers, this.downloads);
   }
 
@@ -164,6 +167,6 @@ export class BlobClient implements BlobUploader {
     { digest, size, needsUpload }: Omit<LocalBlob, 'storedAt'>,
   ): Promise<void> {
     const record = { digest, size, needsUpload, storedAt: this.core.serverTime.now() };
-    return this.core.store.runTransaction((transaction) => transaction.putRecord(localBlobs, blobId, record));
+    return this.writes.commitWrite((transaction) => transaction.putRecord(localBlobs, blobId, record));
   }
 }

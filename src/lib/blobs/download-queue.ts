@@ -6,6 +6,7 @@ import { waitForDelay } from '../async/timers';
 import type { ClientCore } from '../client/client-core';
 import { decideRetry } from '../outbox/retry-policy';
 import { defineCollection } from '../storage/collection';
+import type { WriteBatcher } from './write-batcher';
 
 /** By blob id: downloads that continue after a restart. */
 const queuedDownloads = defineCollection<BlobPointer>('queuedDownloads');
@@ -26,6 +27,7 @@ export class DownloadQueue {
   constructor(
     private readonly core: ClientCore,
     private readonly downloader: BlobDownloader,
+    private readonly writes: WriteBatcher,
   ) {
     core.closeSignal.addEventListener('abort', () =>
       this.downloads.forEach(({ controller }) => controller.abort()),
@@ -66,12 +68,11 @@ export class DownloadQueue {
   }
 
   private async runDownload(pointer: BlobPointer, signal: AbortSignal): Promise<void> {
-    const { store, closeSignal } = this.core;
     const { blobId } = pointer;
     let finalState: DownloadState | null = null;
     this.stateChanged.emitEvent({ blobId, state: { status: 'queued' } });
     try {
-      await store.runTransaction((transaction) => transaction.putRecord(queuedDownloads, blobId, pointer));
+      await this.writes.commitWrite((transaction) => transaction.putRecord(queuedDownloads, blobId, pointer));
       await this.downloadWithRetries(pointer, signal);
     } catch (error) {
       if (error instanceof ApiError) finalState = { status: 'failed', reason: error.message };
@@ -79,7 +80,7 @@ export class DownloadQueue {
     } finally {
       this.downloads.delete(blobId);
       this.stateChanged.emitEvent({ blobId, state: finalState });
-      if (!closeSignal.aborted) await this.deleteQueueRecord(blobId);
+      if (!this.core.closeSignal.aborted) await this.deleteQueueRecord(blobId);
     }
   }
 
@@ -103,6 +104,6 @@ export class DownloadQueue {
   }
 
   private deleteQueueRecord(blobId: string): Promise<void> {
-    return this.core.store.runTransaction((transaction) => transaction.deleteRecord(queuedDownloads, blobId));
+    return this.writes.commitWrite((transaction) => transaction.deleteRecord(queuedDownloads, blobId));
   }
 }

@@ -1,6 +1,8 @@
 import Forward from 'lucide-react-native/icons/forward';
+import Images from 'lucide-react-native/icons/images';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Reply from 'lucide-react-native/icons/reply';
+import { addToAlbum } from '@/components/albums/add-to-album';
 import { openForwardPicker } from '@/components/forwarding/open-forward-picker';
 import { navigateToChat } from '@/components/layout/navigation';
 import type { MenuAction } from '@/components/popups/show-menu';
@@ -26,7 +28,7 @@ export function createShowInChatAction({ id, conversationId }: Message): MenuAct
 
 /** Each applies to this one photo or video, not to the rest of its message. */
 export function listMediaActions(
-  { message, attachmentIndex }: SharedAttachment,
+  { message, attachment, attachmentIndex }: SharedAttachment,
   origin: MediaOrigin,
 ): MenuAction[] {
   const { conversationId } = message;
@@ -43,6 +45,7 @@ export function listMediaActions(
   return [
     isSent && isMember && { label: 'Reply', icon: Reply, onSelect: replyToMedia },
     isSent && { label: 'Forward', icon: Forward, onSelect: () => openForwardPicker([target]) },
+    isSent && { label: 'Add to album', icon: Images, onSelect: () => addToAlbum([attachment]) },
     origin === 'chatMedia' && createShowInChatAction(message),
   ].filter((action) => action !== false);
 }
