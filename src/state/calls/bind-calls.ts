@@ -1,3 +1,24 @@
+import { CallManager } from '@/lib/calls/call-manager';
+import type { CallState } from '@/lib/calls/call-state';
 import { combineCleanups, type StoreBinding } from '../session/store-binding';
+import { bindSystemCallUi } from './bind-system-call-ui';
+import { call$, callErrors, isCallOpen, isSpeakerOn$, ongoingCalls$, setCallManager } from './call-store';
 
-export const bindCalls: StoreBinding = () => combineCleanups();
+function storeCallState(call: CallState): void {
+  const isNewCall = !isCallOpen(call$.peek());
+  if (isNewCall) isSpeakerOn$.set(call.media === 'video');
+  call$.set(call.endReason === 'dismissed' ? null : call);
+}
+
+export const bindCalls: StoreBinding = (client, { calls }) => {
+  const manager = new CallManager(client, calls.transport);
+  setCallManager(manager);
+  return combineCleanups(
+    manager.stateChanged.addListener(storeCallState),
+    manager.cameraFailed.addListener((error) => callErrors.emitEvent(error)),
+    manager.directory.changed.addListener(() => ongoingCalls$.set(manager.directory.listOngoingCalls())),
+    () => call$.set(null),
+    () => ongoingCalls$.set([]),
+    bindSystemCallUi(client, calls.systemUi),
+  );
+};

@@ -1,0 +1,157 @@
+import pLimit from 'p-limit';
+import { Platform } from 'react-native';
+import CallKeep, { CONSTANTS } from 'react-native-callkeep';
+import InCallManager from 'react-native-incall-manager';
+import { RTCAudioSession } from 'react-native-webrtc';
+import { EventChannel, type Unsubscribe } from '@/lib/async/event-channel';
+import type {
+  CallScreenAccess,
+  SystemCall,
+  SystemCallAction,
+  SystemCallUi,
+} from '@/lib/calls/system-call-ui';
+
+const APP_NAME = 'Fernline';
+const CALLKEEP_OPTIONS = {
+  // Recents would copy who called whom to iCloud.
+  ios: {
+    appName: APP_NAME,
+    supportsVideo: true,
+    includesCallsInRecents: false,
+    maximumCallGroups: '1',
+    maximumCallsPerCallGroup: '1',
+  },
+  android: {
+    alertTitle: "Ring on your phone's call screen",
+    alertDescription: 'Turn on Fernline under calling accounts to answer its calls like any other.',
+    cancelButton: 'Not now',
+    okButton: 'Open settings',
+    additionalPermissions: [],
+    foregroundService: {
+      channelId: 'ongoing-call',
+      channelName: 'Ongoing call',
+      notificationTitle: 'Fernline call',
+    },
+  },
+};
+const CALL_FEATURES = {
+  ios: { supportsHolding: false, supportsDTMF: false, supportsGrouping: false, supportsUngrouping: false },
+};
+const VIBRATION_PATTERN_MS = [0, 800, 600, 800];
+const LOOP_RINGTONE = -1;
+
+/** CallKit on iOS and ConnectionService on Android. */
+class PhoneCallUi implements SystemCallUi {
+  readonly hasSpeakerSwitch = !(Platform.OS === 'ios' && Platform.isPad);
+  private readonly actions = new EventChannel<SystemCallAction>();
+  private readonly runSerially = pLimit(1);
+  private call: SystemCall | null = null;
+  private isAwaitingAnswer = false;
+
+  constructor() {
+    // On Android, `setup` prompts for permissions, which waits until `requestCallScreenAccess`.
+    if (Platform.OS === 'ios') CallKeep.setup(CALLKEEP_OPTIONS).catch(console.error);
+    CallKeep.registerPhoneAccount(CALLKEEP_OPTIONS);
+    CallKeep.registerAndroidEvents();
+    CallKeep.setAvailable(true);
+
+    CallKeep.addEventListener('didActivateAudioSession', () => RTCAudioSession.audioSessionDidActivate());
+    CallKeep.addEventListener('didDeactivateAudioSession', () => RTCAudioSession.audioSessionDidDeactivate());
+    CallKeep.addEventListener('didReceiveStartCallAction', () => CallKeep.backToForeground());
+    CallKeep.addEventListener('endCall', ({ callUUID }) => this.emitAction(callUUID, 'hangUp'));
+    CallKeep.addEventListener('answerCall', ({ callUUID }) => {
+      this.isAwaitingAnswer = false;
+      CallKeep.backToForeground();
+      this.emitAction(callUUID, 'answer');
+    });
+    CallKeep.addEventListener('didPerformSetMutedCallAction', ({ callUUID, muted }) => {
+      // Recorded first, so that the app's resulting update is not sent back to the system.
+      if (this.call) this.call = { ...this.call, isMuted: muted };
+      this.emitAction(callUUID, muted ? 'mute' : 'unmute');
+    });
+  }
+
+  setCall(call: SystemCall | null): void {
+    this.runSerially(async () => {
+      const previous = this.call;
+      this.call = call;
+      if (previous && previous.id === call?.id) return this.updateCall(previous, call);
+      if (previous) this.endCall(previous);
+      if (call) await (call.phase === 'incoming' ? this.showIncomingCall(call) : this.showOutgoingCall(call));
+    }).catch(console.error);
+  }
+
+  addActionListener(listener: (action: SystemCallAction) => void): Unsubscribe {
+    return this.actions.addListener(listener);
+  }
+
+  async getCallScreenAccess(): Promise<CallScreenAccess> {
+    if (!(await CallKeep.isConnectionServiceAvailable())) return 'unsupported';
+    return (await CallKeep.hasPhoneAccount()) ? 'granted' : 'denied';
+  }
+
+  async requestCallScreenAccess(): Promise<void> {
+    // `setup` rejects when the user chooses "Not now".
+    await CallKeep.setup(CALLKEEP_OPTIONS).catch(() => undefined);
+  }
+
+  private emitAction(callId: string, action: SystemCallAction): void {
+    if (callId.toLowerCase() === this.call?.id) this.actions.emitEvent(action);
+  }
+
+  private async showIncomingCall({ id, title, isVideo }: SystemCall): Promise<void> {
+    this.isAwaitingAnswer = true;
+    if ((await this.getCallScreenAccess()) === 'granted')
+      CallKeep.displayIncomingCall(id, APP_NAME, title, 'generic', isVideo, CALL_FEATURES);
+    else InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'default', LOOP_RINGTONE);
+  }
+
+  private showOutgoingCall(call: SystemCall): void {
+    CallKeep.startCall(call.id, APP_NAME, call.title, 'generic', call.isVideo);
+    this.startAudio(call);
+    if (call.phase === 'answered') this.reportOutgoingCallAnswered(call);
+  }
+
+  private updateCall(previous: SystemCall, call: SystemCall): void {
+    if (previous.phase === 'outgoing' && call.phase === 'answered') this.reportOutgoingCallAnswered(call);
+    if (previous.phase === 'incoming' && call.phase === 'answered') {
+      InCallManager.stopRingtone();
+      if (this.isAwaitingAnswer) CallKeep.answerIncomingCall(call.id);
+      this.startAudio(call);
+      this.activateAndroidConnection(call);
+    }
+    if (previous.isMuted !== call.isMuted) CallKeep.setMutedCall(call.id, call.isMuted);
+    if (previous.isSpeakerOn !== call.isSpeakerOn) {
+      InCallManager.setForceSpeakerphoneOn(call.isSpeakerOn);
+      CallKeep.toggleAudioRouteSpeaker(call.id, call.isSpeakerOn);
+    }
+  }
+
+  private startAudio({ isVideo, phase }: SystemCall): void {
+    InCallManager.start({
+      media: isVideo ? 'video' : 'audio',
+      ringback: phase === 'outgoing' ? '_DTMF_' : '',
+    });
+  }
+
+  private reportOutgoingCallAnswered(call: SystemCall): void {
+    InCallManager.stopRingback();
+    CallKeep.reportConnectedOutgoingCallWithUUID(call.id);
+    this.activateAndroidConnection(call);
+  }
+
+  private activateAndroidConnection({ id, isSpeakerOn }: SystemCall): void {
+    CallKeep.setCurrentCallActive(id);
+    if (isSpeakerOn) CallKeep.toggleAudioRouteSpeaker(id, true);
+  }
+
+  private endCall({ id }: SystemCall): void {
+    CallKeep.reportEndCallWithUUID(id, CONSTANTS.END_CALL_REASONS.REMOTE_ENDED);
+    InCallManager.stopRingtone();
+    InCallManager.stop();
+  }
+}
+
+export function createSystemCallUi(): SystemCallUi {
+  return new PhoneCallUi();
+}

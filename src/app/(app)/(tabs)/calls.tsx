@@ -1,0 +1,1 @@
+export { CallHistoryScreen as default } from '@/screens/call-history/CallHistoryScreen';
