@@ -10,6 +10,7 @@ import { signOutOffline } from '@/state/session/account-lifecycle';
 import { getClient } from '@/state/session/session-state';
 import { startSession } from '@/state/session/startup';
 import { signInWithTestLogin, type TestIdentity } from '../../dev/node-client/open-node-client';
+import { createFakeCallServices } from '../support/fake-call-services';
 import { createDeviceFactory, createTestIdentity } from '../support/test-device';
 
 const ROUTE_DIRECTORY = 'src/app';
@@ -41,6 +42,8 @@ export async function renderApp(identity: TestIdentity, serviceOverrides: Partia
   const services = {
     serverUrl: server.url,
     signIn: { prepareSignIn: async () => async () => ({ identityToken: identity.handle }) },
+    calls: createFakeCallServices(),
+    pushGateway: null,
     ...serviceOverrides,
   };
   isAppFocused$.set(true);

@@ -71,8 +71,7 @@ export class CallSession {
     if (this.stage !== 'joined') return;
 
     const self = call.participants.find(({ deviceId }) => deviceId === this.engine.device.id);
-    if (!self)
-      return this.endSession(call.state === 'missed' || call.state === 'declined' ? call.state : 'ended');
+    if (!self) return this.endSession(this.getRemoteEndReason(call));
     this.mesh.updateLinks(call, self);
     this.handlePeerChange();
   }
@@ -90,6 +89,12 @@ export class CallSession {
     const { peers } = this.mesh;
     if (peers.length > 0 && peers.every(({ status }) => status === 'failed')) this.endSession('failed');
     else this.onChange();
+  }
+
+  private getRemoteEndReason({ state }: Call): CallEndReason {
+    if (state === 'missed' || state === 'declined') return state;
+    // The peer's connection timeout can fire just before this device's.
+    return this.getPhase(this.mesh.peers) === 'connecting' ? 'failed' : 'ended';
   }
 
   private getPhase(peers: PeerState[]): CallState['phase'] {

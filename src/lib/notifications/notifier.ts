@@ -1,5 +1,6 @@
 import { newActivityEvent, type Activity } from '@protocol/activity';
 import type { Conversation } from '@protocol/conversations';
+import { lookUpProfilesEndpoint } from '@protocol/users';
 import { coalesceCalls } from '../async/coalesce-calls';
 import type { Client } from '../client/client';
 import { getUnreadBoundarySeq, isConversationMuted } from '../conversations/conversation-status';
@@ -123,7 +124,11 @@ export class Notifier {
 
   private async loadTitle(conversation: Conversation, senderId: string): Promise<string> {
     if (conversation.kind === 'direct') return conversation.peer.displayName;
-    const sender = await this.client.profiles.loadProfile(senderId);
+    const { profiles, rest } = this.client;
+    const storedSender = await profiles.loadProfile(senderId);
+    const [sender] = storedSender
+      ? [storedSender]
+      : await rest.callEndpoint(lookUpProfilesEndpoint, { userIds: [senderId] }).catch(() => []);
     return sender ? `${sender.displayName} in ${conversation.group.name}` : conversation.group.name;
   }
 }
