@@ -30,7 +30,14 @@ export function AppShell(): ReactNode {
             </View>
           )}
           <View style={styles.stack}>
-            <Stack screenOptions={{ headerShown: false, animation: hasSidebar ? 'none' : 'default' }} />
+            <Stack
+              screenOptions={{
+                headerShown: false,
+                // iOS would otherwise take a swipe to reply as Back.
+                fullScreenGestureEnabled: false,
+                animation: hasSidebar ? 'none' : 'default',
+              }}
+            />
           </View>
         </MainRegion>
       </View>
