@@ -1,6 +1,10 @@
 import { createMemoryByteSource } from '../../storage/byte-source';
 import type { ByteSource } from '../../storage/file-store';
-import { MediaStructureError, type ByteRange } from './byte-reader';
+import { encodeLatin1, MediaStructureError, type ByteRange } from './byte-reader';
+
+const EMPTY_XMP =
+  '<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"/></x:xmpmeta>';
+const SPACE_BYTE = 0x20;
 
 export interface ByteEdit extends ByteRange {
   replacement: ByteSource;
@@ -14,15 +18,24 @@ export function deleteRange(range: ByteRange): ByteEdit {
   return replaceRange(range, new Uint8Array(0));
 }
 
-/** Overwrites a range with `header` and then zeros, so that offsets stored elsewhere in the file stay valid. */
-export function zeroRange({ start, end }: ByteRange, header: Uint8Array = new Uint8Array(0)): ByteEdit {
+function fillRange({ start, end }: ByteRange, header: Uint8Array, fillByte: number): ByteEdit {
   const size = end - start;
   async function readBytes(offset: number, length: number): Promise<Uint8Array> {
-    const bytes = new Uint8Array(Math.min(length, size - offset));
+    const bytes = new Uint8Array(Math.min(length, size - offset)).fill(fillByte);
     bytes.set(header.subarray(offset, offset + bytes.length));
     return bytes;
   }
   return { start, end, replacement: { size, readBytes } };
+}
+
+/** Overwrites a range with `header` and then zeros, so that offsets stored elsewhere in the file stay valid. */
+export function zeroRange(range: ByteRange, header: Uint8Array = new Uint8Array(0)): ByteEdit {
+  return fillRange(range, header, 0);
+}
+
+/** Overwrites an XMP packet with an empty one of the same length. */
+export function clearXmp(range: ByteRange): ByteEdit {
+  return fillRange(range, encodeLatin1(EMPTY_XMP), SPACE_BYTE);
 }
 
 /** A view of `source` with `edits` applied. Nothing is copied until it is read. */

@@ -1,5 +1,5 @@
 import { getDescendantBox, listBoxes, scanTopLevelBoxes, VERSION_AND_FLAGS_BYTES, type Box } from './boxes';
-import { zeroRange } from './byte-edits';
+import { clearXmp, zeroRange } from './byte-edits';
 import { encodeUint32, MediaStructureError, type ByteRange, type ByteReader } from './byte-reader';
 import { addRemoval, type MetadataScan } from './metadata-scan';
 import { encodeOrientationExif, readExif } from './tiff';
@@ -71,7 +71,7 @@ export async function scanHeif(reader: ByteReader): Promise<MetadataScan> {
   for (const [itemId, extents] of await readItemExtents(reader, meta)) {
     const [firstExtent, ...laterExtents] = extents;
     if (itemTypes.get(itemId) === 'mime') {
-      for (const extent of extents) await addRemoval(reader, scan, zeroRange(extent));
+      for (const extent of extents) await addRemoval(reader, scan, clearXmp(extent));
     } else if (itemTypes.get(itemId) === 'Exif' && firstExtent) {
       // The item starts with the offset of its TIFF header. Rotation is an item property, not part of EXIF.
       const tiffStart = firstExtent.start + 4 + (await reader.readUint(firstExtent.start, 4));

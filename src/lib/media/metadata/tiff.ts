@@ -1,4 +1,4 @@
-import { zeroRange } from './byte-edits';
+import { clearXmp, zeroRange } from './byte-edits';
 import {
   encodeLatin1,
   MediaStructureError,
@@ -101,9 +101,9 @@ export async function scanTiff(reader: ByteReader): Promise<MetadataScan> {
     );
     scan.edits.push(...[gps, ...externalValues].map((range) => zeroRange(range)));
   }
-  for (const tag of [TAGS.xmp, TAGS.iptc]) {
-    const range = main.valueRanges.get(tag);
-    if (range) await addRemoval(reader, scan, zeroRange(range));
-  }
+  const xmp = main.valueRanges.get(TAGS.xmp);
+  if (xmp) await addRemoval(reader, scan, clearXmp(xmp));
+  const iptc = main.valueRanges.get(TAGS.iptc);
+  if (iptc) await addRemoval(reader, scan, zeroRange(iptc));
   return scan;
 }
