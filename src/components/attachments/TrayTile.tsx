@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
-import FileText from 'lucide-react-native/icons/file-text';
 import Play from 'lucide-react-native/icons/play';
 import Video from 'lucide-react-native/icons/video';
 import X from 'lucide-react-native/icons/x';
@@ -10,6 +9,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
 import { formatByteSize, formatDuration } from '@/lib/text/quantity-labels';
 import { removeTrayItem, type TrayItem } from '@/state/attachments/tray-store';
+import { getFileGlyph } from '../media/file-glyph';
+import { FileName } from '../media/FileName';
 import { Icon, type IconGlyph } from '../primitives/Icon';
 import { Spinner } from '../primitives/Spinner';
 import { Text } from '../primitives/Text';
@@ -17,7 +18,7 @@ import { Touchable } from '../primitives/Touchable';
 import { reviewTrayItem } from './review-tray-item';
 
 const TILE_EDGE = 96;
-const IMAGE_STYLE = { width: '100%', height: '100%', backgroundColor: 'white' } as const;
+const IMAGE_STYLE = { width: '100%', height: '100%' } as const;
 
 function TileBadge({ icon, label }: { icon?: IconGlyph; label: string }): ReactNode {
   return (
@@ -38,7 +39,7 @@ function MediaTileContent({ item }: { item: TrayItem }): ReactNode {
       feedback="fade"
       disabled={sendProgress !== undefined}
       onPress={() => reviewTrayItem(item)}
-      style={styles.square}
+      style={[styles.square, preview && styles.backdrop]}
     >
       {preview ? (
         <Image source={{ uri: preview.uri }} cachePolicy="none" accessibilityLabel="" style={IMAGE_STYLE} />
@@ -68,11 +69,9 @@ function TileContent({ item }: { item: TrayItem }): ReactNode {
   if (prepared.kind !== 'file') return <MediaTileContent item={item} />;
   return (
     <View style={styles.fileCard}>
-      <Icon glyph={FileText} color="accentText" />
+      <Icon glyph={getFileGlyph(prepared.mimeType)} color="accentText" />
       <View>
-        <Text variant="smallStrong" numberOfLines={1} ellipsizeMode="middle">
-          {file.name}
-        </Text>
+        <FileName fileName={file.name} variant="smallStrong" />
         <Text variant="caption" color="secondaryText">
           {formatByteSize(prepared.source.size)}
         </Text>
@@ -108,8 +107,6 @@ export function TrayTile({ item }: { item: TrayItem }): ReactNode {
   );
 }
 
-const OVERLAY_COLOR = 'rgba(0, 0, 0, 0.65)';
-
 const styles = StyleSheet.create((theme) => ({
   tile: {
     overflow: 'hidden',
@@ -119,6 +116,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.highlight,
   },
   square: { width: TILE_EDGE, height: TILE_EDGE, alignItems: 'center', justifyContent: 'center' },
+  backdrop: { backgroundColor: theme.colors.mediaBackdrop },
   fileCard: { width: 168, minHeight: TILE_EDGE, justifyContent: 'space-between', padding: 12 },
   badge: {
     position: 'absolute',
@@ -130,7 +128,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: 10,
-    backgroundColor: OVERLAY_COLOR,
+    backgroundColor: theme.colors.mediaOverlay,
   },
   removeButton: {
     position: 'absolute',
@@ -141,6 +139,6 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'flex-end',
     padding: 4,
   },
-  removeCircle: { padding: 5, borderRadius: 12, backgroundColor: OVERLAY_COLOR },
+  removeCircle: { padding: 5, borderRadius: 12, backgroundColor: theme.colors.mediaOverlay },
   progress: { position: 'absolute', left: 0, bottom: 0, height: 4, backgroundColor: theme.colors.accent },
 }));

@@ -105,7 +105,7 @@ const styles = StyleSheet.create((theme) => ({
     height: 240,
     overflow: 'hidden',
     borderRadius: SIZES.popupRadius,
-    backgroundColor: theme.colors.incomingBubble,
+    backgroundColor: theme.colors.mediaBackdrop,
   },
   field: { minHeight: 72 },
 }));
