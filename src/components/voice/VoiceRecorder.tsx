@@ -21,11 +21,13 @@ const CANCEL_DISTANCE = 80;
 const PRESS_RETENTION_OFFSET = 5000;
 
 interface VoiceRecorderProps {
+  /** Hides the button while there is no recording. Unlike unmounting, it never discards one. */
+  isButtonHidden?: boolean;
   onRecorded(attachment: Attachment): Promise<unknown>;
 }
 
 /** Hold to record, slide left to cancel and lift to send. A tap, click or key press records until the next one. */
-export function VoiceRecorder({ onRecorded }: VoiceRecorderProps): ReactNode {
+export function VoiceRecorder({ isButtonHidden = false, onRecorded }: VoiceRecorderProps): ReactNode {
   const recorder = useAudioRecorder(VOICE_RECORDING_OPTIONS);
   const draft = useMemo(() => new VoiceNoteDraft(recorder), [recorder]);
   const phase = useValue(draft.phase$);
@@ -72,6 +74,7 @@ export function VoiceRecorder({ onRecorded }: VoiceRecorderProps): ReactNode {
     if (isHeld && holdOriginX - nativeEvent.pageX > CANCEL_DISTANCE) discardRecording();
   }
 
+  if (isButtonHidden && phase === 'idle') return null;
   const showsSend = phase !== 'idle' && !isHeld;
   return (
     <>

@@ -9,7 +9,8 @@ import { encodeRendition } from './renditions';
 
 /** Fractions of the duration, tried in order until a frame is bright enough. */
 const POSTER_POSITIONS = [0, 0.1, 0.3, 0.5, 0.8];
-const POSTER_MIN_BRIGHTNESS = 0.1;
+/** From 0 to 1. High enough to pass over a fade-in. */
+const POSTER_MIN_BRIGHTNESS = 0.25;
 
 type PosterFields = Pick<PreparedAttachment, 'width' | 'height' | 'thumbhash' | 'thumbnail'>;
 

@@ -36,6 +36,7 @@ jest.mock('expo-audio', () => {
   const hookPlayer = createPlayer();
   return {
     ...jest.requireActual('expo-audio/src/RecordingConstants'),
+    recorder,
     useAudioRecorder: () => recorder,
     useAudioRecorderState: () => recorder.getStatus(),
     useAudioPlayer: () => hookPlayer,
