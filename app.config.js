@@ -25,7 +25,7 @@ module.exports = function createAppConfig({ projectRoot }) {
     android: {
       package: APP_ID,
       allowBackup: false,
-      blockedPermissions: ['android.permission.WRITE_CONTACTS'],
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.WRITE_CONTACTS'],
       adaptiveIcon: {
         foregroundImage: resolvePath('assets/images/adaptive-icon.png'),
         backgroundColor: '#06281B',
@@ -69,6 +69,9 @@ module.exports = function createAppConfig({ projectRoot }) {
       ],
       ['expo-local-authentication', { faceIDPermission }],
       ['expo-secure-store', { faceIDPermission }],
+      ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
+      'expo-notifications',
+      require('./adapters/calls/with-system-calls'),
       'expo-sqlite',
       'react-native-libsodium',
       ...(GOOGLE_IOS_CLIENT_ID

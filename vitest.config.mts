@@ -13,6 +13,7 @@ export default defineConfig({
       '{adapters,dev,protocol,server,src}/**/*.test.ts',
       'test/{integration,simulation}/**/*.test.ts',
     ],
+    setupFiles: ['test/support/request-sumo-sodium.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 25 } },

@@ -1,3 +1,4 @@
+import { listDevicesEndpoint } from '@protocol/accounts';
 import { DEVICE_ERRORS, type LinkedDevice, type linkDeviceEndpoint } from '@protocol/devices';
 import { ApiError, ERRORS } from '@protocol/errors';
 import { LIMITS } from '@protocol/limits';
@@ -8,7 +9,7 @@ import { listAudienceRooms } from '../conversations/audience';
 import { lockConversations } from '../conversations/locks';
 import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
-import { getDeviceRoom } from '../infrastructure/realtime';
+import { getDeviceRoom, getUserRoom } from '../infrastructure/realtime';
 import { hasActiveProfile, lockUsers } from '../users/profiles';
 
 type DeviceRegistration = z.output<typeof linkDeviceEndpoint.input>;
@@ -42,7 +43,10 @@ async function invalidateRosters({ database, afterCommit }: Transaction, userId:
     database,
   );
   const rooms = await listAudienceRooms(database, userId, ['direct']);
-  afterCommit((realtime) => realtime.requestSync(rooms));
+  afterCommit((realtime) => {
+    realtime.requestSync(rooms);
+    realtime.invalidateQueries(getUserRoom(userId), [listDevicesEndpoint]);
+  });
   return conversationIds;
 }
 

@@ -13,6 +13,7 @@ import { useLayoutMode } from '@/components/layout/use-layout-mode';
 import { Button, type ButtonProps } from '@/components/primitives/Button';
 import { Text } from '@/components/primitives/Text';
 import { matchesChatQuery } from '@/lib/conversations/chat-list';
+import { HistoryBanner } from '../backup/HistoryBanner';
 import { ChatList } from './ChatList';
 import { useChatIds } from './use-chat-ids';
 
@@ -78,6 +79,7 @@ export function ChatListPane({ selectedId }: { selectedId?: string }): ReactNode
         actions={!hasNoChats && <Button {...NEW_CHAT_BUTTON} variant="leaf" />}
       />
       <OfflineBanner />
+      <HistoryBanner />
       <SearchField label="Search chats" value={query} onChangeText={setQuery} />
       {renderContent()}
     </>

@@ -5,7 +5,9 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import Phone from 'lucide-react-native/icons/phone';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { IconGlyph } from '@/components/primitives/Icon';
+import { unseenMissedCallCount$ } from '@/state/calls/call-store';
 import { unreadTotal$ } from '@/state/chats';
+import { invitationCount$ } from '@/state/groups/invitation-count';
 
 export interface TabDefinition {
   label: string;
@@ -25,13 +27,20 @@ export const TABS: TabDefinition[] = [
     sections: ['', 'chat', 'new-chat', 'archived'],
     getBadgeCount: () => unreadTotal$.get(),
   },
-  { label: 'Calls', href: '/calls', icon: Phone, sections: ['calls', 'call'] },
+  {
+    label: 'Calls',
+    href: '/calls',
+    icon: Phone,
+    sections: ['calls', 'call'],
+    getBadgeCount: () => unseenMissedCallCount$.get(),
+  },
   { label: 'Feed', href: '/feed', icon: Newspaper, sections: ['feed', 'post', 'story', 'compose', 'user'] },
   {
     label: 'Groups',
     href: '/groups',
     icon: UsersRound,
     sections: ['groups', 'group', 'invite', 'invitations'],
+    getBadgeCount: () => invitationCount$.get(),
   },
   { label: 'Me', href: '/me', icon: CircleUserRound, sections: ['me', 'settings', 'albums', 'vault'] },
 ];

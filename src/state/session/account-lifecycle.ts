@@ -6,6 +6,7 @@ import type { SignInResult } from '@/lib/auth/sign-in';
 import { openClient } from '@/lib/client/open-client';
 import { generateSymmetricKey, loadSodium } from '@/lib/e2ee/sodium';
 import { linkDevice } from '@/lib/keys/prekeys';
+import { deleteBiometricSecret } from '@/platform/biometric-secret';
 import { deleteLocalDatabase, openLocalDatabase } from '@/platform/database';
 import { getDeviceDescription } from '@/platform/device-description';
 import { deleteAllFileStores, openFileStore } from '@/platform/files/file-store';
@@ -30,7 +31,12 @@ async function wipeDevice(): Promise<void> {
   // The store key goes first: whatever an interruption leaves behind is unreadable.
   await deleteStoredSession();
   accountStorage.clearAll();
-  await Promise.all([deleteLocalDatabase(), deleteAllFileStores(), deleteAllTemporaryFiles()]);
+  await Promise.all([
+    deleteLocalDatabase(),
+    deleteAllFileStores(),
+    deleteAllTemporaryFiles(),
+    deleteBiometricSecret(),
+  ]);
 }
 
 async function closeAccount(localData: 'wipe' | 'keep'): Promise<void> {
