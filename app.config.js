@@ -2,6 +2,8 @@ const path = require('node:path');
 
 const APP_ID = process.env.APP_ID ?? 'app.fernline';
 const GOOGLE_IOS_CLIENT_ID = process.env.GOOGLE_IOS_CLIENT_ID;
+const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL;
+const LINK_HOSTS = SERVER_URL ? [new URL(SERVER_URL).hostname] : [];
 
 const cameraPermission = 'Fernline uses the camera for photos, videos and video calls.';
 const microphonePermission = 'Fernline uses the microphone for voice notes, videos and calls.';
@@ -21,10 +23,21 @@ module.exports = function createAppConfig({ projectRoot }) {
     description: 'Your people, on a private line.',
     icon: resolvePath('assets/images/icon.png'),
     userInterfaceStyle: 'automatic',
-    ios: { bundleIdentifier: APP_ID, supportsTablet: true, usesAppleSignIn: true },
+    ios: {
+      bundleIdentifier: APP_ID,
+      supportsTablet: true,
+      usesAppleSignIn: true,
+      associatedDomains: LINK_HOSTS.map((host) => `applinks:${host}`),
+    },
     android: {
       package: APP_ID,
       allowBackup: false,
+      intentFilters: LINK_HOSTS.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: ['/group/', '/invite/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+      })),
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.WRITE_CONTACTS'],
       adaptiveIcon: {
         foregroundImage: resolvePath('assets/images/adaptive-icon.png'),

@@ -23,6 +23,7 @@ export function createDevServerServices(
     trustedProxies: null,
     identityVerifier: testLoginVerifier,
     signInConfiguration: { apple: null, google: null },
+    phoneApps: { appleAppId: null, android: null },
     turn: null,
     clock: systemClock,
     logger: createLogger('warn'),

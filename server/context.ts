@@ -33,6 +33,8 @@ export interface ServerContext {
   clock: Clock;
   logger: Logger;
   database: Database;
+  /** See `openDeliveryDatabase`. */
+  deliveryDatabase: Database;
   runTransaction: RunTransaction;
   rateLimiter: RateLimiter;
   realtime: Realtime;

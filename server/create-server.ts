@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from './context';
-import { openDatabase } from './database/open-database';
+import { openDatabase, openDeliveryDatabase } from './database/open-database';
 import { createTransactionRunner } from './database/transaction';
 import { createHttpServer } from './infrastructure/http-server';
 import { JobRunner } from './infrastructure/job-runner';
@@ -25,6 +25,7 @@ export interface FernlineServer {
 export async function createServer(services: ServerServices): Promise<FernlineServer> {
   const { clock, logger } = services;
   const database = await openDatabase(services.databaseUrl, logger);
+  const deliveryDatabase = openDeliveryDatabase(services.databaseUrl, logger);
   const http = await createHttpServer(services);
   const io = await createSocketServer(http, services);
   const realtime = new Realtime(io);
@@ -34,11 +35,12 @@ export async function createServer(services: ServerServices): Promise<FernlineSe
     clock,
     logger,
     database,
+    deliveryDatabase,
     runTransaction: createTransactionRunner(database, clock, realtime),
     rateLimiter,
     realtime,
     rest: new RestRouter(http, database, rateLimiter),
-    sockets: new SocketRouter(io, database, rateLimiter, logger),
+    sockets: new SocketRouter(io, deliveryDatabase, rateLimiter, logger),
     jobs: new JobRunner(clock, logger),
     controlScopes: new Map(),
     hooks: { accountDeletion: [], groupDeletion: [], canReadPostMedia: async () => false },
@@ -61,7 +63,7 @@ export async function createServer(services: ServerServices): Promise<FernlineSe
       ]);
       http.server.closeAllConnections();
       await context.sockets.waitForActiveRequests();
-      await database.destroy();
+      await Promise.all([database.destroy(), deliveryDatabase.destroy()]);
     },
   };
 }

@@ -19,11 +19,13 @@ import { registerReports } from './reports/routes';
 import { registerSocial } from './social/routes';
 import { registerSync } from './sync/routes';
 import { registerUsers } from './users/routes';
+import { registerAppLinks } from './web-app/app-links';
 import { registerWebApp } from './web-app/routes';
 
 export const MODULES: ((context: ServerContext) => void | Promise<void>)[] = [
   // First, so that its security headers cover every route.
   registerWebApp,
+  registerAppLinks,
   registerHealth,
   registerAuth,
   registerUsers,

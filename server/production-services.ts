@@ -67,6 +67,19 @@ function createSignInConfiguration(settings: Settings): SignInConfiguration {
   };
 }
 
+function describePhoneApps(settings: Settings): ServerServices['phoneApps'] {
+  const {
+    APPLE_TEAM_ID,
+    APPLE_BUNDLE_ID,
+    ANDROID_APP_ID: appId,
+    ANDROID_CERT_FINGERPRINTS: certificateFingerprints,
+  } = settings;
+  return {
+    appleAppId: APPLE_BUNDLE_ID ? `${APPLE_TEAM_ID}.${APPLE_BUNDLE_ID}` : null,
+    android: appId && certificateFingerprints ? { appId, certificateFingerprints } : null,
+  };
+}
+
 export function createProductionServices(settings: Settings, webDirectory: string | null): ServerServices {
   const { TURN_URLS, TURN_SECRET } = settings;
   return {
@@ -78,7 +91,8 @@ export function createProductionServices(settings: Settings, webDirectory: strin
     trustedProxies: settings.TRUSTED_PROXIES ?? null,
     identityVerifier: createIdentityVerifier(settings),
     signInConfiguration: createSignInConfiguration(settings),
-    turn: TURN_URLS && TURN_SECRET ? { urls: TURN_URLS.split(/\s*,\s*/), secret: TURN_SECRET } : null,
+    phoneApps: describePhoneApps(settings),
+    turn: TURN_URLS && TURN_SECRET ? { urls: TURN_URLS, secret: TURN_SECRET } : null,
     clock: systemClock,
     logger: createLogger(settings.LOG_LEVEL),
     rateLimits: DEFAULT_RATE_LIMITS,

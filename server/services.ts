@@ -24,6 +24,11 @@ export interface ServerServices {
   trustedProxies: string | null;
   identityVerifier: IdentityVerifier;
   signInConfiguration: SignInConfiguration;
+  /** The phone apps that may open this server's links. */
+  phoneApps: {
+    appleAppId: string | null;
+    android: { appId: string; certificateFingerprints: string[] } | null;
+  };
   turn: TurnSettings | null;
   clock: Clock;
   logger: Logger;

@@ -8,6 +8,7 @@ const APPLE_SETTINGS = [
   'APPLE_KEY_ID',
   'APPLE_PRIVATE_KEY',
 ] as const;
+const ANDROID_SETTINGS = ['ANDROID_APP_ID', 'ANDROID_CERT_FINGERPRINTS'] as const;
 const TURN_SETTINGS = ['TURN_URLS', 'TURN_SECRET'] as const;
 
 const secureUrlSchema = z
@@ -15,6 +16,8 @@ const secureUrlSchema = z
   .refine((url) => url.startsWith('https:') || LOOPBACK_HOSTS.includes(new URL(url).hostname), {
     error: 'must be an https:// address, unless it is on loopback',
   });
+
+const commaSeparatedSchema = z.string().transform((list) => list.split(/\s*,\s*/));
 
 const settingsSchema = z
   .object({
@@ -27,7 +30,9 @@ const settingsSchema = z
     TRUSTED_PROXIES: z.string().optional(),
     REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
     UPLOAD_QUOTA_GIB: z.coerce.number().positive().default(50),
-    TURN_URLS: z.string().optional(),
+    ANDROID_APP_ID: z.string().optional(),
+    ANDROID_CERT_FINGERPRINTS: commaSeparatedSchema.optional(),
+    TURN_URLS: commaSeparatedSchema.optional(),
     TURN_SECRET: z.string().optional(),
     GOOGLE_WEB_CLIENT_ID: z.string().optional(),
     GOOGLE_IOS_CLIENT_ID: z.string().optional(),
@@ -44,7 +49,7 @@ const settingsSchema = z
     APPLE_ISSUER: secureUrlSchema.default('https://appleid.apple.com'),
   })
   .superRefine((settings, context) => {
-    for (const names of [APPLE_SETTINGS, TURN_SETTINGS]) {
+    for (const names of [APPLE_SETTINGS, ANDROID_SETTINGS, TURN_SETTINGS]) {
       const presentName = names.find((name) => settings[name] !== undefined);
       for (const name of names) {
         if (presentName && settings[name] === undefined) {

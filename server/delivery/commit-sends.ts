@@ -1,5 +1,6 @@
 import { ENTRY_ERRORS, type MemberEntry, type SendReceipt } from '@protocol/entries';
 import { ApiError } from '@protocol/errors';
+import { sql } from 'kysely';
 import { insertBlobReferences, lockReferableBlobs } from '../blobs/references';
 import { lockConversations } from '../conversations/locks';
 import { loadRoster } from '../conversations/rosters';
@@ -44,11 +45,10 @@ async function writeAcceptedSends(transaction: Transaction, sends: AcceptedSend[
       : [],
   );
   if (newContacts.length > 0) {
-    await database
-      .insertInto('contacts')
-      .values(newContacts)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    await sql`
+      insert into contacts (owner_id, contact_id)
+      select * from json_to_recordset(${JSON.stringify(newContacts)}) as contact ("ownerId" uuid, "contactId" uuid)
+      on conflict do nothing`.execute(database);
   }
 
   for (const { entry } of sends) {

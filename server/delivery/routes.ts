@@ -2,6 +2,7 @@ import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { sendMessageRequest, setReactionRequest, type SendReceipt } from '@protocol/entries';
 import { fetchLogRequest, fetchMailboxRequest } from '@protocol/streams';
 import type { ServerContext } from '../context';
+import { createTransactionRunner } from '../database/transaction';
 import { Batcher } from '../infrastructure/batcher';
 import { commitSends } from './commit-sends';
 import { registerControls } from './controls';
@@ -12,7 +13,8 @@ import type { SendRequest } from './send-facts';
 const MAX_SENDS_PER_TRANSACTION = 256;
 
 export function registerDelivery(context: ServerContext): void {
-  const { sockets, database, runTransaction } = context;
+  const { sockets, deliveryDatabase: database, clock, realtime } = context;
+  const runTransaction = createTransactionRunner(database, clock, realtime);
   const sendBatcher = new Batcher<SendRequest, SendReceipt>({
     maxBatchSize: MAX_SENDS_PER_TRANSACTION,
     waitForItems: waitForNextTurn,

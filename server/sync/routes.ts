@@ -42,7 +42,7 @@ async function recordDeviceActivity(database: Database, deviceId: string, now: n
     .execute();
 }
 
-export function registerSync({ sockets, database, clock }: ServerContext): void {
+export function registerSync({ sockets, deliveryDatabase: database, clock }: ServerContext): void {
   sockets.addHandler(probeRequest, async () => ({}));
 
   sockets.addHandler(syncRequest, async ({ cursor }, caller) => {
