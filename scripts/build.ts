@@ -1,22 +1,42 @@
 import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
+import { build } from 'esbuild';
 import { bundleServerEntries } from './bundle-server';
 
 const WEB_DIRECTORY = 'dist/web';
 const COMPRESSIBLE_FILE = /\.(css|html|js|json|ttf|wasm)$/;
 
-async function precompressWebFiles(): Promise<void> {
-  const fileNames = (await readdir(WEB_DIRECTORY, { recursive: true })).filter((name) =>
-    COMPRESSIBLE_FILE.test(name),
+async function listWebFiles(): Promise<string[]> {
+  const entries = await readdir(WEB_DIRECTORY, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).map(({ parentPath, name }) => join(parentPath, name));
+}
+
+async function bundleServiceWorker(): Promise<void> {
+  const manifest = await Promise.all(
+    (await listWebFiles()).map(async (path) => ({
+      url: `/${relative(WEB_DIRECTORY, path)}`,
+      revision: createHash('sha256')
+        .update(await readFile(path))
+        .digest('hex'),
+    })),
   );
+  await build({
+    entryPoints: ['adapters/offline-cache/service-worker.ts'],
+    outdir: WEB_DIRECTORY,
+    bundle: true,
+    minify: true,
+    define: { PRECACHE_MANIFEST: JSON.stringify(manifest) },
+  });
+}
+
+async function precompressWebFiles(): Promise<void> {
+  const paths = (await listWebFiles()).filter((path) => COMPRESSIBLE_FILE.test(path));
   await Promise.all(
-    fileNames.map(async (name) => {
-      const path = join(WEB_DIRECTORY, name);
-      await writeFile(`${path}.br`, await promisify(brotliCompress)(await readFile(path)));
-    }),
+    paths.map(async (path) => writeFile(`${path}.br`, await promisify(brotliCompress)(await readFile(path)))),
   );
 }
 
@@ -32,6 +52,7 @@ async function buildRelease(): Promise<void> {
     WEB_DIRECTORY,
   ];
   execFileSync(process.execPath, exportArguments, { stdio: 'inherit' });
+  await bundleServiceWorker();
   await precompressWebFiles();
 }
 

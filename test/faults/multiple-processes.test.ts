@@ -3,6 +3,7 @@ import { signOutEndpoint } from '@protocol/auth';
 import { expect } from 'vitest';
 import { RestClient } from '@/lib/api/rest-client';
 import { createMemoryByteSource } from '@/lib/storage/byte-source';
+import { CallClient, connectCall } from '../support/call-client';
 import { createTestGroup, removeTestMember } from '../support/test-groups';
 import { test as baseTest } from './fixtures';
 
@@ -59,4 +60,11 @@ test('a device whose process was killed continues on the other', async ({
   await alice.sendText(chatId, 'hi');
   bob.network.targetPort = first.port;
   await expect.poll(() => bob.listTexts(chatId)).toEqual(['hi']);
+});
+
+test('a call rings, connects and ends across processes', async ({ cluster: { alice, bob, chatId } }) => {
+  const [caller, callee] = [new CallClient(alice), new CallClient(bob)];
+  await connectCall(chatId, caller, callee);
+  caller.manager.hangUp();
+  expect(await callee.waitForEndReason()).toBe('ended');
 });

@@ -1,21 +1,13 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chmod, mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { findFreePort } from '../support/free-port';
 import { waitUntil } from '../support/wait-until';
 
 const runProgram = promisify(execFile);
-
-async function findFreePort() {
-  const server = createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 async function runPostgresProgram(name: string, parameters: string[]) {
   const program = join((await runProgram('pg_config', ['--bindir'])).stdout.trim(), name);
