@@ -12,6 +12,7 @@ import {
   ConversationStateContext,
   useConversationState,
 } from '@/state/conversation/conversation-state';
+import { JoinCallBar } from '../call/JoinCallBar';
 import { ChatNotFound } from './ChatNotFound';
 import { Composer } from './composer/Composer';
 import { ReadOnlyBar } from './composer/ReadOnlyBar';
@@ -52,6 +53,7 @@ function OpenConversation({
           hasBottomInset
         >
           <OfflineBanner />
+          <JoinCallBar conversation={conversation} />
           <KeyboardAvoidingView behavior="padding" automaticOffset style={FILL_STYLE}>
             <TimelineView messageId={messageId} />
             {readOnlyReason ? (

@@ -70,9 +70,10 @@ export function Composer(): ReactNode {
         {!edit && canSubmit && (
           <IconButton label="Send" icon={SendHorizontal} isFilled onPress={submitText} />
         )}
-        {!edit && !canSubmit && (
-          <VoiceRecorder onRecorded={(attachment) => sendVoiceNote(state, attachment)} />
-        )}
+        <VoiceRecorder
+          isButtonHidden={edit !== null || canSubmit}
+          onRecorded={(attachment) => sendVoiceNote(state, attachment)}
+        />
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import type { Conversation } from '@protocol/conversations';
 import type { Profile } from '@protocol/users';
 import { router } from 'expo-router';
@@ -17,6 +18,7 @@ import { getConversationTitle } from '@/lib/conversations/conversation-status';
 import { describeGroupSize } from '@/lib/groups/group-labels';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { useLastSeenLabel } from '@/state/feed/last-seen';
+import { CallButtons } from '../../call/CallButtons';
 
 // On narrower screens the title needs the avatar's room.
 const MIN_WIDTH_FOR_AVATAR = 360;
@@ -36,7 +38,8 @@ function PeerSubtitle({ peer }: { peer: Profile }): ReactNode {
 }
 
 export function ConversationHeader({ conversation }: { conversation: Conversation }): ReactNode {
-  const { searchQuery$ } = useConversationState();
+  const state = useConversationState();
+  const isWritable = useValue(() => state.getReadOnlyReason() === null);
   const { hasSplitView } = useLayoutMode();
   const { width } = useWindowDimensions();
   const { id, kind } = conversation;
@@ -64,7 +67,8 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
           </View>
         </View>
       </View>
-      <IconButton label="Search in chat" icon={Search} onPress={() => searchQuery$.set('')} />
+      <IconButton label="Search in chat" icon={Search} onPress={() => state.searchQuery$.set('')} />
+      {isWritable && <CallButtons conversation={conversation} />}
     </HeaderBar>
   );
 }

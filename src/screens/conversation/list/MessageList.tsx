@@ -102,7 +102,9 @@ export function MessageList({ snapshot }: { snapshot: WindowSnapshot }): ReactNo
         contentContainerStyle={CONTENT_STYLE}
         style={FILL_STYLE}
       />
-      {isPositioned && <ViewportObserver rows={rows} hasNewer={hasNewer} visibleKeys$={visibleKeys$} />}
+      {isPositioned && (
+        <ViewportObserver listRef={listRef} rows={rows} hasNewer={hasNewer} visibleKeys$={visibleKeys$} />
+      )}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import type { TimelineRow } from '@/lib/messages/timeline-rows';
 import type { Message } from '@/lib/storage/stored-message';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { getClient } from '@/state/session/session-state';
+import { CallNoticeLine } from '../../call/CallNoticeLine';
 import { GroupNoticeLine } from '../../group-chat/GroupNoticeLine';
 import { MessageRow } from '../bubble/MessageRow';
 import { DeviceNoticeLine } from '../DeviceNoticeLine';
@@ -25,7 +26,7 @@ function NoticeRow({ message: { body } }: { message: Message }): ReactNode {
   if (body.type !== 'notice') return null;
   const { notice } = body;
   if (notice.type === 'deviceAdded') return <DeviceNoticeLine notice={notice} />;
-  if (notice.type === 'call') return null;
+  if (notice.type === 'call') return <CallNoticeLine notice={notice} />;
   const isOwnJoin = notice.action === 'joined' && notice.actorId === getClient().userId;
   return isOwnJoin ? <LabeledDivider label="You joined" /> : <GroupNoticeLine notices={[notice]} />;
 }

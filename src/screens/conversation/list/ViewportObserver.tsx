@@ -1,6 +1,7 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
 import type { ObservablePrimitive } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import type { TimelineRow } from '@/lib/messages/timeline-rows';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { getClient } from '@/state/session/session-state';
@@ -11,21 +12,30 @@ import { useReadReceipts } from './use-read-receipts';
 const PREFETCH_ROW_COUNT = 15;
 
 interface ViewportObserverProps {
+  listRef: RefObject<LegendListRef | null>;
   rows: TimelineRow[];
   hasNewer: boolean;
   visibleKeys$: ObservablePrimitive<string[]>;
 }
 
 /** Everything that depends on which rows are visible: paging, read receipts and the jump button. */
-export function ViewportObserver({ rows, hasNewer, visibleKeys$ }: ViewportObserverProps): ReactNode {
+export function ViewportObserver({
+  listRef,
+  rows,
+  hasNewer,
+  visibleKeys$,
+}: ViewportObserverProps): ReactNode {
   const { conversationId, timeline } = useConversationState();
   const visibleKeys = useValue(visibleKeys$);
   const firstIndex = rows.findIndex(({ key }) => visibleKeys.includes(key));
   const lastIndex = rows.findLastIndex(({ key }) => visibleKeys.includes(key));
   const seenMessages = rows.slice(0, lastIndex + 1).flatMap(({ messages }) => messages);
   const lastSeenSortKey = seenMessages.at(-1)?.sortKey ?? 0;
-  const isAtLatest = !hasNewer && lastIndex === rows.length - 1;
+  // The last row can be visible and still extend far below the viewport.
+  const [isNearEnd, setIsNearEnd] = useState(true);
+  const isAtLatest = !hasNewer && isNearEnd && lastIndex === rows.length - 1;
 
+  useEffect(() => listRef.current?.getState().listen('isNearEnd', setIsNearEnd), [listRef]);
   useReadReceipts(conversationId, seenMessages);
   useEffect(() => timeline.pruneReturnStack(lastSeenSortKey), [timeline, lastSeenSortKey]);
   useEffect(() => {
