@@ -1,4 +1,5 @@
 import { useValue } from '@legendapp/state/react';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { Slot, SplashScreen } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 import { PopupHost } from '@/components/popups/PopupHost';
+import { queryClient } from '@/state/queries/query-client';
 import { sessionStatus$ } from '@/state/session/session-state';
 import { NavigationTheme } from './NavigationTheme';
 import { useAppFonts } from './use-app-fonts';
@@ -21,8 +23,11 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <NavigationTheme>
-          <View style={styles.page}>{areFontsReady && <Slot />}</View>
-          <PopupHost />
+          <QueryClientProvider client={queryClient}>
+            <PopupHost>
+              <View style={styles.page}>{areFontsReady && <Slot />}</View>
+            </PopupHost>
+          </QueryClientProvider>
         </NavigationTheme>
       </KeyboardProvider>
     </GestureHandlerRootView>
