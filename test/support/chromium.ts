@@ -13,10 +13,25 @@ const NO_BACKGROUND_TRAFFIC = [
 ];
 // A page that names a real host, such as a link in a message, must never reach it.
 const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
-const LOOPBACK_CALLS = [
-  '--use-fake-device-for-media-stream',
-  '--allow-loopback-in-peer-connection',
-  '--disable-features=WebRtcHideLocalIpsWithMdns',
+const LOOPBACK_CALLS = ['--use-fake-device-for-media-stream', '--allow-loopback-in-peer-connection'];
+// This list replaces Playwright's own.
+const DISABLED_FEATURES = [
+  'WebRtcHideLocalIpsWithMdns',
+  // Background traffic.
+  'AimEnabled',
+  'DialMediaRouteProvider',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // Browser UI that nobody sees, and that costs a second of CPU per context.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
 ];
 
 function findChromium(): string {
@@ -32,6 +47,11 @@ function findChromium(): string {
 export function getChromiumLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
-    args: [...NO_BACKGROUND_TRAFFIC, LOOPBACK_ONLY, ...LOOPBACK_CALLS],
+    args: [
+      ...NO_BACKGROUND_TRAFFIC,
+      LOOPBACK_ONLY,
+      ...LOOPBACK_CALLS,
+      `--disable-features=${DISABLED_FEATURES}`,
+    ],
   };
 }
