@@ -1,4 +1,12 @@
-import { POST_QUERY_ENDPOINTS, STORY_QUERY_ENDPOINTS, type PostKind } from '@protocol/feed';
+import {
+  getPostEndpoint,
+  listCommentsEndpoint,
+  listFeedEndpoint,
+  listUserPostsEndpoint,
+  POST_QUERY_ENDPOINTS,
+  STORY_QUERY_ENDPOINTS,
+  type PostKind,
+} from '@protocol/feed';
 import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
 import { getGroupRoom, getUserRoom, type Room } from '../infrastructure/realtime';
@@ -26,18 +34,32 @@ export async function invalidateFeeds(
   );
 }
 
-/** After a comment or reaction changes: refreshes the post for `actorId`, its author and its commenters. */
-export async function invalidateResponses(
-  { database, afterCommit }: Transaction,
-  postId: string,
+/** After a comment or reaction changes: refreshes the counts that `userIds` see. Others refetch on focus. */
+export function invalidatePostCounts({ afterCommit }: Transaction, userIds: string[]): void {
+  afterCommit((realtime) =>
+    realtime.invalidateQueries(userIds.map(getUserRoom), [
+      listFeedEndpoint,
+      listUserPostsEndpoint,
+      getPostEndpoint,
+    ]),
+  );
+}
+
+/** After `actorId` adds or deletes a comment: also refreshes the post's screen for everyone who commented. */
+export async function invalidateComments(
+  transaction: Transaction,
+  post: { id: string; authorId: string },
   actorId: string,
 ): Promise<void> {
-  const participants = await database
-    .selectFrom('posts')
+  const commenters = await transaction.database
+    .selectFrom('comments')
     .select('authorId')
-    .where('id', '=', postId)
-    .union(database.selectFrom('comments').select('authorId').where('postId', '=', postId))
+    .distinct()
+    .where('postId', '=', post.id)
     .execute();
-  const rooms = [actorId, ...participants.map(({ authorId }) => authorId)].map(getUserRoom);
-  afterCommit((realtime) => realtime.invalidateQueries(rooms, POST_QUERY_ENDPOINTS));
+  const rooms = [actorId, post.authorId, ...commenters.map(({ authorId }) => authorId)].map(getUserRoom);
+  transaction.afterCommit((realtime) =>
+    realtime.invalidateQueries(rooms, [getPostEndpoint, listCommentsEndpoint]),
+  );
+  invalidatePostCounts(transaction, [actorId, post.authorId]);
 }

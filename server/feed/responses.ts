@@ -6,7 +6,7 @@ import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
 import { announceActivity } from '../push/announce-activity';
 import { buildCanDeleteComment, buildIsCommentVisible, buildIsInAudience } from './access-rules';
-import { invalidateResponses } from './invalidation';
+import { invalidateComments, invalidatePostCounts } from './invalidation';
 import { buildCommentJson } from './post-json';
 import { parseSeqCursor } from './post-queries';
 
@@ -18,10 +18,10 @@ async function requireAudienceAccess(
   userId: string,
   postId: string,
   { shouldLock }: { shouldLock: boolean },
-): Promise<{ authorId: string }> {
+): Promise<{ id: string; authorId: string }> {
   const post = await database
     .selectFrom('posts')
-    .select('authorId')
+    .select(['id', 'authorId'])
     .where('id', '=', postId)
     .where('kind', '=', 'post')
     .where(buildIsInAudience(userId))
@@ -37,7 +37,7 @@ export async function setPostReaction(
   { postId, emoji }: { postId: string; emoji: string | null },
 ): Promise<void> {
   const { database, now } = transaction;
-  await requireAudienceAccess(database, userId, postId, { shouldLock: true });
+  const post = await requireAudienceAccess(database, userId, postId, { shouldLock: true });
   if (emoji === null) {
     await database
       .deleteFrom('postReactions')
@@ -51,7 +51,7 @@ export async function setPostReaction(
       .onConflict((conflict) => conflict.columns(['postId', 'userId']).doUpdateSet({ emoji, createdAt: now }))
       .execute();
   }
-  await invalidateResponses(transaction, postId, userId);
+  invalidatePostCounts(transaction, [userId, post.authorId]);
 }
 
 export async function listComments(
@@ -88,7 +88,7 @@ export async function addComment(
     .returning('id')
     .executeTakeFirst();
   if (!inserted) return;
-  await invalidateResponses(transaction, postId, authorId);
+  await invalidateComments(transaction, post, authorId);
   await announceActivity(transaction, {
     actorId: authorId,
     recipientIds: [post.authorId],
@@ -106,12 +106,12 @@ export async function deleteComment(
   const comment = await database
     .selectFrom('comments')
     .innerJoin('posts', 'posts.id', 'comments.postId')
-    .select(['postId', buildCanDeleteComment(userId).as('canDelete')])
+    .select(['postId', 'posts.authorId as postAuthorId', buildCanDeleteComment(userId).as('canDelete')])
     .where('comments.id', '=', commentId)
     .executeTakeFirst();
   if (!comment) return;
   if (!comment.canDelete) throw new ApiError(ERRORS.forbidden);
   // Before the deletion, while the comment's author still counts as a commenter.
-  await invalidateResponses(transaction, comment.postId, userId);
+  await invalidateComments(transaction, { id: comment.postId, authorId: comment.postAuthorId }, userId);
   await database.deleteFrom('comments').where('id', '=', commentId).execute();
 }

@@ -15,7 +15,7 @@ import { navigateToComposer, navigateToStories } from './feed-navigation';
 const ITEM_WIDTH = 80;
 const RING_SIZE = 64;
 const LIST_STYLE = { height: 104 };
-const LIST_CONTENT_STYLE = { paddingHorizontal: 12 };
+const LIST_CONTENT_STYLE = { paddingLeft: 12, paddingRight: 12 };
 
 interface StripItemProps {
   caption: string;

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { ListRow } from '@/components/layout/ListRow';
 import { ErrorView } from '@/components/layout/QueryView';
-import { SectionHeading } from '@/components/layout/SectionHeading';
+import { SectionHeading, SectionNote } from '@/components/layout/SectionHeading';
 import { LoadingView, StatusView } from '@/components/layout/StatusView';
 import { ProfileRow } from '@/components/people/ProfileRow';
 import { showPermissionRefusal } from '@/components/popups/show-permission-refusal';
@@ -73,14 +73,8 @@ export function ContactFinder(): ReactNode {
   const { mutate, data, error, isPending } = useMutation({ mutationFn: findContacts });
   return (
     <>
-      <ListRow
-        icon={BookUser}
-        title="Find contacts"
-        aria-label="Find contacts"
-        subtitle="Our server checks the emails in your address book, and keeps none of them."
-        disabled={isPending}
-        onPress={() => mutate()}
-      />
+      <ListRow icon={BookUser} title="Find contacts" disabled={isPending} onPress={() => mutate()} />
+      <SectionNote>Our server checks the emails in your address book, and keeps none of them.</SectionNote>
       {isPending && <LoadingView />}
       {error && <ErrorView error={error} onRetry={mutate} />}
       {!isPending && !error && <SearchResultView result={data} />}

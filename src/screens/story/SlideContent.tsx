@@ -1,5 +1,5 @@
 import type { Observable } from '@legendapp/state';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
@@ -21,7 +21,7 @@ interface SlideContentProps {
 export function SlideContent({ slide, fraction$, isPaused, tapZones, onEnd }: SlideContentProps): ReactNode {
   const { story, attachment } = slide;
   const [isPhotoLoaded, setIsPhotoLoaded] = useState(false);
-  useEffect(() => void fraction$.set(0), [fraction$]);
+  useLayoutEffect(() => void fraction$.set(0), [fraction$]);
   useSlideTimer({
     fraction$,
     durationMs: getSlideDurationMs(slide),

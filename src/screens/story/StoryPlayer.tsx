@@ -13,6 +13,7 @@ import { navigateBack } from '@/components/layout/navigation';
 import { usePageTitle } from '@/components/layout/use-page-title';
 import { getPressAnchor } from '@/components/popups/menu-trigger';
 import { IconButton } from '@/components/primitives/IconButton';
+import { Text } from '@/components/primitives/Text';
 import { useKeyHandlers } from '@/components/viewer/desktop-input';
 import { SIZES } from '@/constants/layout';
 import type { StorySlide } from '@/lib/feed/story-slides';
@@ -47,21 +48,21 @@ export function StoryPlayer({ slides }: { slides: StorySlide[] }): ReactNode {
   const isFocused = useIsFocused();
   const isCovered = useValue(openPopups$).length > 0 || !isFocused;
   const isAppFocused = useValue(isAppFocused$);
-  // A slide that expires or is deleted gives way to the first one.
+  // Falls back to the first slide when the current one has expired or was deleted.
   const index = Math.max(
     0,
     slides.findIndex(({ key }) => key === currentKey),
   );
   const slide = slides[index];
 
-  function moveBy(offset: number): void {
+  function moveSlide(offset: number): void {
     const target = slides[Math.max(0, index + offset)];
     if (target) setCurrentKey(target.key);
     else closePlayer();
   }
 
   useKeyHandlers(
-    isCovered ? {} : { ArrowLeft: () => moveBy(-1), ArrowRight: () => moveBy(1), Escape: closePlayer },
+    isCovered ? {} : { ArrowLeft: () => moveSlide(-1), ArrowRight: () => moveSlide(1), Escape: closePlayer },
   );
   usePageTitle('Story');
   useMarkStorySeen(slide?.story.id);
@@ -71,6 +72,11 @@ export function StoryPlayer({ slides }: { slides: StorySlide[] }): ReactNode {
     <View style={[styles.page, slide.attachment === null && styles.textPage]}>
       {isFocused && <StatusBar style="light" />}
       <View style={styles.column}>
+        <Text
+          headingLevel={1}
+          color="white"
+          style={styles.visuallyHidden}
+        >{`Story by ${slide.story.author.displayName}`}</Text>
         <StoryProgress slideCount={slides.length} currentIndex={index} fraction$={fraction$} />
         <AuthorLine publication={slide.story} isOnDarkSurface>
           <IconButton
@@ -93,9 +99,9 @@ export function StoryPlayer({ slides }: { slides: StorySlide[] }): ReactNode {
           fraction$={fraction$}
           isPaused={isPausedByUser || isHeld || isCovered || !isAppFocused}
           tapZones={
-            <TapZones onPrevious={() => moveBy(-1)} onNext={() => moveBy(1)} onHoldChange={setIsHeld} />
+            <TapZones onPrevious={() => moveSlide(-1)} onNext={() => moveSlide(1)} onHoldChange={setIsHeld} />
           }
-          onEnd={() => moveBy(1)}
+          onEnd={() => moveSlide(1)}
         />
       </View>
     </View>
@@ -110,6 +116,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     paddingBottom: runtime.insets.bottom,
     backgroundColor: theme.colors.black,
   },
+  visuallyHidden: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   textPage: { backgroundColor: theme.colors.outgoingBubble },
   column: { flex: 1, width: '100%', maxWidth: SIZES.contentMaxWidth },
 }));
