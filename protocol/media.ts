@@ -13,6 +13,7 @@ export const MEDIA_LIMITS = {
 export const MEDIA_ERRORS = defineErrors({
   notAnImage: [422, "That file isn't a photo that Fernline can open. Choose another."],
   attachmentsRemoved: [422, 'Nothing was sent, because no attachment is left.'],
+  callInProgress: [422, 'Finish your call first.'],
   cameraUnavailable: [422, "No camera is available. Check that it's connected and not in use."],
   microphoneUnavailable: [422, "No microphone is available. Check that it's connected and not in use."],
 });

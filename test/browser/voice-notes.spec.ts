@@ -91,6 +91,31 @@ test('playback starts from the position of the slider', async ({ chat: { sender 
   await expect.poll(() => sender.page.evaluate(() => globalThis.playbackStartSeconds)).toBe(5);
 });
 
+test('dragging the slider seeks', async ({ chat: { sender } }) => {
+  await recordByClick(sender, 2);
+  await sender.getButton('Send voice note').click();
+  const slider = sender.page.getByRole('slider');
+  await slider.hover({ position: { x: 7, y: 22 } });
+  const { x, y, width } = await slider.boundingBox();
+  await sender.page.mouse.down();
+  await sender.page.mouse.move(x + width, y + 22, { steps: 20 });
+  await sender.page.mouse.up();
+  await expect(slider).toHaveAttribute('aria-valuenow', await slider.getAttribute('aria-valuemax'));
+});
+
+test('a voice note can be answered with another', async ({ chat }) => {
+  const { sender } = chat;
+  await recordByClick(sender);
+  await sender.getButton('Send voice note').click();
+  await chat.receiveMessage();
+  await sender.page.getByRole('slider').click({ button: 'right' });
+  await sender.chooseMenuItem('Reply');
+  await recordByClick(sender);
+  await sender.getButton('Send voice note').click();
+  const [original] = await chat.recipient.listMessages(chat.id);
+  expect((await chat.receiveMessage()).replyTo).toMatchObject({ messageId: original.id });
+});
+
 test('recording stops at 5 minutes and can still be sent', async ({ chat }) => {
   const { sender } = chat;
   await sender.page.clock.install();

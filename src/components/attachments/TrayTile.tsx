@@ -34,18 +34,20 @@ function TileBadge({ icon, label }: { icon?: IconGlyph; label: string }): ReactN
 function MediaTileContent({ item }: { item: TrayItem }): ReactNode {
   const { file, prepared, preview, description, sendProgress } = item;
   return (
-    <Touchable
-      aria-label={`Describe ${file.name}`}
-      feedback="fade"
-      disabled={sendProgress !== undefined}
-      onPress={() => reviewTrayItem(item)}
-      style={[styles.square, preview && styles.backdrop]}
-    >
-      {preview ? (
-        <Image source={{ uri: preview.uri }} cachePolicy="none" accessibilityLabel="" style={IMAGE_STYLE} />
-      ) : (
-        <Icon glyph={Video} size={28} color="secondaryText" />
-      )}
+    <>
+      <Touchable
+        aria-label={`Describe ${file.name}`}
+        feedback="fade"
+        disabled={sendProgress !== undefined}
+        onPress={() => reviewTrayItem(item)}
+        style={[styles.square, preview && styles.backdrop]}
+      >
+        {preview ? (
+          <Image source={{ uri: preview.uri }} cachePolicy="none" accessibilityLabel="" style={IMAGE_STYLE} />
+        ) : (
+          <Icon glyph={Video} size={28} color="secondaryText" />
+        )}
+      </Touchable>
       {description !== '' ? (
         <TileBadge icon={Check} label="Described" />
       ) : prepared?.durationMs ? (
@@ -53,7 +55,7 @@ function MediaTileContent({ item }: { item: TrayItem }): ReactNode {
       ) : (
         <TileBadge label="Describe" />
       )}
-    </Touchable>
+    </>
   );
 }
 
@@ -128,6 +130,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: 10,
+    pointerEvents: 'none',
     backgroundColor: theme.colors.mediaOverlay,
   },
   removeButton: {

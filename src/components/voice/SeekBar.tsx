@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@protocol/limits';
-import { useRef, useState, type ReactNode } from 'react';
-import { Platform, View, type GestureResponderEvent } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
 import type { ColorName } from '@/constants/theme';
@@ -8,6 +9,9 @@ import { formatDuration } from '@/lib/text/quantity-labels';
 
 const STEP_MS = 5 * SECOND_MS;
 const THUMB_SIZE = 14;
+// Below the thresholds of the bubble's own swipe and long-press.
+const DRAG_THRESHOLD = 6;
+const MAX_TAP_DURATION_MS = 300;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** By key or accessibility action. */
 const SEEK_OFFSETS_MS: Record<string, number> = {
@@ -29,25 +33,22 @@ interface SeekBarProps {
 }
 
 export function SeekBar({ positionMs, durationMs, color, onSeek }: SeekBarProps): ReactNode {
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(1);
   const [dragPositionMs, setDragPositionMs] = useState<number | null>(null);
-  const leftEdgeX = useRef(0);
   const clampPosition = (unclampedMs: number): number => Math.min(durationMs, Math.max(0, unclampedMs));
   const shownPositionMs = clampPosition(dragPositionMs ?? positionMs);
 
-  function getPointerPosition({ nativeEvent }: GestureResponderEvent): number {
-    return clampPosition(((nativeEvent.pageX - leftEdgeX.current) / width) * durationMs);
-  }
-
-  function startDrag(event: GestureResponderEvent): void {
-    leftEdgeX.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
-    setDragPositionMs(getPointerPosition(event));
-  }
-
-  function endDrag(event: GestureResponderEvent): void {
-    setDragPositionMs(null);
-    onSeek(getPointerPosition(event));
-  }
+  const getPositionAt = (x: number): number => clampPosition((x / width) * durationMs);
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onUpdate(({ x }) => setDragPositionMs(getPositionAt(x)))
+    .onEnd(({ x }) => onSeek(getPositionAt(x)))
+    .onFinalize(() => setDragPositionMs(null));
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .onEnd(({ x }) => onSeek(getPositionAt(x)));
 
   function seekByCommand(command: string): void {
     onSeek(clampPosition(positionMs + (SEEK_OFFSETS_MS[command] ?? 0)));
@@ -61,40 +62,43 @@ export function SeekBar({ positionMs, durationMs, color, onSeek }: SeekBarProps)
 
   const fraction = durationMs > 0 ? shownPositionMs / durationMs : 0;
   return (
-    <View
-      accessible
-      focusable
-      role="slider"
-      aria-label="Position in voice note"
-      aria-valuemin={0}
-      aria-valuemax={Math.round(durationMs / SECOND_MS)}
-      aria-valuenow={Math.round(shownPositionMs / SECOND_MS)}
-      aria-valuetext={`${formatDuration(shownPositionMs)} of ${formatDuration(durationMs)}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => seekByCommand(nativeEvent.actionName)}
-      {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => width > 0}
-      onResponderGrant={startDrag}
-      onResponderMove={(event) => setDragPositionMs(getPointerPosition(event))}
-      onResponderRelease={endDrag}
-      onResponderTerminate={() => setDragPositionMs(null)}
-      style={styles.bar}
-    >
-      <View style={[styles.track(color), { flexGrow: fraction }]} />
-      <View style={styles.thumb(color)} />
-      <View style={[styles.track(color), styles.remainingTrack, { flexGrow: 1 - fraction }]} />
-    </View>
+    <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)} touchAction="pan-y" enableContextMenu>
+      <View
+        accessible
+        focusable
+        role="slider"
+        aria-label="Position in voice note"
+        aria-valuemin={0}
+        aria-valuemax={Math.round(durationMs / SECOND_MS)}
+        aria-valuenow={Math.round(shownPositionMs / SECOND_MS)}
+        aria-valuetext={`${formatDuration(shownPositionMs)} of ${formatDuration(durationMs)}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => seekByCommand(nativeEvent.actionName)}
+        {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={styles.bar(color)}
+      >
+        <View style={[styles.track(color), { flexGrow: fraction }]} />
+        <View style={styles.thumb(color)} />
+        <View style={[styles.track(color), styles.remainingTrack, { flexGrow: 1 - fraction }]} />
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  bar: { flex: 1, height: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', cursor: 'pointer' },
-  // The parts take no pointer events, so that `locationX` is relative to the whole bar.
+  bar: (color: ColorName) => ({
+    flex: 1,
+    height: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    cursor: 'pointer',
+    borderRadius: 8,
+    outlineColor: theme.colors[color],
+  }),
   track: (color: ColorName) => ({
     height: 4,
     borderRadius: 2,
-    pointerEvents: 'none',
     backgroundColor: theme.colors[color],
   }),
   remainingTrack: { opacity: 0.35 },
@@ -103,7 +107,6 @@ const styles = StyleSheet.create((theme) => ({
     height: THUMB_SIZE,
     marginHorizontal: -2,
     borderRadius: THUMB_SIZE / 2,
-    pointerEvents: 'none',
     backgroundColor: theme.colors[color],
   }),
 }));

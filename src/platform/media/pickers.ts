@@ -7,16 +7,8 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import { Platform } from 'react-native';
 import type { PickedFile } from '@/lib/media/picked-file';
 import { openCachedFile } from './cached-file';
-
-const MODAL_DISMISSAL_DELAY_MS = 200;
-
-/** iOS dismisses a picker together with the modal that presented it, such as the menu that is just closing. */
-async function waitForModalDismissal(): Promise<void> {
-  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, MODAL_DISMISSAL_DELAY_MS));
-}
 
 /** Asks for the original bytes, which keeps animation and transparency. */
 function getPickerOptions(allowsVideo: boolean): ImagePickerOptions {
@@ -33,7 +25,6 @@ function openAssets({ assets }: ImagePickerResult): PickedFile[] {
 
 /** The system's photo picker runs outside the app, so it needs no permission. */
 export async function pickFromLibrary(maxCount: number, allowsVideo: boolean): Promise<PickedFile[]> {
-  await waitForModalDismissal();
   return openAssets(
     await launchImageLibraryAsync({
       ...getPickerOptions(allowsVideo),
@@ -46,7 +37,6 @@ export async function pickFromLibrary(maxCount: number, allowsVideo: boolean): P
 }
 
 export async function pickDocuments(maxCount: number): Promise<PickedFile[]> {
-  await waitForModalDismissal();
   const { assets } = await getDocumentAsync({ multiple: maxCount > 1, copyToCacheDirectory: true });
   return (assets ?? []).map(({ uri, name, mimeType }) => openCachedFile(uri, name, mimeType));
 }
@@ -54,6 +44,5 @@ export async function pickDocuments(maxCount: number): Promise<PickedFile[]> {
 /** Phone only. */
 export async function launchSystemCamera(allowsVideo: boolean): Promise<PickedFile[] | 'permissionDenied'> {
   if (!(await requestCameraPermissionsAsync()).granted) return 'permissionDenied';
-  await waitForModalDismissal();
   return openAssets(await launchCameraAsync(getPickerOptions(allowsVideo)));
 }

@@ -1,11 +1,13 @@
 import { SECOND_MS } from '@protocol/limits';
+import { MEDIA_ERRORS } from '@protocol/media';
 import type { Attachment } from '@protocol/message-content';
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { VOICE_NOTE_FILE } from '@/platform/media/voice-note-format';
-import { claimPlayback } from '../blobs/exclusive-playback';
 import { useBlobUri } from '../blobs/use-blob-uri';
+import { call$, isCallOpen } from '../calls/call-store';
 import { showErrorToast, showToast } from '../toast';
+import { claimAudioSession } from './audio-session';
 
 const STATUS_INTERVAL_MS = 100;
 
@@ -53,9 +55,9 @@ export function useVoicePlayback({ blob }: Attachment): VoicePlayback {
     }
 
     const subscription = player.addListener('playbackStatusUpdate', handleStatus);
-    const releasePlayback = claimPlayback(() => setIsActive(false));
+    const releaseAudioSession = claimAudioSession(() => setIsActive(false));
     return () => {
-      releasePlayback();
+      releaseAudioSession();
       subscription.remove();
       playerRef.current = null;
       player.pause();
@@ -68,7 +70,11 @@ export function useVoicePlayback({ blob }: Attachment): VoicePlayback {
     status: isActive && !error ? activeStatus : 'paused',
     positionMs,
     error,
-    togglePlayback: () => (error ? void refetch() : setIsActive(!isActive)),
+    togglePlayback() {
+      if (isCallOpen(call$.peek())) showToast(MEDIA_ERRORS.callInProgress.message);
+      else if (error) void refetch();
+      else setIsActive(!isActive);
+    },
     seekTo(targetMs) {
       setPositionMs(targetMs);
       playerRef.current?.seekTo(targetMs / SECOND_MS).catch(showErrorToast);

@@ -10,10 +10,11 @@ import type { Unsubscribe } from '@/lib/async/event-channel';
 import { storeAttachment } from '@/lib/media/prepared-attachment';
 import { deleteRawRecording, encodeVoiceNote } from '@/platform/media/raw-recording';
 import { VOICE_NOTE_FILE, type RawRecording } from '@/platform/media/voice-note-format';
-import { claimPlayback } from '../blobs/exclusive-playback';
+import { call$, isCallOpen } from '../calls/call-store';
 import { getClient } from '../session/session-state';
 import { combineCleanups } from '../session/store-binding';
 import { showErrorToast, showToast } from '../toast';
+import { claimAudioSession } from './audio-session';
 
 /** A shorter recording is a slip of the finger, or a hold that the permission prompt interrupted. */
 const MIN_DURATION_MS = 500;
@@ -35,6 +36,7 @@ export class VoiceNoteDraft {
   startRecording(): Promise<'started' | 'permissionDenied'> {
     return this.enqueueTask(async () => {
       if (this.phase$.peek() !== 'idle') return 'started';
+      if (isCallOpen(call$.peek())) throw new ApiError(MEDIA_ERRORS.callInProgress);
       if (!(await requestRecordingPermissionsAsync()).granted) return 'permissionDenied';
       try {
         await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
@@ -86,7 +88,7 @@ export class VoiceNoteDraft {
     });
   }
 
-  /** Stops at the duration limit, and when something starts to play. */
+  /** Stops at the duration limit, and when a call or other playback starts. */
   private scheduleAutomaticStop(): Unsubscribe {
     const stopRecording = (): void => void this.stopRecording().catch(showErrorToast);
     const timer = setTimeout(() => {
@@ -95,7 +97,7 @@ export class VoiceNoteDraft {
         `Recording stopped. A voice note can be ${LIMITS.voiceNoteDurationMs / MINUTE_MS} minutes at most.`,
       );
     }, LIMITS.voiceNoteDurationMs);
-    return combineCleanups(claimPlayback(stopRecording), () => clearTimeout(timer));
+    return combineCleanups(claimAudioSession(stopRecording), () => clearTimeout(timer));
   }
 
   private async stopRecorder(): Promise<void> {
@@ -109,8 +111,9 @@ export class VoiceNoteDraft {
     await this.recorder.stop();
     const uri = uriBeforeStop ?? this.recorder.uri;
     this.recording = uri ? { uri, durationMs } : null;
-    // iOS plays through the earpiece for as long as recording is allowed.
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    // iOS plays through the earpiece for as long as recording is allowed, which only a call needs.
+    if (!isCallOpen(call$.peek()))
+      await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
   }
 
   private deleteRecording(): void {
