@@ -52,7 +52,7 @@ export class RestRouter {
     return requireLinkedDevice(await this.authenticateRequest(request));
   }
 
-  private async authenticateRequest(request: FastifyRequest): Promise<Session> {
+  async authenticateRequest(request: FastifyRequest): Promise<Session> {
     const session = await authenticateSession(this.database, readBearerToken(request.headers.authorization));
     await this.rateLimiter.consumePoints('request', session.userId);
     return session;
