@@ -9,6 +9,7 @@ import { MINUTE_MS, SECOND_MS } from '@protocol/limits';
 import { updatePrivacySettingsEndpoint } from '@protocol/privacy';
 import { describe, expect } from 'vitest';
 import { setUserBlocked } from '@/lib/conversations/conversation-actions';
+import { createServer } from '../../server/create-server';
 import { CallClient, connectCall } from '../support/call-client';
 import { waitUntil } from '../support/wait-until';
 import { countBusyUsers, test } from './call-fixtures';
@@ -262,6 +263,20 @@ describe('interruptions', () => {
     callerApp.manager.hangUp();
     expect(await calleeApp.waitForEndReason()).toBe('ended');
     expect(await countBusyUsers(server, callerApp, calleeApp)).toBe(0);
+  });
+
+  test('a second server process keeps the calls of the first alive', async ({
+    server,
+    callerApp,
+    calleeApp,
+    chatId,
+  }) => {
+    await connectCall(chatId, callerApp, calleeApp);
+    const secondServer = await createServer(server.context.services);
+    for (let elapsedMs = 0; elapsedMs < 2 * CALL_LIMITS.disconnectTimeoutMs; elapsedMs += SECOND_MS)
+      await server.clock.advanceBy(SECOND_MS);
+    await secondServer.close();
+    expect(await countBusyUsers(server, callerApp, calleeApp)).toBe(2);
   });
 
   test('the ring deadline survives a server restart', async ({ server, callerApp, calleeApp, chatId }) => {

@@ -29,9 +29,9 @@ function getCallNote({ call, conversation }: CallSummaryProps): string | null {
   const title = getConversationTitle(conversation);
   if (call.endReason === 'failed') return 'Check your connection, then call again.';
   if (call.exposesAddress && (call.phase === 'incoming' || call.phase === 'ringing')) {
-    return conversation.kind === 'group'
-      ? GROUP_ADDRESS_WARNING
-      : `${title} isn't one of your contacts. Once the call is accepted, they will see your network address.`;
+    if (conversation.kind === 'group') return GROUP_ADDRESS_WARNING;
+    const condition = call.phase === 'incoming' ? 'If you accept' : 'If they answer';
+    return `${title} isn't one of your contacts. ${condition}, they will see your network address.`;
   }
   return call.peers[0]?.isMuted ? `${title} is muted` : null;
 }

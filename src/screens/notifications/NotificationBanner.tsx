@@ -76,10 +76,11 @@ const styles = StyleSheet.create((theme, runtime) => ({
   banner: {
     position: 'absolute',
     zIndex: 2,
-    top: runtime.insets.top + 8,
-    alignSelf: 'center',
+    top: runtime.insets.top,
+    right: '2%',
     width: '96%',
     maxWidth: 420,
+    marginTop: { compact: 8, sidebar: SIZES.header },
     padding: 4,
     borderRadius: SIZES.popupRadius,
     borderWidth: 1,

@@ -39,7 +39,7 @@ function PermissionRow(): ReactNode {
     <ListRow
       icon={BellRing}
       title="Turn on notifications"
-      subtitle="For now you only see them while Fernline is in front."
+      subtitle="Hear from people while you use other apps."
       onPress={enableSystemNotifications}
     />
   );
