@@ -1,4 +1,5 @@
 import { createCallServices } from './adapters/calls/call-services';
+import { enableOfflineCache } from './adapters/offline-cache/enable-offline-cache';
 import { getServerUrl } from './adapters/server-url';
 import { providerSignIn } from './adapters/sign-in/provider-sign-in';
 import { startApp } from './src/start-app';
@@ -9,3 +10,4 @@ startApp({
   calls: createCallServices(),
   pushGateway: null,
 });
+enableOfflineCache();

@@ -6,7 +6,7 @@ const shownNotifications = new Map<string, Notification>();
 const taps = new EventChannel<string>();
 
 export async function getNotificationPermission(): Promise<NotificationPermission> {
-  // Phone browsers show notifications only through a service worker, which this app does not have.
+  // Browsers on iOS have no Notification constructor, and on Android it throws.
   if (!('Notification' in window) || /Android/.test(navigator.userAgent)) return 'unsupported';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }

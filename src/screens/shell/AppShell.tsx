@@ -1,4 +1,3 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,7 +5,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { MainRegion } from '@/components/layout/MainRegion';
 import { useLayoutMode } from '@/components/layout/use-layout-mode';
 import { SIZES } from '@/constants/layout';
-import { queryClient } from '@/state/queries/query-client';
 import { HistoryPromptHost } from '../backup/HistoryPromptHost';
 import { CallHost } from '../call/CallHost';
 import { ChatListPane } from '../chats/ChatListPane';
@@ -19,7 +17,7 @@ export function AppShell(): ReactNode {
   const [, section, conversationId] = usePathname().split('/');
   const hasChatListPane = hasSplitView && (section === '' || section === 'chat');
   return (
-    <QueryClientProvider client={queryClient}>
+    <>
       <CallHost />
       <View style={styles.shell}>
         {hasSidebar && <Sidebar />}
@@ -43,7 +41,7 @@ export function AppShell(): ReactNode {
       </View>
       <HistoryPromptHost />
       <NotificationHost />
-    </QueryClientProvider>
+    </>
   );
 }
 
