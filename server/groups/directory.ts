@@ -47,10 +47,11 @@ export async function removeFromDirectory(database: Database, groupId: string): 
   return numDeletedRows > 0n;
 }
 
-/** Runs periodically, which keeps index writes out of the path of a message. */
-export async function refreshLiveliness(database: Database): Promise<void> {
+/** Without `groupId`, covers every group. Doing that periodically keeps index writes out of the path of a message. */
+export async function refreshLiveliness(database: Database, groupId?: string): Promise<void> {
+  const isSelected = groupId ? sql`id = ${groupId}` : sql`true`;
   await sql`
     update group_directory set liveliness = ${LIVELINESS}
     from groups join conversations using (id)
-    where id = group_id and liveliness <> ${LIVELINESS}`.execute(database);
+    where id = group_id and ${isSelected} and liveliness <> ${LIVELINESS}`.execute(database);
 }

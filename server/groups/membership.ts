@@ -5,6 +5,7 @@ import { addGroupMember, removeGroupMembers } from '../conversations/group-membe
 import type { Transaction } from '../database/transaction';
 import { appendNotice } from '../delivery/notices';
 import { getUserRoom } from '../infrastructure/realtime';
+import { refreshLiveliness } from './directory';
 import {
   findMemberRole,
   isUserBanned,
@@ -23,6 +24,7 @@ export async function admitMember(transaction: Transaction, groupId: string, use
   if (await isUserBanned(database, groupId, userId)) throw new ApiError(GROUP_ERRORS.bannedFromGroup);
   const notice: GroupNotice = { type: 'group', action: 'joined', actorId: userId };
   await addGroupMember(transaction, { groupId, userId, role: 'member', notice });
+  await refreshLiveliness(database, groupId);
   await openHistoryRequests(transaction, groupId, userId);
   await closeInvitations(transaction, { groupId, inviteeId: userId }, 'accepted');
   await deleteJoinRequest(transaction, groupId, userId);
