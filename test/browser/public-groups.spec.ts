@@ -118,7 +118,7 @@ test('Discover marks joined and full groups, searches and previews', async ({
     'Bonjour',
   );
   await createTestGroup(ivo, [], { name: 'W'.repeat(GROUP_LIMITS.nameLength), description: 'שלום לכולם' });
-  await carol.getButton('Find a group').click();
+  await carol.openTab('Discover');
   await expect(getGroupRow(carol, 'Trail Runners')).toContainText('Joined');
   await expect(getGroupRow(carol, 'Film Photography')).toContainText('Full');
   await auditScreen(carol.page, 'discover');
