@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { getAppRoute } from './app-links';
 
-const APP_URLS = ['https://chat.example.org', 'fernline:///'];
+const APP_URLS = ['https://chat.example.org'];
 
 test.for(['/group/0a1b', '/invite/aB_c-9', '/user/0a1b', '/post/0a1b'])('%s opens in the app', (path) => {
   expect(getAppRoute(`https://chat.example.org${path}?ref=1`, APP_URLS)).toBe(path);
