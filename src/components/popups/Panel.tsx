@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
 import { HeaderBar } from '../layout/Header';
 import { useLayoutMode } from '../layout/use-layout-mode';
@@ -23,8 +23,10 @@ interface PanelProps {
 /** A pop-up with room for a search field and a list: the whole screen on phones, and a card on wide screens. */
 export function Panel({ title, accessory, children, onDismiss }: PanelProps): ReactNode {
   const { hasSidebar } = useLayoutMode();
+  const { rt } = useUnistyles();
   return (
-    <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
+    // The keyboard covers the bottom inset, so the offset cancels that padding.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-rt.insets.bottom} style={FILL_STYLE}>
       <View style={styles.viewport}>
         <Backdrop onPress={onDismiss} />
         <View style={hasSidebar ? styles.card : styles.fullScreen}>

@@ -1,6 +1,5 @@
 import Apple from 'lucide-react-native/icons/apple';
 import Flag from 'lucide-react-native/icons/flag';
-import Hand from 'lucide-react-native/icons/hand';
 import Hash from 'lucide-react-native/icons/hash';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -8,16 +7,14 @@ import Plane from 'lucide-react-native/icons/plane';
 import Smile from 'lucide-react-native/icons/smile';
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { SMILEYS_GROUP } from '@/lib/reactions/emoji-catalog';
 import { IconButton } from '../primitives/IconButton';
-
-export const SMILEYS_GROUP = 0;
 
 /** `group` is Emojibase's group number. */
 const CATEGORIES = [
-  { group: SMILEYS_GROUP, label: 'Smileys', icon: Smile },
-  { group: 1, label: 'People', icon: Hand },
+  { group: SMILEYS_GROUP, label: 'Smileys and people', icon: Smile },
   { group: 3, label: 'Animals and nature', icon: Leaf },
   { group: 4, label: 'Food and drink', icon: Apple },
   { group: 5, label: 'Travel and places', icon: Plane },
@@ -26,7 +23,6 @@ const CATEGORIES = [
   { group: 8, label: 'Symbols', icon: Hash },
   { group: 9, label: 'Flags', icon: Flag },
 ];
-const CONTENT_STYLE = { flexGrow: 1 };
 
 export function EmojiCategoryTabs({
   selectedGroup,
@@ -36,35 +32,30 @@ export function EmojiCategoryTabs({
   onSelect(group: number): void;
 }): ReactNode {
   return (
-    <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={CONTENT_STYLE}
-      >
-        <View role="tablist" aria-label="Emoji categories" style={styles.tabs}>
-          {CATEGORIES.map(({ group, label, icon }) => (
-            <IconButton
-              key={group}
-              role="tab"
-              aria-selected={group === selectedGroup}
-              label={label}
-              icon={icon}
-              color={group === selectedGroup ? 'accentText' : 'secondaryText'}
-              onPress={() => onSelect(group)}
-              style={[styles.tab, group === selectedGroup && styles.selectedTab]}
-            />
-          ))}
-        </View>
-      </ScrollView>
+    <View role="tablist" aria-label="Emoji categories" style={styles.tabs}>
+      {CATEGORIES.map(({ group, label, icon }) => (
+        <IconButton
+          key={group}
+          role="tab"
+          aria-selected={group === selectedGroup}
+          label={label}
+          icon={icon}
+          color={group === selectedGroup ? 'accentText' : 'secondaryText'}
+          onPress={() => onSelect(group)}
+          style={[styles.tab, group === selectedGroup && styles.selectedTab]}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  bar: { borderBottomWidth: 1, borderColor: theme.colors.hairline },
-  tabs: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center' },
-  tab: { borderRadius: 0, borderBottomWidth: 2, borderColor: 'transparent' },
+  tabs: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    borderBottomWidth: 1,
+    borderColor: theme.colors.hairline,
+  },
+  tab: { flexShrink: 1, borderRadius: 0, borderBottomWidth: 2, borderColor: 'transparent' },
   selectedTab: { borderColor: theme.colors.accentText },
 }));

@@ -8,7 +8,7 @@ import { getEmojiVariant, type CatalogEmoji } from '@/lib/reactions/emoji-catalo
 import { EmojiButton } from './EmojiButton';
 
 const LIST_STYLE = { flex: 1 };
-const CONTENT_STYLE = { paddingVertical: 8 };
+const CONTENT_STYLE = { paddingTop: 8, paddingBottom: 8 };
 const MIN_COLUMN_COUNT = 7;
 
 interface EmojiGridProps {

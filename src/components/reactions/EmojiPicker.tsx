@@ -2,7 +2,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { getEmojiVariant, searchEmoji, type CatalogEmoji } from '@/lib/reactions/emoji-catalog';
+import {
+  getEmojiVariant,
+  searchEmoji,
+  SMILEYS_GROUP,
+  type CatalogEmoji,
+} from '@/lib/reactions/emoji-catalog';
 import type { ClosePopup } from '@/state/popups';
 import { useEmojiCatalog, useSkinTone } from '@/state/reactions/emoji-picker-state';
 import { SearchField } from '../forms/SearchField';
@@ -11,7 +16,7 @@ import { StatusView } from '../layout/StatusView';
 import { useLayoutMode } from '../layout/use-layout-mode';
 import { Panel } from '../popups/Panel';
 import { EmojiButton } from './EmojiButton';
-import { EmojiCategoryTabs, SMILEYS_GROUP } from './EmojiCategoryTabs';
+import { EmojiCategoryTabs } from './EmojiCategoryTabs';
 import { EmojiGrid } from './EmojiGrid';
 
 const SKIN_TONE_SAMPLE = { variants: ['✋', '✋🏻', '✋🏼', '✋🏽', '✋🏾', '✋🏿'] };

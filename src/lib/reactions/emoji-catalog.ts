@@ -2,7 +2,7 @@ import { foldSearchText } from '@protocol/search-text';
 
 export interface CatalogEmoji {
   label: string;
-  /** Emojibase's group number. */
+  /** Emojibase's group number, with people merged into smileys. */
   group: number;
   /** Indexed by skin tone: 0 is the default, 1 to 5 run from light to dark. One entry when there are no tones. */
   variants: string[];
@@ -12,6 +12,8 @@ export interface CatalogEmoji {
 
 // Phones that are a few years old draw later emoji as empty boxes.
 const MAX_EMOJI_VERSION = 15;
+export const SMILEYS_GROUP = 0;
+const PEOPLE_GROUP = 1;
 /** Bare skin tone and hair modifiers. */
 const COMPONENT_GROUP = 2;
 
@@ -32,7 +34,8 @@ export async function loadEmojiCatalog(): Promise<CatalogEmoji[]> {
         (skin) => typeof skin.tone === 'number' && skin.version <= MAX_EMOJI_VERSION,
       );
       const variants = [emoji, ...singleToneSkins.map((skin) => skin.emoji)];
-      return [{ label, group, variants, keywords: splitKeywords([label, ...tags, ...variants].join(' ')) }];
+      const keywords = splitKeywords([label, ...tags, ...variants].join(' '));
+      return [{ label, group: group === PEOPLE_GROUP ? SMILEYS_GROUP : group, variants, keywords }];
     });
 }
 
