@@ -13,8 +13,9 @@ export interface UnreadMarker {
   count: number;
 }
 
-/** `messages` are those that the row displays; it is empty for dividers. */
+/** `messages` are those that the row displays; it is empty for the intro and dividers. */
 export type TimelineRow = { key: string; messages: Message[] } & (
+  | { type: 'intro' }
   | { type: 'day'; timestamp: number }
   | { type: 'unread'; count: number }
   | { type: 'bubble'; message: Message; isRunStart: boolean; isRunEnd: boolean }

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '@/components/primitives/Text';
 
 /** A centred line between messages. */
 export function NoticeLine({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Text variant="caption" color="secondaryText" isCentered style={styles.line}>
-      {children}
-    </Text>
+    <View style={styles.line}>
+      <Text variant="caption" color="secondaryText" isCentered>
+        {children}
+      </Text>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ line: { paddingHorizontal: 32, paddingVertical: 10 } });
+const styles = StyleSheet.create({ line: { paddingHorizontal: 32, paddingTop: 12, paddingBottom: 4 } });

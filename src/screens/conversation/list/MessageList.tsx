@@ -10,7 +10,6 @@ import { View } from 'react-native';
 import type { WindowSnapshot } from '@/lib/messages/message-window';
 import { findMessageRowIndex, type TimelineRow } from '@/lib/messages/timeline-rows';
 import { useConversationState } from '@/state/conversation/conversation-state';
-import { ConversationIntro } from './ConversationIntro';
 import { TimelineRowView } from './TimelineRowView';
 import { useTimelineRows } from './use-timeline-rows';
 import { ViewportObserver } from './ViewportObserver';
@@ -87,7 +86,7 @@ export function MessageList({ snapshot }: { snapshot: WindowSnapshot }): ReactNo
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={({ item }) => <TimelineRowView row={item} />}
-        ListHeaderComponent={hasOlder ? null : ConversationIntro}
+
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         recycleItems={false}
         alignItemsAtEnd

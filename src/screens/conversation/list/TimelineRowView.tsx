@@ -14,6 +14,7 @@ import { GroupNoticeLine } from '../../group-chat/GroupNoticeLine';
 import { MessageRow } from '../bubble/MessageRow';
 import { DeviceNoticeLine } from '../DeviceNoticeLine';
 import { NoticeLine } from '../NoticeLine';
+import { ConversationIntro } from './ConversationIntro';
 import { DayLabel, LabeledDivider } from './Dividers';
 
 function listGroupNotices(messages: Message[]): GroupNotice[] {
@@ -54,6 +55,8 @@ export function TimelineRowView({ row }: { row: TimelineRow }): ReactNode {
   switch (row.type) {
     case 'bubble':
       return <MessageRow message={row.message} isRunStart={row.isRunStart} isRunEnd={row.isRunEnd} />;
+    case 'intro':
+      return <ConversationIntro />;
     case 'day':
       return <DayLabel timestamp={row.timestamp} />;
     case 'unread':

@@ -6,20 +6,21 @@ import { account$ } from '@/state/account';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { getClient } from '@/state/session/session-state';
 
-export function useTimelineRows({ messages, precedingMessage }: WindowSnapshot): TimelineRow[] {
+const INTRO_ROW: TimelineRow = { type: 'intro', key: 'intro', messages: [] };
+
+export function useTimelineRows({ messages, precedingMessage, hasOlder }: WindowSnapshot): TimelineRow[] {
   const { isGroup, timeline, revealedIds$ } = useConversationState();
   const unreadMarker = useValue(timeline.unreadMarker$);
   const revealedIds = useValue(revealedIds$);
   const blockedUserIds = useValue(() => (isGroup ? account$.get()?.blockedUserIds : undefined));
-  return useMemo(
-    () =>
-      buildTimelineRows(messages, {
-        ownUserId: getClient().userId,
-        precedingMessage,
-        unreadMarker,
-        isBlocked: ({ id, senderId }) =>
-          Boolean(blockedUserIds?.includes(senderId)) && !revealedIds.includes(id),
-      }),
-    [messages, precedingMessage, unreadMarker, blockedUserIds, revealedIds],
-  );
+  return useMemo(() => {
+    const rows = buildTimelineRows(messages, {
+      ownUserId: getClient().userId,
+      precedingMessage,
+      unreadMarker,
+      isBlocked: ({ id, senderId }) =>
+        Boolean(blockedUserIds?.includes(senderId)) && !revealedIds.includes(id),
+    });
+    return hasOlder ? rows : [INTRO_ROW, ...rows];
+  }, [messages, precedingMessage, hasOlder, unreadMarker, blockedUserIds, revealedIds]);
 }
