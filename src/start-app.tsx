@@ -1,4 +1,5 @@
 import './global.css';
+import './platform/random-values';
 import './state/theme';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot, SplashScreen } from 'expo-router';

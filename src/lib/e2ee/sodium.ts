@@ -7,15 +7,14 @@ import {
   crypto_aead_xchacha20poly1305_ietf_encrypt,
   crypto_auth,
   crypto_box_easy,
-  crypto_box_keypair,
+  crypto_box_seed_keypair,
   crypto_generichash,
   crypto_pwhash,
   crypto_pwhash_ALG_DEFAULT,
   crypto_sign_detached,
-  crypto_sign_keypair,
+  crypto_sign_seed_keypair,
   crypto_sign_verify_detached,
   loadSumoVersion,
-  randombytes_buf,
   ready,
 } from 'react-native-libsodium';
 import { v4 as formatUuid } from 'uuid';
@@ -67,7 +66,8 @@ export function concatBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
 }
 
 export function generateRandomBytes(length: number): Uint8Array {
-  return randombytes_buf(length);
+  // libsodium's WebAssembly build would call this once per byte.
+  return globalThis.crypto.getRandomValues(new Uint8Array(length));
 }
 
 export function generateId(): string {
@@ -79,12 +79,12 @@ export function generateSymmetricKey(): string {
 }
 
 export function generateSigningKeyPair(): SigningKeyPair {
-  const { publicKey, privateKey } = crypto_sign_keypair();
+  const { publicKey, privateKey } = crypto_sign_seed_keypair(generateRandomBytes(KEY_BYTES));
   return { publicKey: toBase64(publicKey), privateKey: toBase64(privateKey) } as SigningKeyPair;
 }
 
 export function generateAgreementKeyPair(): AgreementKeyPair {
-  const { publicKey, privateKey } = crypto_box_keypair();
+  const { publicKey, privateKey } = crypto_box_seed_keypair(generateRandomBytes(KEY_BYTES));
   return { publicKey: toBase64(publicKey), privateKey: toBase64(privateKey) } as AgreementKeyPair;
 }
 

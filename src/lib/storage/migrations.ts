@@ -41,8 +41,8 @@ const MIGRATIONS = [
 ];
 
 export async function migrateLocalDatabase(database: SqlDatabase): Promise<void> {
-  // Deleted text and used keys must not survive in free pages.
-  await database.executeScript('pragma secure_delete = on');
+  // Deleted text and used keys must survive neither in free pages nor in a journal.
+  await database.executeScript('pragma secure_delete = on; pragma journal_mode = truncate');
   const [row] = await database.executeQuery<{ user_version: number }>('pragma user_version', []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
