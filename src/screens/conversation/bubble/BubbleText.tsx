@@ -102,7 +102,8 @@ export function BubbleText(props: BubblePartProps): ReactNode {
 const STATUS_HEIGHT = 14;
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  container: { paddingHorizontal: TEXT_INSET, paddingVertical: 4 },
+  // Clipped, because stacked combining marks would otherwise draw over other messages.
+  container: { paddingHorizontal: TEXT_INSET, paddingVertical: 4, overflow: 'hidden' },
   // Overlaps the last line of the text, but still widens a bubble that is narrower than itself.
   status: { alignSelf: 'flex-end', marginTop: -STATUS_HEIGHT * runtime.fontScale },
   aboveStatus: { marginBottom: STATUS_HEIGHT * runtime.fontScale + 2 },

@@ -13,8 +13,8 @@ function buildDeletePrompt(messageCount: number, offersEveryone: boolean): Delet
   return offersEveryone
     ? {
         title,
-        message: `Remove ${pronoun} from everyone's devices, or only from yours. This can't be undone.`,
-        scopes: ['everyone', 'me'],
+        message: `Remove ${pronoun} from your devices only, or from everyone's. This can't be undone.`,
+        scopes: ['me', 'everyone'],
       }
     : {
         title,

@@ -8,7 +8,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { addToAlbum } from '@/components/albums/add-to-album';
 import type { Anchor } from '@/components/popups/menu-trigger';
 import { showMenu, type MenuAction } from '@/components/popups/show-menu';
-import { QuickReactionRow } from '@/components/reactions/QuickReactionRow';
 import { isVisualMedia } from '@/lib/attachments/attachment-kind';
 import { canEditMessage } from '@/lib/messages/message-permissions';
 import { getMessageContent, type Message } from '@/lib/storage/stored-message';
@@ -16,6 +15,7 @@ import { useConversationState, type ConversationState } from '@/state/conversati
 import { getClient } from '@/state/session/session-state';
 import { listGroupMessageActions } from '../../group-chat/group-message-actions';
 import { copyMessages, forwardMessages } from './message-flows';
+import { MessageMenuHeader } from './MessageMenuHeader';
 import { useDeleteFlow } from './use-delete-flow';
 
 export const MESSAGE_MENU_LABEL = 'Message options';
@@ -57,7 +57,7 @@ export function useMessageMenu(message: Message): OpenMessageMenu {
     return showMenu({
       label: MESSAGE_MENU_LABEL,
       anchor,
-      renderHeader: (close) => canReact && <QuickReactionRow message={message} close={close} />,
+      renderHeader: (close) => <MessageMenuHeader message={message} canReact={canReact} close={close} />,
       actions: [
         ...listContentActions(state, message, attachmentIndex),
         { label: 'Select', icon: CircleCheck, onSelect: () => state.toggleSelection(message.id) },
