@@ -98,7 +98,7 @@ test('a new member of a public group posts to its feed at once', async ({ create
   await carol.page.goto(`/group/${await createTestGroup(ivo)}`);
   await carol.getButton('Join').click();
   await expect(carol.getField('Message')).toBeVisible();
-  await carol.getButton('Back').click();
+  await carol.page.goto('/feed');
 
   await startDraft(carol, 'post', 'Count me in for Sunday');
   await carol.page.getByRole('radio', { name: 'Trail Runners' }).click();

@@ -22,21 +22,21 @@ const test = baseTest.extend<{ alice: BrowserUser; noor: TestDevice }>({
 async function openTextStories(viewer: BrowserUser, author: TestDevice, texts: string[]) {
   for (const text of texts) await publishTestPost(author, { kind: 'story', text });
   await viewer.openTab('Feed');
-  await viewer.getButton(`${author.identity.displayName}, unseen story`).click();
+  await viewer.getButton(`Unseen story by ${author.identity.displayName}`).click();
   await expect(viewer.getText(texts[0])).toBeVisible();
 }
 
-function listStoredFileNames({ page }: BrowserUser) {
+function listOpfsEntryNames({ page }: BrowserUser) {
   return page.evaluate(async () => {
     const names = [];
     const directories = [await navigator.storage.getDirectory()];
     for (const directory of directories) {
       for await (const handle of directory.values()) {
         if (handle.kind === 'directory') directories.push(handle);
-        else names.push(handle.name);
+        names.push(handle.name);
       }
     }
-    return names.join();
+    return names;
   });
 }
 
@@ -64,21 +64,21 @@ test('an offline device drops a story and its media after 24 hours', async ({ al
   const photo = await createTestPhoto(noor, 'photos/order-1.jpg');
   await publishTestPost(noor, { kind: 'story', text: 'The ridge last spring', media: [photo] });
   await alice.openTab('Feed');
-  await alice.getButton('Noor, unseen story').click();
+  await alice.getButton('Unseen story by Noor').click();
   await alice.getButton('Pause').click();
   await expect(alice.page.getByRole('img', { name: 'Photo' })).toBeVisible();
   await auditScreen(alice.page, 'story-photo');
   await alice.getButton('Close').click();
-  expect(await listStoredFileNames(alice)).toContain(photo.blob.blobId);
+  expect(await listOpfsEntryNames(alice)).toContain(photo.blob.blobId);
 
   alice.network.goOffline();
   await expect(alice.getButton('Reconnect')).toBeVisible();
   await alice.page.clock.install();
   await alice.page.reload();
-  await expect(alice.getButton('Noor, seen story')).toBeVisible();
+  await expect(alice.getButton('Seen story by Noor')).toBeVisible();
   await alice.page.clock.fastForward(DAY_MS);
-  await expect(alice.getButton('Noor, seen story')).toBeHidden();
-  await expect.poll(() => listStoredFileNames(alice)).not.toContain(photo.blob.blobId);
+  await expect(alice.getButton('Seen story by Noor')).toBeHidden();
+  await expect.poll(() => listOpfsEntryNames(alice)).not.toContain(photo.blob.blobId);
 });
 
 test('taps move between stories, and the ring then shows as seen', async ({ alice, noor }) => {
@@ -91,7 +91,7 @@ test('taps move between stories, and the ring then shows as seen', async ({ alic
   await alice.getButton('Previous story').click();
   await expect(alice.getText('first')).toBeVisible();
   await alice.page.keyboard.press('Escape');
-  await expect(alice.getButton('Noor, seen story')).toBeVisible();
+  await expect(alice.getButton('Seen story by Noor')).toBeVisible();
   await auditScreen(alice.page, 'feed');
 });
 

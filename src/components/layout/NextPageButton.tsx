@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { PagedQuery } from '@/state/queries/paged-queries';
 import { showErrorToast } from '@/state/toast';
@@ -8,14 +9,15 @@ import { Button } from '../primitives/Button';
 export function NextPageButton({ query, label }: { query: PagedQuery<unknown>; label: string }): ReactNode {
   if (!query.hasNextPage) return null;
   return (
-    <Button
-      label={label}
-      variant="text"
-      isBusy={query.isFetchingNextPage}
-      onPress={() => query.fetchNextPage({ throwOnError: true }).catch(showErrorToast)}
-      style={styles.button}
-    />
+    <View style={styles.row}>
+      <Button
+        label={label}
+        variant="text"
+        isBusy={query.isFetchingNextPage}
+        onPress={() => query.fetchNextPage({ throwOnError: true }).catch(showErrorToast)}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ button: { alignSelf: 'center', marginVertical: 8 } });
+const styles = StyleSheet.create({ row: { alignItems: 'center', paddingVertical: 8 } });

@@ -19,22 +19,19 @@ const LIST_CONTENT_STYLE = { paddingLeft: 12, paddingRight: 12 };
 
 interface StripItemProps {
   caption: string;
-  accessibleName?: string;
+  /** Screen readers speak it before the caption. */
+  ringLabel?: string;
   ring: 'unseen' | 'seen' | 'action';
   children: ReactNode;
   onPress(): void;
 }
 
-function StripItem({
-  caption,
-  accessibleName = caption,
-  ring,
-  children,
-  onPress,
-}: StripItemProps): ReactNode {
+function StripItem({ caption, ringLabel, ring, children, onPress }: StripItemProps): ReactNode {
   return (
-    <Touchable aria-label={accessibleName} feedback="fade" onPress={onPress} style={styles.item}>
-      <View style={[styles.ring, styles[ring]]}>{children}</View>
+    <Touchable feedback="fade" onPress={onPress} style={styles.item}>
+      <View role={ringLabel ? 'img' : undefined} aria-label={ringLabel} style={[styles.ring, styles[ring]]}>
+        {children}
+      </View>
       <Text
         variant={ring === 'unseen' ? 'captionStrong' : 'caption'}
         color={ring === 'unseen' ? 'text' : 'secondaryText'}
@@ -52,7 +49,7 @@ function AuthorItem({ author, hasUnseen }: StoryAuthor): ReactNode {
   return (
     <StripItem
       caption={isOwn ? 'Your story' : author.displayName}
-      accessibleName={isOwn ? undefined : `${author.displayName}, ${hasUnseen ? 'unseen' : 'seen'} story`}
+      ringLabel={isOwn ? undefined : `${hasUnseen ? 'Unseen' : 'Seen'} story by`}
       ring={hasUnseen ? 'unseen' : 'seen'}
       onPress={() => navigateToStories(author.id)}
     >
