@@ -35,6 +35,8 @@ export interface ClientOptions {
 
 export interface ClientEvents {
   storeChanged: EventChannel<StoreChanges>;
+  /** An own message is about to be stored. `saved` rejects if that fails. */
+  messageSaving: EventChannel<{ message: Message; saved: Promise<unknown> }>;
   /** A new unread message from someone else. Fires once per message. */
   messageReceived: EventChannel<Message>;
   /** An own entry was given up: a message is now failed, and an edit, reaction or deletion is undone. */
@@ -79,6 +81,7 @@ export async function openClientCore(options: ClientOptions): Promise<ClientCore
 
   const events: ClientEvents = {
     storeChanged: new EventChannel(),
+    messageSaving: new EventChannel(),
     messageReceived: new EventChannel(),
     sendFailed: new EventChannel(),
     synced: new EventChannel(),
