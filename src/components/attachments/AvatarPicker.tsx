@@ -47,7 +47,6 @@ export function AvatarPicker({ value, onChange, ...avatarProps }: AvatarPickerPr
   ];
   return (
     <Touchable
-      aria-label={label}
       feedback="fade"
       disabled={isPreparing}
       onPress={(event) => showMenu({ label, anchor: getPressAnchor(event), actions })}
