@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { BLOB_ERRORS } from '@protocol/blobs';
 import { LIMITS, MIB } from '@protocol/limits';
 import { invertLastByte } from '../support/blob-faults';
+import { attachFromPicker } from '../support/browser-attachments';
 import { dumpBrowserStorage } from '../support/browser-storage';
 import type { BrowserUser } from '../support/browser-user';
 import { computeSha256, createFileAttachment, getBlobPath } from '../support/test-attachments';
@@ -16,12 +17,7 @@ function getFileCard({ page }: BrowserUser, fileName = 'data.bin') {
 async function sendFileFromBrowser(user: BrowserUser, fileName: string, bytes: Buffer) {
   const path = test.info().outputPath(fileName);
   await writeFile(path, bytes);
-  await user.getButton('Attach').click();
-  const [fileChooser] = await Promise.all([
-    user.page.waitForEvent('filechooser'),
-    user.chooseMenuItem('File'),
-  ]);
-  await fileChooser.setFiles(path);
+  await attachFromPicker(user, 'File', path);
   await user.getButton('Send').click();
 }
 

@@ -68,6 +68,14 @@ test('a cancelled download stays cancelled after a restart', async ({ alice, bob
   expect(startDownload).not.toHaveBeenCalled();
 });
 
+test('cancelling also stops a reader that waits for the same blob', async ({ alice, bob }) => {
+  const { blob } = await uploadRandomBlob(alice);
+  bob.client.blobs.downloads.startDownload(blob);
+  const read = runAtProgress(bob, 0, () => computeSha256(bob.client.blobs.readBlob(blob)));
+  void runAtProgress(bob, 0.5, () => bob.client.blobs.cancelDownload(blob.blobId));
+  await expect(read).rejects.toMatchObject(BLOB_ERRORS.downloadCancelled);
+});
+
 test('simultaneous readers share one download', async ({ alice, bob }) => {
   const { blob, sha256 } = await uploadRandomBlob(alice, 2 * MIB);
   const get = vi.spyOn(bob.client.rest.http, 'get');

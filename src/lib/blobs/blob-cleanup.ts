@@ -74,7 +74,7 @@ export class BlobCleanup {
     });
     for (const blobId of unheldIds) {
       this.downloads.cancelDownload(blobId);
-      this.transfers.abortTransfer(blobId, new ApiError(BLOB_ERRORS.blobUnavailable));
+      this.transfers.abortTransfers(blobId, new ApiError(BLOB_ERRORS.blobUnavailable));
     }
     for (const blobId of unheldIds)
       await this.transfers.runExclusively(blobId, () => files.deleteFile(blobId));

@@ -117,7 +117,7 @@ export class BlobClient implements BlobUploader {
 
   /** Stops the queued download, and one that a picture on screen started. The part that has arrived stays. */
   cancelDownload(blobId: string): void {
-    this.transfers.abortTransfer(blobId, new ApiError(BLOB_ERRORS.downloadCancelled));
+    this.transfers.abortTransfers(blobId, new ApiError(BLOB_ERRORS.downloadCancelled));
     this.downloads.cancelDownload(blobId);
   }
 

@@ -78,9 +78,9 @@ export class DownloadQueue {
       if (error instanceof ApiError) finalState = { status: 'failed', reason: error.message };
       throw error;
     } finally {
+      if (!this.core.closeSignal.aborted) await this.deleteQueueRecord(blobId).catch(this.core.reportError);
       this.downloads.delete(blobId);
       this.stateChanged.emitEvent({ blobId, state: finalState });
-      if (!this.core.closeSignal.aborted) await this.deleteQueueRecord(blobId);
     }
   }
 

@@ -15,6 +15,18 @@ export interface TransferProgress {
   fraction: number | null;
 }
 
+interface PendingTransfer {
+  blobId: string;
+  controller: AbortController;
+  /** React Native's AbortSignal has no `reason`. */
+  abortReason?: Error;
+}
+
+function abortWithReason(pending: PendingTransfer, reason: Error): void {
+  pending.abortReason = reason;
+  pending.controller.abort();
+}
+
 function toTransferError(cause: unknown): unknown {
   const error = toApiError(cause);
   if (!matchesError(error, ERRORS.internal)) return error;
@@ -26,7 +38,7 @@ function toTransferError(cause: unknown): unknown {
 export class TransferRunner {
   readonly progressChanged = new EventChannel<TransferProgress>();
   private readonly lastOperations = new Map<string, Promise<unknown>>();
-  private readonly abortCallbacks = new Map<string, (reason: Error) => void>();
+  private readonly pendingTransfers = new Set<PendingTransfer>();
 
   constructor({ socket, closeSignal }: ClientCore) {
     // A request on a dead link would hang until its timeout; the socket notices much sooner.
@@ -51,47 +63,39 @@ export class TransferRunner {
   }
 
   /** Rejects with an `AbortError` when aborted, and with `ERRORS.offline` when the connection drops. */
-  runTransfer(
+  async runTransfer(
     blobId: string,
     signal: AbortSignal | undefined,
     transfer: (options: TransferOptions) => Promise<void>,
   ): Promise<void> {
-    return this.runExclusively(blobId, async () => {
-      throwIfAborted(signal);
-      const controller = new AbortController();
-      // React Native's AbortSignal has no `reason`.
-      let abortReason: Error | undefined;
-      this.abortCallbacks.set(blobId, (reason) => {
-        abortReason = reason;
-        controller.abort();
-      });
-      const handleAbort = (): void => this.abortTransfer(blobId, new AbortError('signal was aborted'));
-      signal?.addEventListener('abort', handleAbort);
+    throwIfAborted(signal);
+    const pending: PendingTransfer = { blobId, controller: new AbortController() };
+    const handleAbort = (): void => abortWithReason(pending, new AbortError('signal was aborted'));
+    // axios throttles its progress events, so one can arrive after the request has settled.
+    const onProgress = (fraction: number): void => {
+      if (this.pendingTransfers.has(pending)) this.progressChanged.emitEvent({ blobId, fraction });
+    };
 
-      let hasEnded = false;
-      // axios throttles its progress events, so one can arrive after the request has settled.
-      const onProgress = (fraction: number): void => {
-        if (!hasEnded) this.progressChanged.emitEvent({ blobId, fraction });
-      };
-      try {
-        await transfer({ signal: controller.signal, onProgress });
-      } catch (error) {
-        throw abortReason ?? toTransferError(error);
-      } finally {
-        hasEnded = true;
-        signal?.removeEventListener('abort', handleAbort);
-        this.abortCallbacks.delete(blobId);
-        this.progressChanged.emitEvent({ blobId, fraction: null });
-      }
-    });
+    this.pendingTransfers.add(pending);
+    signal?.addEventListener('abort', handleAbort);
+    try {
+      await this.runExclusively(blobId, () => transfer({ signal: pending.controller.signal, onProgress }));
+    } catch (error) {
+      throw pending.abortReason ?? toTransferError(error);
+    } finally {
+      this.pendingTransfers.delete(pending);
+      signal?.removeEventListener('abort', handleAbort);
+      this.progressChanged.emitEvent({ blobId, fraction: null });
+    }
   }
 
-  /** Makes the running transfer of the blob, if there is one, reject with `reason`. */
-  abortTransfer(blobId: string, reason: Error): void {
-    this.abortCallbacks.get(blobId)?.(reason);
+  /** Makes the running and the waiting transfers of the blob reject with `reason`. */
+  abortTransfers(blobId: string, reason: Error): void {
+    for (const pending of this.pendingTransfers)
+      if (pending.blobId === blobId) abortWithReason(pending, reason);
   }
 
   private interruptTransfers(): void {
-    for (const abortWithReason of this.abortCallbacks.values()) abortWithReason(new ApiError(ERRORS.offline));
+    for (const pending of this.pendingTransfers) abortWithReason(pending, new ApiError(ERRORS.offline));
   }
 }

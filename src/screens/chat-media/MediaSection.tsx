@@ -16,7 +16,7 @@ const MAX_TILE_SIZE = 160;
 const EMPTY_STATE = {
   icon: Images,
   title: 'No photos or videos yet',
-  description: 'Photos and videos sent in this chat appear here.',
+  description: 'Those sent in this chat appear here.',
 };
 
 function SharedMediaTile({ item, size }: { item: SharedAttachment; size: number }): ReactNode {
