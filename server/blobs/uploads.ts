@@ -61,7 +61,10 @@ async function reserveBlob(
     .execute();
 }
 
-/** The tus resumable upload protocol, behind authentication, ownership and quota checks. */
+/**
+ * The tus resumable upload protocol, behind authentication, ownership and quota checks.
+ * No linked device is required, because profile setup uploads the avatar before there is one.
+ */
 export function registerUploadRoutes(
   scope: FastifyInstance,
   context: ServerContext,
@@ -98,7 +101,7 @@ export function registerUploadRoutes(
   scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
 
   scope.post(BLOBS_PATH, async (request, reply) => {
-    const { userId } = await rest.authenticateCaller(request);
+    const { userId } = await rest.authenticateRequest(request);
     await rateLimiter.consumePoints('upload', userId);
     const headers = parseInput(creationHeadersSchema, request.headers);
     const blob = { id: headers['upload-metadata'], ownerId: userId, byteCount: headers['upload-length'] };
@@ -110,7 +113,7 @@ export function registerUploadRoutes(
     method: ['HEAD', 'PATCH'],
     url: `${BLOBS_PATH}/:blobId`,
     async handler(request, reply) {
-      const { userId } = await rest.authenticateCaller(request);
+      const { userId } = await rest.authenticateRequest(request);
       const { blobId } = parseInput(blobParametersSchema, request.params);
       const blob = await database.selectFrom('blobs').selectAll().where('id', '=', blobId).executeTakeFirst();
       const isAllowed = blob?.completedAt ? request.method === 'HEAD' : blob?.ownerId === userId;

@@ -7,7 +7,12 @@ import type { ClientCore } from '../client/client-core';
 import type { TransferOptions } from './encrypted-files';
 
 // HEAD responses have no body, and download errors arrive as bytes, so these are told by their status.
-const STATUS_ONLY_ERRORS = [BLOB_ERRORS.blobUnavailable, ERRORS.unauthorized, ERRORS.rateLimited];
+const STATUS_ONLY_ERRORS = [
+  BLOB_ERRORS.blobUnavailable,
+  ERRORS.unauthorized,
+  ERRORS.forbidden,
+  ERRORS.rateLimited,
+];
 
 export interface TransferProgress {
   blobId: string;
