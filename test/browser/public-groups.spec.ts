@@ -185,8 +185,9 @@ test('a link in a message opens the group in the app, and says so once the group
 
   await deleteGroup(ivo.client, groupId);
   await carol.getButton('Join').click();
-  await expect(carol.getButton('Find a group')).toBeVisible();
   await expect(carol.getText(GROUP_ERRORS.groupNotFound.message).first()).toBeVisible();
+  await carol.getButton('Find a group').click();
+  await expect(carol.getField('Search public groups')).toBeVisible();
 });
 
 test('leaving keeps the messages, and rejoining restores the composer', async ({

@@ -10,6 +10,7 @@ import { changeMessage, sendMessage } from '@/lib/messages/message-actions';
 import { toLogEntry } from '../../server/delivery/group-log';
 import { revokeDevice } from '../../server/devices/device-lifecycle';
 import { pruneGroupLogs } from '../../server/groups/log-pruning';
+import { rewriteMailbox } from '../support/server-faults';
 import type { TestDevice } from '../support/test-device';
 import {
   addTestMember,
@@ -202,6 +203,21 @@ test('the sender key rotates after a week, and not before', async ({ server, ali
   await alice.synchronize();
 
   expect(await loadKeyId(server, await alice.sendText(groupId, 'three'))).not.toBe(firstKeyId);
+});
+
+test('a sender key whose device claims another user id is not accepted', async ({ server, alice, bob }) => {
+  const groupId = await createTestGroup(alice, [bob], { type: 'private' });
+  await bob.sendText(groupId, 'one');
+  await waitForTexts(alice, groupId, ['one']);
+  bob.goOffline();
+  // Binds the false user id into the ciphertext, so that only the pin can expose it.
+  alice.client.sender.senderId = bob.userId;
+  await alice.sendText(groupId, 'two');
+  alice.goOffline();
+  await rewriteMailbox(server, bob.deviceId, (item) => ({ ...item, senderId: bob.userId }));
+  await bob.goOnline();
+
+  expect(await bob.listTexts(groupId)).toEqual(['one', '<awaitingKeys>']);
 });
 
 test('a lost sender key is requested again', async ({ server, alice, bob }) => {

@@ -30,7 +30,7 @@ interface SenderKeyGrants {
 }
 
 /** By group id. */
-export const ownSenderKeys = defineCollection<OwnSenderKey>('ownSenderKeys');
+const ownSenderKeys = defineCollection<OwnSenderKey>('ownSenderKeys');
 /** By `${groupId}/${keyId}`. */
 const senderKeyGrants = defineCollection<SenderKeyGrants>('senderKeyGrants');
 

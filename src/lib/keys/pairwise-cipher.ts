@@ -1,5 +1,5 @@
 import { splitIntoChunks } from '@protocol/collections';
-import { claimPrekeyBundlesEndpoint, type PrekeyBundle } from '@protocol/devices';
+import { claimPrekeyBundlesEndpoint, type PrekeyBundle, type PublicDevice } from '@protocol/devices';
 import type { AddressedEnvelope, ControlHeader, EntryHeader, Sender } from '@protocol/entries';
 import { MINUTE_MS } from '@protocol/limits';
 import pLimit from 'p-limit';
@@ -37,6 +37,26 @@ interface DeviceSessions {
 /** By remote device id. */
 export const deviceSessions = defineCollection<DeviceSessions>('deviceSessions');
 
+async function runInSlices<Item>(
+  items: Item[],
+  sliceSize: number,
+  processItem: (item: Item) => Promise<void>,
+): Promise<void> {
+  for (const [index, slice] of splitIntoChunks(items, sliceSize).entries()) {
+    if (index > 0) await yieldToEventLoop();
+    for (const item of slice) await processItem(item);
+  }
+}
+
+/** One device with an invalid bundle or a changed identity must not stop the message to everyone else. */
+async function skipInvalidDevice(processDevice: () => void | Promise<void>): Promise<void> {
+  try {
+    await processDevice();
+  } catch (error) {
+    if (!(error instanceof CryptoError)) throw error;
+  }
+}
+
 /** Encrypts to and decrypts from single devices, and keeps their sessions in the store. */
 export class PairwiseCipher {
   // Concurrent callers would each spend a one-time prekey on the same device.
@@ -54,10 +74,7 @@ export class PairwiseCipher {
         conversationId,
         deviceIds: missingIds,
       });
-      await this.core.store.getRecords(pinnedDevices, missingIds);
-      await this.runInSlices(bundles, HANDSHAKES_PER_SLICE, (transaction, bundle) =>
-        this.startSession(transaction, bundle),
-      );
+      await this.startSessions(bundles);
     });
   }
 
@@ -69,14 +86,16 @@ export class PairwiseCipher {
   ): Promise<AddressedEnvelope[]> {
     await this.establishSessions(header.conversationId, deviceIds);
     const envelopes: AddressedEnvelope[] = [];
-    await this.runInSlices(deviceIds, ENCRYPTIONS_PER_SLICE, async (transaction, deviceId) => {
-      const record = await transaction.getRecord(deviceSessions, deviceId);
-      if (!record?.sessions.length) return;
-      const associatedData = encodePairwiseAssociatedData({ ...header, ...this.core.sender }, deviceId);
-      const { sessions, envelope } = encryptWithSessions(record.sessions, plaintext, associatedData);
-      transaction.putRecord(deviceSessions, deviceId, { ...record, sessions });
-      envelopes.push({ deviceId, envelope });
-    });
+    await this.core.store.runTransaction((transaction) =>
+      runInSlices(deviceIds, ENCRYPTIONS_PER_SLICE, async (deviceId) => {
+        const record = await transaction.getRecord(deviceSessions, deviceId);
+        if (!record?.sessions.length) return;
+        const associatedData = encodePairwiseAssociatedData({ ...header, ...this.core.sender }, deviceId);
+        const { sessions, envelope } = encryptWithSessions(record.sessions, plaintext, associatedData);
+        transaction.putRecord(deviceSessions, deviceId, { ...record, sessions });
+        envelopes.push({ deviceId, envelope });
+      }),
+    );
     return envelopes;
   }
 
@@ -86,6 +105,10 @@ export class PairwiseCipher {
     header: (EntryHeader | ControlHeader) & Sender,
     encodedEnvelope: string,
   ): Promise<Uint8Array> {
+    const pinned = await transaction.getRecord(pinnedDevices, header.senderDeviceId);
+    if (pinned && pinned.userId !== header.senderId)
+      throw new CryptoError(`device ${header.senderDeviceId} is not pinned to senderId`);
+
     const envelope = decodePairwiseEnvelope(encodedEnvelope);
     const { handshake } = envelope;
     const record = (await transaction.getRecord(deviceSessions, header.senderDeviceId)) ?? { sessions: [] };
@@ -138,29 +161,32 @@ export class PairwiseCipher {
     });
   }
 
-  private async startSession(transaction: StoreTransaction, bundle: PrekeyBundle): Promise<void> {
-    try {
-      const session = createOutboundSession(this.core.device, bundle, this.core.serverTime.now());
-      await trustDevice(transaction, bundle.device);
-      const record = await transaction.getRecord(deviceSessions, bundle.device.id);
-      const sessions = activateSession(record?.sessions ?? [], session);
-      transaction.putRecord(deviceSessions, bundle.device.id, { ...record, sessions, needsRenewal: false });
-    } catch (error) {
-      // One invalid bundle must not stop the message to everyone else.
-      if (!(error instanceof CryptoError)) throw error;
-    }
-  }
+  /** Handshakes read no stored state, so they run outside the store's queue and share one commit. */
+  private async startSessions(bundles: PrekeyBundle[]): Promise<void> {
+    const { device: ownDevice, serverTime, store } = this.core;
+    const started: { device: PublicDevice; session: Session }[] = [];
+    await runInSlices(bundles, HANDSHAKES_PER_SLICE, (bundle) =>
+      skipInvalidDevice(() => {
+        started.push({
+          device: bundle.device,
+          session: createOutboundSession(ownDevice, bundle, serverTime.now()),
+        });
+      }),
+    );
 
-  private async runInSlices<Item>(
-    items: Item[],
-    sliceSize: number,
-    processItem: (transaction: StoreTransaction, item: Item) => Promise<void>,
-  ): Promise<void> {
-    for (const [index, slice] of splitIntoChunks(items, sliceSize).entries()) {
-      if (index > 0) await yieldToEventLoop();
-      await this.core.store.runTransaction(async (transaction) => {
-        for (const item of slice) await processItem(transaction, item);
-      });
-    }
+    await store.runTransaction(async (transaction) => {
+      await transaction.getRecords(
+        pinnedDevices,
+        started.map(({ device }) => device.id),
+      );
+      for (const { device, session } of started) {
+        await skipInvalidDevice(async () => {
+          await trustDevice(transaction, device);
+          const record = await transaction.getRecord(deviceSessions, device.id);
+          const sessions = activateSession(record?.sessions ?? [], session);
+          transaction.putRecord(deviceSessions, device.id, { ...record, sessions, needsRenewal: false });
+        });
+      }
+    });
   }
 }

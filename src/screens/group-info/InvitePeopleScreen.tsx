@@ -11,7 +11,6 @@ import { ProfileRow } from '@/components/people/ProfileRow';
 import { UserSearchResults } from '@/components/people/UserSearchResults';
 import { Text } from '@/components/primitives/Text';
 import { listRecentPeers } from '@/state/groups/recent-peers';
-import { showToast } from '@/state/toast';
 import { AsyncButton } from '../groups/AsyncButton';
 import { submitGroupChange } from '../groups/group-flows';
 import { GroupDetailsGate } from './GroupDetailsGate';
@@ -22,11 +21,6 @@ function getStatusLabel({ members, invitees, bannedUsers }: GroupDetails, userId
   if (members.some(({ profile }) => profile.id === userId)) return 'Member';
   if (bannedUsers.some(({ id }) => id === userId)) return 'Banned';
   return invitees.some(({ id }) => id === userId) ? 'Invited' : null;
-}
-
-async function inviteUser(groupId: string, { id, displayName }: Profile): Promise<void> {
-  if (await submitGroupChange(inviteUserEndpoint, { groupId, userId: id }))
-    showToast(`Invitation sent to ${displayName}`);
 }
 
 function InviteSearch({ groupId, details }: { groupId: string; details: GroupDetails }): ReactNode {
@@ -44,7 +38,7 @@ function InviteSearch({ groupId, details }: { groupId: string; details: GroupDet
         label="Invite"
         aria-label={`Invite ${profile.displayName}`}
         variant="leaf"
-        onPress={() => inviteUser(groupId, profile)}
+        onPress={() => submitGroupChange(inviteUserEndpoint, { groupId, userId: profile.id })}
       />
     );
     return <ProfileRow key={profile.id} profile={profile} actions={action} />;

@@ -40,9 +40,7 @@ function PreviewContent({ group, joinControl }: { group: GroupSummary; joinContr
       <View style={styles.action}>
         {joinState === 'open' && joinControl}
         {joinState === 'joined' && <Button label="Open chat" onPress={() => navigateToChat(group.id)} />}
-        {joinState === 'full' && (
-          <Button label={CONVERSATION_ERRORS.groupFull.message} variant="leaf" disabled />
-        )}
+        {joinState === 'full' && <Text variant="bodyStrong">{CONVERSATION_ERRORS.groupFull.message}</Text>}
         {joinState === 'banned' && <Text color="danger">{GROUP_ERRORS.bannedFromGroup.message}</Text>}
       </View>
       <ListRow icon={Activity} title={activity} />

@@ -11,11 +11,13 @@ import { GroupPreview } from './GroupPreview';
 function JoinRequestControl({ code, isRequested }: { code: string; isRequested: boolean }): ReactNode {
   return (
     <>
-      <AsyncButton
-        label={isRequested ? 'Request sent' : 'Ask to join'}
-        disabled={isRequested}
-        onPress={() => submitGroupChange(requestToJoinEndpoint, { code })}
-      />
+      {isRequested ? (
+        <Text variant="bodyStrong" color="accentText" isCentered>
+          Request sent
+        </Text>
+      ) : (
+        <AsyncButton label="Ask to join" onPress={() => submitGroupChange(requestToJoinEndpoint, { code })} />
+      )}
       <Text role="status" variant="small" color="secondaryText" isCentered>
         {isRequested
           ? 'The group will appear in your chats once an admin approves.'
