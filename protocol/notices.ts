@@ -10,6 +10,8 @@ export const groupNoticeSchema = z.object({
     'removed',
     'promoted',
     'edited',
+    'historyEnabled',
+    'historyDisabled',
     'deleted',
     'messagesRemoved',
   ]),

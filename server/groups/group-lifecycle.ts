@@ -76,7 +76,14 @@ export async function createGroup(
 }
 
 /** Messages sent while history was off were promised to the members of that time only. */
-async function restartHistory(database: Database, groupId: string): Promise<void> {
+async function restartHistory(
+  transaction: Transaction,
+  { groupId, actorId }: GroupAction,
+  sharesHistory: boolean,
+): Promise<void> {
+  const { database } = transaction;
+  const action = sharesHistory ? 'historyEnabled' : 'historyDisabled';
+  await appendNotice(transaction, groupId, { type: 'group', action, actorId });
   await cancelHistoryRequests(database, { groupId });
   await database
     .updateTable('groupLogs')
@@ -104,12 +111,14 @@ export async function updateGroup(
 
   await database.updateTable('groups').set(updated).where('id', '=', groupId).execute();
   await replaceAvatarReference(database, groupId, updated.avatar);
-  if (updated.sharesHistory !== current.sharesHistory) await restartHistory(database, groupId);
   const wasListed = await removeFromDirectory(database, groupId);
   if (wasListed) await addToDirectory(database, [{ id: groupId, ...updated }]);
 
   transaction.afterCommit((realtime) => realtime.requestSync(getGroupRoom(groupId)));
-  await appendNotice(transaction, groupId, { type: 'group', action: 'edited', actorId });
+  if (!isDeepStrictEqual({ ...updated, sharesHistory: current.sharesHistory }, current))
+    await appendNotice(transaction, groupId, { type: 'group', action: 'edited', actorId });
+  if (updated.sharesHistory !== current.sharesHistory)
+    await restartHistory(transaction, { groupId, actorId }, updated.sharesHistory);
   invalidateGroupQueries(transaction, groupId);
 }
 

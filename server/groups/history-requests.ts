@@ -117,8 +117,7 @@ export async function recordHistoryProgress(
   if (lastMissingSeq === null) return cancelHistoryRequests(database, address);
   await database
     .updateTable('groupHistoryRequests')
-    .set({ isAnswered: true, throughSeq: lastMissingSeq })
+    .set({ isAnswered: true, throughSeq: sql`least(through_seq, ${lastMissingSeq})` })
     .where((where) => where.and(address))
-    .where('throughSeq', '>', lastMissingSeq)
     .execute();
 }

@@ -225,6 +225,17 @@ test.for([{ type: 'private' }, { type: 'exclusive' }, { type: 'public', sharesHi
   },
 );
 
+test('members are told when history is turned on', async ({ alice, bob }) => {
+  const groupId = await createTestGroup(alice, [bob], { sharesHistory: false });
+  await updateGroup(alice.client, groupId, { sharesHistory: true });
+  await bob.synchronize();
+
+  expect((await bob.listMessages(groupId)).map(({ body }) => body.notice.action)).toEqual([
+    'joined',
+    'historyEnabled',
+  ]);
+});
+
 test('a ban cancels an open request', async ({ alice, bob }) => {
   const groupId = await createTestGroup(alice);
   await alice.sendText(groupId, 'earlier');

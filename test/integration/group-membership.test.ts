@@ -15,6 +15,7 @@ import {
   banMemberEndpoint,
   deleteMemberMessagesEndpoint,
   getGroupDetailsEndpoint,
+  getGroupEndpoint,
   GROUP_ERRORS,
   joinGroupEndpoint,
   promoteMemberEndpoint,
@@ -31,6 +32,7 @@ import {
   joinGroup,
   leaveGroup,
 } from '@/lib/groups/group-actions';
+import { createMemoryByteSource } from '@/lib/storage/byte-source';
 import { removeUserFromGroups } from '../../server/groups/departures';
 import { seedOfflineUsers } from '../support/offline-users';
 import type { TestDevice } from '../support/test-device';
@@ -98,6 +100,15 @@ test.for([
     await expect(createTestGroup(alice, [], settings)).rejects.toThrow(expectedMessage);
   },
 );
+
+test("a stranger can download a public group's avatar", async ({ alice, bob }) => {
+  const avatar = await alice.client.blobs.createBlob(createMemoryByteSource(Uint8Array.of(1, 2, 3)));
+  const groupId = await createTestGroup(alice, [], { avatar });
+  const summary = await bob.client.rest.callEndpoint(getGroupEndpoint, { groupId });
+  await bob.client.blobs.downloadBlob(summary.avatar);
+
+  expect(await bob.client.blobs.hasBlob(avatar)).toBe(true);
+});
 
 test('limits count graphemes', async ({ alice }) => {
   const name = '👩🏽‍💻'.repeat(60);

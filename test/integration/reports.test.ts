@@ -8,6 +8,7 @@ import { updateGroup } from '@/lib/groups/group-actions';
 import { runOperatorCommand } from '../../server/reports/operator-commands';
 import type { TestDevice } from '../support/test-device';
 import { createTestGroup } from '../support/test-groups';
+import { addTestComment, publishTestPost } from '../support/test-posts';
 import type { TestServer } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 import { test } from './fixtures';
@@ -62,6 +63,14 @@ test('a public group can be reported without joining it', async ({ server, alice
   });
 
   expect(await runCommand(server, 'reports', '1')).toContain('Deals: Free money');
+});
+
+test('a reported post or comment is quoted from the server', async ({ server, alice, bob }) => {
+  const postId = await publishTestPost(bob, { text: 'rude post' });
+  await fileReport(alice, { kind: 'post', id: postId });
+  await fileReport(alice, { kind: 'comment', id: await addTestComment(bob, postId, 'rude comment') });
+
+  expect(await runCommand(server, 'reports', '2')).toMatch(/'rude comment'.*'rude post'/s);
 });
 
 test('a stranger cannot report a private group or its messages', async ({ alice, bob }) => {

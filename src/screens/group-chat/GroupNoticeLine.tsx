@@ -15,6 +15,8 @@ const PHRASES: Record<GroupNotice['action'], [before: string, after?: string]> =
   removed: ['removed '],
   promoted: ['made ', ' an admin'],
   edited: ["changed the group's details"],
+  historyEnabled: ['turned history on. Newcomers can read messages sent from now on'],
+  historyDisabled: ["turned history off. Newcomers can't read earlier messages"],
   deleted: ['deleted the group'],
   messagesRemoved: ['deleted all messages from '],
 };
