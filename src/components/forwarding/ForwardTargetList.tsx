@@ -2,19 +2,19 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useValue } from '@legendapp/state/react';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { SIZES } from '@/constants/layout';
 import { getTargetKey, listForwardTargets, type ForwardTarget } from '@/lib/forwarding/forward-targets';
 import { chats$ } from '@/state/chats';
 import { isOnline$ } from '@/state/connection';
 import { useUserSearch } from '@/state/queries/user-search';
 import { SearchField } from '../forms/SearchField';
 import { ErrorView } from '../layout/QueryView';
-import { SectionHeading } from '../layout/SectionHeading';
 import { LoadingView, StatusView } from '../layout/StatusView';
+import { Text } from '../primitives/Text';
 import { ForwardTargetRow } from './ForwardTargetRow';
 
 const LIST_STYLE = { flex: 1 };
-// Offsets part of the heading's top padding, which is meant for a heading between two sections.
-const HEADER_STYLE = { marginTop: -12 };
 const ESTIMATED_ROW_HEIGHT = 60;
 
 interface ForwardTargetListProps {
@@ -48,6 +48,11 @@ export function ForwardTargetList({ selectedKeys, onToggle }: ForwardTargetListP
   return (
     <>
       <SearchField label="Search chats" value={query} onChangeText={setQuery} />
+      {query.trim() === '' && (
+        <Text headingLevel={3} variant="section" color="accentText" style={styles.heading}>
+          Recent
+        </Text>
+      )}
       <LegendList
         data={targets}
         extraData={selectedKeys}
@@ -59,8 +64,6 @@ export function ForwardTargetList({ selectedKeys, onToggle }: ForwardTargetListP
             onPress={() => onToggle(target)}
           />
         )}
-        ListHeaderComponent={query.trim() === '' ? <SectionHeading>Recent</SectionHeading> : null}
-        ListHeaderComponentStyle={HEADER_STYLE}
         ListEmptyComponent={<NoTargetsView search={search} />}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         recycleItems={false}
@@ -70,3 +73,5 @@ export function ForwardTargetList({ selectedKeys, onToggle }: ForwardTargetListP
     </>
   );
 }
+
+const styles = StyleSheet.create({ heading: { paddingHorizontal: SIZES.gutter, paddingVertical: 6 } });
