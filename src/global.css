@@ -17,3 +17,8 @@
     user-select: none;
   }
 }
+
+/* Focusing an item while the sheet slides in would otherwise scroll the library's container. */
+.sheet-viewport > div {
+  overflow: clip !important;
+}

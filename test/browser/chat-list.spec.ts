@@ -86,3 +86,14 @@ test('someone blocked in Chat info can be unblocked from the blocked list', asyn
   await alice.getButton('Unblock Bob').click();
   await expect(alice.getText("You haven't blocked anyone")).toBeVisible();
 });
+
+test('a menu at phone width rests on the bottom edge', async ({ createUser, createDevice }) => {
+  const alice = await createUser('Alice');
+  await receiveChats(alice, createDevice, ['Ivo']);
+  await alice.getChatRow('Ivo').click({ button: 'right' });
+  const measureGapBelow = () =>
+    alice.page
+      .getByRole('menu')
+      .evaluate((menu) => innerHeight - menu.parentElement.getBoundingClientRect().bottom);
+  await expect.poll(async () => Math.abs(await measureGapBelow())).toBeLessThanOrEqual(1);
+});

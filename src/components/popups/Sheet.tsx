@@ -19,7 +19,7 @@ function SheetHandle(): ReactNode {
 export function Sheet({ children, onDismiss }: { children: ReactNode; onDismiss(): void }): ReactNode {
   const { rt } = useUnistyles();
   return (
-    <>
+    <View style={styles.viewport}>
       <Backdrop onPress={onDismiss} />
       <BottomSheet
         enablePanDownToClose
@@ -37,11 +37,12 @@ export function Sheet({ children, onDismiss }: { children: ReactNode; onDismiss(
           <View style={styles.content}>{children}</View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
+  viewport: { flex: 1, _web: { _classNames: 'sheet-viewport' } },
   handle: {
     alignItems: 'center',
     paddingVertical: 10,
