@@ -115,7 +115,11 @@ test('three people hold a group call', async ({ server, createCallUser, createDe
 test('the camera can be turned on and off during a call', async ({ createCallUser }) => {
   const [alice, bob] = await Promise.all([createCallUser('Alice'), createCallUser('Bob')]);
   await connectCall(alice, bob, 'Audio call');
-  for (const user of [alice, bob]) await user.getButton('Camera').click();
+  for (const user of [alice, bob]) {
+    await user.getButton('Camera').click();
+    await expect(user.getButton('Camera')).toHaveAttribute('aria-pressed', 'true');
+    await expect(bob.page.getByRole('img', { name: 'Video of Alice' })).toBeVisible();
+  }
   await expect.poll(() => countVisiblePeers(bob)).toBe(1);
   await auditScreen(bob.page, 'call-video');
 
@@ -132,7 +136,7 @@ test('the sound continues while reading a chat', async ({ createCallUser }) => {
   await expect.poll(() => countAudiblePeers(alice.page)).toBe(1);
   await auditScreen(alice.page, 'call-bar');
 
-  await alice.getButton('Return to call').click();
+  await alice.getButton(/Return to call/).click();
   await expect(alice.getButton('Hang up')).toBeVisible();
 });
 

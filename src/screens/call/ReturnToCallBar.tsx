@@ -17,13 +17,16 @@ export function ReturnToCallBar({ call }: { call: CallState }): ReactNode {
   const status = useCallStatus(call);
   return (
     <View role="region" aria-label="Current call" style={styles.bar}>
-      <Touchable aria-label="Return to call" feedback="fade" onPress={openCallScreen} style={styles.button}>
+      <Touchable feedback="fade" onPress={openCallScreen} style={styles.button}>
         <Icon glyph={CALL_MEDIA_ICONS[call.local.video ? 'video' : 'audio']} size={18} color="onAccent" />
         <Text variant="smallStrong" color="onAccent" numberOfLines={1} style={styles.title}>
           {conversation && getConversationTitle(conversation)}
         </Text>
-        <Text variant="small" color="onAccent">
+        <Text variant="small" color="onAccent" numberOfLines={1} style={styles.status}>
           {status}
+        </Text>
+        <Text variant="smallStrong" color="onAccent">
+          Return to call
         </Text>
       </Touchable>
     </View>
@@ -45,5 +48,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SIZES.gutter,
   },
-  title: { flex: 1, textAlign: 'left' },
+  title: { maxWidth: '30%' },
+  status: { flex: 1 },
 }));

@@ -1,3 +1,4 @@
+import { ObservableHint } from '@legendapp/state';
 import { CallManager } from '@/lib/calls/call-manager';
 import type { CallState } from '@/lib/calls/call-state';
 import { combineCleanups, type StoreBinding } from '../session/store-binding';
@@ -7,7 +8,8 @@ import { call$, callErrors, isCallOpen, isSpeakerOn$, ongoingCalls$, setCallMana
 function storeCallState(call: CallState): void {
   const isNewCall = !isCallOpen(call$.peek());
   if (isNewCall) isSpeakerOn$.set(call.media === 'video');
-  call$.set(call.endReason === 'dismissed' ? null : call);
+  // Legend State's deep comparison misses a change from null to a MediaStream, which has no own properties.
+  call$.set(call.endReason === 'dismissed' ? null : ObservableHint.opaque(call));
 }
 
 export const bindCalls: StoreBinding = (client, { calls }) => {

@@ -1,3 +1,4 @@
+import { observable } from '@legendapp/state';
 import type { Unsubscribe } from '@/lib/async/event-channel';
 import type { CallState } from '@/lib/calls/call-state';
 import type { SystemCall, SystemCallAction, SystemCallUi } from '@/lib/calls/system-call-ui';
@@ -15,6 +16,8 @@ const SYSTEM_PHASES: Partial<Record<CallState['phase'], SystemCall['phase']>> = 
   incoming: 'incoming',
   ringing: 'outgoing',
 };
+
+const callPhase$ = observable(() => call$.get()?.phase);
 
 function getCallTitle({ conversationId }: CallState): string {
   const conversation = chats$.peek()[conversationId]?.conversation;
@@ -72,9 +75,7 @@ export function bindSystemCallUi(client: Client, systemUi: SystemCallUi): Unsubs
   return combineCleanups(
     systemUi.addActionListener(handleSystemAction),
     isSpeakerOn$.onChange(updateSystemCall),
-    call$.onChange(({ value: call, getPrevious }) => {
-      updateSystemCall();
-      if (call?.phase !== getPrevious()?.phase) client.runInBackground(handlePhaseChange(call?.phase));
-    }),
+    call$.onChange(updateSystemCall),
+    callPhase$.onChange(({ value: phase }) => client.runInBackground(handlePhaseChange(phase))),
   );
 }
