@@ -1,3 +1,4 @@
+import { deleteAccountEndpoint } from '@protocol/accounts';
 import {
   CALL_LIMITS,
   listCallHistoryEndpoint,
@@ -277,6 +278,20 @@ describe('interruptions', () => {
       await server.clock.advanceBy(SECOND_MS);
     await secondServer.close();
     expect(await countBusyUsers(server, callerApp, calleeApp)).toBe(2);
+  });
+
+  test("deleting a participant's account ends the call", async ({
+    server,
+    callerApp,
+    calleeApp,
+    bob,
+    chatId,
+  }) => {
+    await connectCall(chatId, callerApp, calleeApp);
+    bob.client.socket.disconnect();
+    await bob.client.rest.callEndpoint(deleteAccountEndpoint, {});
+    expect(await callerApp.waitForEndReason()).toBe('ended');
+    expect(await countBusyUsers(server, callerApp, calleeApp)).toBe(0);
   });
 
   test('the ring deadline survives a server restart', async ({ server, callerApp, calleeApp, chatId }) => {
