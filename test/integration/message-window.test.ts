@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { changeMessage, deleteMessagesForMe } from '@/lib/messages/message-actions';
+import { changeMessage, deleteMessagesForMe, isMessageSaved } from '@/lib/messages/message-actions';
 import { findFirstUnreadMessage } from '@/lib/messages/message-queries';
 import { MAX_WINDOW_SIZE, MessageWindow, PAGE_SIZE } from '@/lib/messages/message-window';
 import { searchMessages } from '@/lib/messages/search-messages';
@@ -79,6 +80,26 @@ describe('MessageWindow', () => {
     await alice.goOnline();
     await alice.waitForEmptyOutbox();
     expect(listIds(messageWindow)).toEqual(pendingIds);
+  });
+
+  test('a sent message shows once, before and after it is stored', async ({ alice, chatId }) => {
+    const messageWindow = await openWindow(alice, chatId);
+    const savedFlagHistory: boolean[][] = [];
+    messageWindow.changed.addListener(() =>
+      savedFlagHistory.push(messageWindow.snapshot.messages.map(isMessageSaved)),
+    );
+    alice.goOffline();
+    await alice.queueText(chatId, 'hi');
+    await expect.poll(() => savedFlagHistory).toEqual([[false], [true]]);
+  });
+
+  test('a message that cannot be stored leaves the window', async ({ alice }) => {
+    const unknownChatId = randomUUID();
+    const messageWindow = await openWindow(alice, unknownChatId);
+    const sizeHistory: number[] = [];
+    messageWindow.changed.addListener(() => sizeHistory.push(listIds(messageWindow).length));
+    await expect(alice.queueText(unknownChatId, 'hi')).rejects.toThrow("You're not in this chat.");
+    await expect.poll(() => sizeHistory).toEqual([1, 0]);
   });
 
   test('an edit shows before the server accepts it', async ({ alice, chatId }) => {

@@ -37,6 +37,39 @@ export function validateMessageText(text: string): void {
   validateOutgoing(messageTextSchema, text);
 }
 
+/** The sort key of a message that is displayed before it is stored. */
+const UNSAVED_SORT_KEY = Number.MAX_SAFE_INTEGER;
+
+type UnsavedMessage = Message & { body: { type: 'content' } };
+
+export function isMessageSaved({ sortKey }: Message): boolean {
+  return sortKey !== UNSAVED_SORT_KEY;
+}
+
+function createUnsavedMessage(
+  core: ClientCore,
+  conversationId: string,
+  content: MessageContent,
+): UnsavedMessage {
+  return {
+    id: generateId(),
+    conversationId,
+    ...core.sender,
+    seq: null,
+    sortKey: UNSAVED_SORT_KEY,
+    sentAt: core.serverTime.now(),
+    sendState: 'pending',
+    body: { type: 'content', content: validateOutgoing(messageContentSchema, content) },
+  };
+}
+
+async function saveToOutbox(transaction: StoreTransaction, message: UnsavedMessage): Promise<string> {
+  const conversation = await transaction.getRecord(conversations, message.conversationId);
+  if (!conversation?.isMember) throw new ApiError(CONVERSATION_ERRORS.notMember);
+  await enqueueMessage(transaction, message, message.body.content);
+  return message.id;
+}
+
 /** Queues a message as part of a larger transaction, and returns its id. */
 export async function queueMessage(
   core: ClientCore,
@@ -44,19 +77,19 @@ export async function queueMessage(
   conversationId: string,
   content: MessageContent,
 ): Promise<string> {
-  const conversation = await transaction.getRecord(conversations, conversationId);
-  if (!conversation?.isMember) throw new ApiError(CONVERSATION_ERRORS.notMember);
-  const message = { id: generateId(), conversationId, ...core.sender, sentAt: core.serverTime.now() };
-  await enqueueMessage(transaction, message, validateOutgoing(messageContentSchema, content));
-  return message.id;
+  return saveToOutbox(transaction, createUnsavedMessage(core, conversationId, content));
 }
 
-export function sendMessage(
+/** Resolves to the message's id once it is stored. An open chat displays it without waiting for that. */
+export async function sendMessage(
   core: ClientCore,
   conversationId: string,
   content: MessageContent,
 ): Promise<string> {
-  return core.store.runTransaction((transaction) => queueMessage(core, transaction, conversationId, content));
+  const message = createUnsavedMessage(core, conversationId, content);
+  const saved = core.store.runTransaction((transaction) => saveToOutbox(transaction, message));
+  core.events.messageSaving.emitEvent({ message, saved });
+  return saved;
 }
 
 /** Queues a failed message again under the same id, so that it cannot arrive twice. */

@@ -43,10 +43,18 @@ export class MessageWindow {
   ) {}
 
   subscribeToStore(): Unsubscribe {
-    return this.core.events.storeChanged.addListener((changes) => {
-      if (changes.listMessageConversationIds().includes(this.conversationId))
-        this.core.runInBackground(this.runSerially(() => this.applyStoreChanges(changes)));
-    });
+    const { core, conversationId } = this;
+    const unsubscribers = [
+      core.events.storeChanged.addListener((changes) => {
+        if (changes.listMessageConversationIds().includes(conversationId))
+          core.runInBackground(this.runSerially(() => this.applyStoreChanges(changes)));
+      }),
+      core.events.messageSaving.addListener(({ message, saved }) => {
+        if (message.conversationId === conversationId)
+          core.runInBackground(this.showUnsavedMessage(message, saved));
+      }),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
   /** Replaces the window with the pages around `anchor`, or with the last page when it is null. */
@@ -100,6 +108,15 @@ export class MessageWindow {
     }
     this.maxSortKey = lastOfFullPage?.sortKey ?? Infinity;
     return page;
+  }
+
+  /** The stored copy replaces `message`. If storing fails, the caller of `sendMessage` reports why. */
+  private async showUnsavedMessage(message: Message, saved: Promise<unknown>): Promise<void> {
+    if (!this.snapshot) return;
+    await this.runSerially(() => this.publishMessages([...this.messages, message]));
+    await saved.catch(() =>
+      this.runSerially(() => this.publishMessages(this.messages.filter(({ id }) => id !== message.id))),
+    );
   }
 
   private applyStoreChanges({ messages, removedMessages, clearedBeforeSortKey }: StoreChanges): void {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { DeliveryIcon } from '@/components/messages/DeliveryIcon';
 import { Text } from '@/components/primitives/Text';
 import { getDeliveryState } from '@/lib/conversations/conversation-status';
+import { isMessageSaved } from '@/lib/messages/message-actions';
 import type { Message } from '@/lib/storage/stored-message';
 import { formatClockTime } from '@/lib/text/time-labels';
 import { useConversationState } from '@/state/conversation/conversation-state';
@@ -26,6 +27,8 @@ function hasDeliveryIcon({ body }: Message, isOutgoing: boolean): boolean {
 function LiveDeliveryIcon({ message }: { message: Message }): ReactNode {
   const state = useConversationState();
   const deliveryState = useValue(() => getDeliveryState(message, state.getConversation()));
+  // The pending clock promises that the message survives a restart.
+  if (!isMessageSaved(message)) return <View style={styles.iconPlaceholder} />;
   return <DeliveryIcon state={deliveryState} isOnBubble />;
 }
 
@@ -69,4 +72,5 @@ export function MessageStatus({
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: 4, _web: { userSelect: 'none' } },
+  iconPlaceholder: { width: 14 },
 });

@@ -1,6 +1,6 @@
 import { useValue } from '@legendapp/state/react';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Badge } from '@/components/primitives/Badge';
@@ -10,21 +10,11 @@ import { useChatSummary } from '@/state/chats';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { showErrorToast } from '@/state/toast';
 
-// A new message is below the viewport for a frame or two before the list follows it.
-const APPEARANCE_DELAY_MS = 200;
-
 /** Retraces followed quotes, then leads to the latest message. */
 export function JumpButton(): ReactNode {
   const { conversationId, timeline } = useConversationState();
   const unreadCount = useChatSummary(conversationId)?.unreadCount ?? 0;
   const hasReturnTarget = useValue(() => timeline.returnStack$.get().length > 0);
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!isVisible) return null;
-
   return (
     <View style={styles.container}>
       <IconButton

@@ -39,6 +39,14 @@ function getInitialScrollProps(rows: TimelineRow[], anchorId: string | null): In
   return { initialScrollIndex: { index, ...CENTERED } };
 }
 
+/** A negative `index` means the end. */
+function scrollToRow(list: LegendListRef, index: number): void {
+  const { isAtEnd, isFollowingEnd } = list.getState();
+  if (index >= 0) void list.scrollToIndex({ index, animated: false, ...CENTERED });
+  // A redundant scroll would delay following the next message by several frames.
+  else if (!isAtEnd || !isFollowingEnd) void list.scrollToEnd({ animated: false });
+}
+
 /** Mount it anew for each `snapshot.generation`. */
 export function MessageList({ snapshot }: { snapshot: WindowSnapshot }): ReactNode {
   const { timeline } = useConversationState();
@@ -55,9 +63,7 @@ export function MessageList({ snapshot }: { snapshot: WindowSnapshot }): ReactNo
   useEffect(
     () =>
       timeline.scrollRequested.addListener((messageId) => {
-        const index = findMessageRowIndex(rows, messageId);
-        if (index < 0) void listRef.current?.scrollToEnd({ animated: false });
-        else void listRef.current?.scrollToIndex({ index, animated: false, ...CENTERED });
+        if (listRef.current) scrollToRow(listRef.current, findMessageRowIndex(rows, messageId));
       }),
     [timeline, rows],
   );

@@ -1,14 +1,28 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useCallback, useLayoutEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { ErrorView } from '@/components/layout/QueryView';
 import { LoadingView, StatusView } from '@/components/layout/StatusView';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { useWindowSnapshot, type Timeline } from '@/state/timeline';
+import { DelayedAppearance } from './DelayedAppearance';
 import { MessageList } from './MessageList';
+
+const FILL_STYLE = { flex: 1 };
 
 async function openTimeline(timeline: Timeline, messageId: string | undefined): Promise<void> {
   if (messageId) await timeline.jumpToMessage(messageId);
   if (!timeline.messageWindow.snapshot) await timeline.openAtFirstUnread();
+}
+
+function LoadingPlaceholder(): ReactNode {
+  return (
+    <View style={FILL_STYLE}>
+      <DelayedAppearance>
+        <LoadingView />
+      </DelayedAppearance>
+    </View>
+  );
 }
 
 /** Loads the conversation at `messageId`, or else at the first unread message. */
@@ -25,7 +39,7 @@ export function TimelineView({ messageId }: { messageId?: string }): ReactNode {
   useLayoutEffect(() => timeline.messageWindow.subscribeToStore(), [timeline]);
   useLayoutEffect(loadTimeline, [loadTimeline]);
 
-  if (!snapshot) return error ? <ErrorView error={error} onRetry={loadTimeline} /> : <LoadingView />;
+  if (!snapshot) return error ? <ErrorView error={error} onRetry={loadTimeline} /> : <LoadingPlaceholder />;
   const isEmpty = snapshot.messages.length === 0 && !snapshot.hasOlder && !snapshot.hasNewer;
   if (isEmpty && !isGroup)
     return <StatusView icon={Lock} title="Say hello" description="Messages here are end-to-end encrypted." />;

@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import type { TimelineRow } from '@/lib/messages/timeline-rows';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { getClient } from '@/state/session/session-state';
+import { DelayedAppearance } from './DelayedAppearance';
 import { JumpButton } from './JumpButton';
 import { useReadReceipts } from './use-read-receipts';
 
@@ -46,5 +47,9 @@ export function ViewportObserver({
       getClient().runInBackground(messageWindow.loadNewerPage());
   }, [timeline, rows, firstIndex, lastIndex]);
 
-  return isAtLatest ? null : <JumpButton />;
+  return isAtLatest ? null : (
+    <DelayedAppearance>
+      <JumpButton />
+    </DelayedAppearance>
+  );
 }
