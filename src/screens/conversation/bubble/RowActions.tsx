@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Reply from 'lucide-react-native/icons/reply';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLayoutMode } from '@/components/layout/use-layout-mode';
@@ -33,6 +33,9 @@ export function RowActions({
 }: RowActionsProps): ReactNode {
   // In one column, a full-width bubble leaves room for one button.
   const { hasSidebar } = useLayoutMode();
+  // Mostly invisible, so they render after the bubbles and do not delay opening the chat.
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) return null;
   return (
     <View style={styles.actions(isOutgoing)}>
       {message.failure && (

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { ProfileAvatar } from '@/components/people/Avatar';
+import { navigateToProfile } from '@/components/people/profile-navigation';
 import { Text } from '@/components/primitives/Text';
 import { Touchable } from '@/components/primitives/Touchable';
 import { SIZES } from '@/constants/layout';
@@ -28,7 +28,7 @@ export function SenderAvatar({ senderId }: { senderId: string }): ReactNode {
     <Touchable
       aria-label={`${profile.displayName}'s profile`}
       feedback="fade"
-      onPress={() => router.push(`/user/${senderId}`)}
+      onPress={() => navigateToProfile(senderId)}
       style={styles.avatar}
     >
       <ProfileAvatar profile={profile} size={SENDER_AVATAR_SIZE} />
