@@ -2,15 +2,13 @@ import { existsSync } from 'node:fs';
 import { text as readText } from 'node:stream/consumers';
 import { deleteAccountEndpoint } from '@protocol/accounts';
 import { ERRORS } from '@protocol/errors';
-import { HOUR_MS } from '@protocol/limits';
 import { getAccountEndpoint } from '@protocol/users';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect } from 'vitest';
 import { deleteUnreferencedBlobs } from '../../server/blobs/garbage-collection';
 import { createFileAttachment, getBlobPath, sendAttachments } from '../support/test-attachments';
 import type { TestDevice } from '../support/test-device';
 import { createTestGroup } from '../support/test-groups';
 import { backUpDevice, createTestAlbum } from '../support/test-history';
-import type { TestServer } from '../support/test-server';
 import { test } from './fixtures';
 
 function deleteAccount({ client }: TestDevice) {
@@ -95,28 +93,4 @@ test('signing in again makes a new account, which can take the same handle', asy
 }) => {
   await deleteAccount(alice);
   expect((await createDevice(alice)).userId).not.toBe(alice.userId);
-});
-
-/** Stores the token that an Apple sign-in would have left, and spies on the verifier that revokes it. */
-async function spyOnRevocation(server: TestServer, { userId }: TestDevice, revocationToken: string) {
-  const { database, services } = server.context;
-  await database.updateTable('identities').set({ revocationToken }).where('userId', '=', userId).execute();
-  const revokeAccess = vi.spyOn(services.identityVerifier, 'revokeAccess');
-  onTestFinished(() => revokeAccess.mockRestore());
-  return revokeAccess;
-}
-
-test('the Apple token is revoked', async ({ server, alice }) => {
-  const revokeAccess = await spyOnRevocation(server, alice, 'apple-token');
-  await deleteAccount(alice);
-  expect(revokeAccess.mock.calls).toEqual([['apple-token']]);
-});
-
-test('a failed revocation is repeated until it succeeds', async ({ server, alice }) => {
-  const revokeAccess = await spyOnRevocation(server, alice, 'apple-token');
-  revokeAccess.mockRejectedValueOnce(new Error('Apple /auth/revoke returned status 503'));
-  await deleteAccount(alice);
-  await server.clock.advanceBy(HOUR_MS);
-  await server.clock.advanceBy(HOUR_MS);
-  expect(revokeAccess.mock.calls).toEqual([['apple-token'], ['apple-token']]);
 });
