@@ -4,7 +4,7 @@ import { VAULT_LIMITS } from '@protocol/vault';
 import { chooseFiles } from '../support/browser-attachments';
 import { dumpBrowserStorage } from '../support/browser-storage';
 import type { BrowserUser } from '../support/browser-user';
-import { getFixturePath } from '../support/media-fixtures';
+import { getFixturePath, readFixture } from '../support/media-fixtures';
 import { auditScreen } from './audit-screen';
 import { test as baseTest, expect } from './fixtures';
 
@@ -40,14 +40,14 @@ async function setUpVault(user: BrowserUser) {
   await expect(user.getText('Your vault is empty')).toBeVisible();
 }
 
-async function typeNote(user: BrowserUser) {
+async function typeNote(user: BrowserUser, text = NOTE) {
   await user.getButton('Add to vault').click();
   await user.chooseMenuItem('Note');
-  await user.getField('Note').fill(NOTE);
+  await user.getField('Note').fill(text);
 }
 
-async function addNote(user: BrowserUser) {
-  await typeNote(user);
+async function addNote(user: BrowserUser, text = NOTE) {
+  await typeNote(user, text);
   await user.confirmDialog('Save');
   await expect(user.getButton('Note actions')).toBeVisible();
 }
@@ -78,6 +78,21 @@ async function stayInBackground(user: BrowserUser, durationMs: number) {
   await setPageVisibility(user, 'visible');
 }
 
+function decodeImage({ page }: BrowserUser, url: string) {
+  return page.evaluate((src) => Object.assign(new Image(), { src }).decode(), url);
+}
+
+/** Returns those of `texts` that occur in a reachable string of the page. */
+async function findInHeap({ page }: BrowserUser, texts: string[]) {
+  const session = await page.context().newCDPSession(page);
+  const chunks: string[] = [];
+  session.on('HeapProfiler.addHeapSnapshotChunk', ({ chunk }) => chunks.push(chunk));
+  await session.send('HeapProfiler.takeHeapSnapshot');
+  await session.detach();
+  const snapshot = chunks.join('');
+  return texts.filter((text) => snapshot.includes(text));
+}
+
 test('acceptance 11: the PIN is required after locking, and after over 60 seconds in the background', async ({
   alice,
 }) => {
@@ -100,12 +115,35 @@ test('locking closes the viewer and revokes the decrypted photo', async ({ alice
   await addMedia(alice, 'photos/order-1.jpg');
   await alice.getButton('Open photo').click();
   const photoUrl = await alice.page.getByRole('dialog').getByAltText('Photo').getAttribute('src');
+  await decodeImage(alice, `${photoUrl}#unlocked`);
 
   await stayInBackground(alice, MINUTE_MS);
   await expect(alice.page.getByRole('dialog')).toHaveCount(0);
-  await expect(
-    alice.page.evaluate((src) => Object.assign(new Image(), { src }).decode(), `${photoUrl}#reload`),
-  ).rejects.toThrow();
+  await expect(decodeImage(alice, `${photoUrl}#locked`)).rejects.toThrow('cannot be decoded');
+});
+
+test('a locked vault keeps no item in the JavaScript heap', async ({ alice }) => {
+  const noteLine = 'Gate code 4471';
+  const photo = {
+    name: 'passport-scan.jpg',
+    mimeType: 'image/jpeg',
+    buffer: readFixture('photos/order-2.jpg'),
+  };
+  const secrets = [noteLine, photo.name];
+  await setUpVault(alice);
+  await addNote(alice, `${NOTE}\n${noteLine}`);
+  await alice.getButton('Add to vault').click();
+  await chooseFiles(alice, 'Photo or video', photo);
+  await expect(alice.getButton('Open photo')).toBeVisible();
+  // Drops the copies that Playwright's own input has left in the page.
+  await alice.page.reload();
+  await enterPin(alice, PIN);
+  await alice.getButton('Open photo').click();
+  expect(await findInHeap(alice, secrets)).toEqual(secrets);
+
+  await stayInBackground(alice, MINUTE_MS);
+  await expect(alice.getText('Your vault is locked')).toBeVisible();
+  expect(await findInHeap(alice, secrets)).toEqual([]);
 });
 
 test('a note that is being typed when the vault locks is kept', async ({ alice }) => {

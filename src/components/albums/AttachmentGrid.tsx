@@ -1,8 +1,7 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { splitIntoChunks } from '@protocol/collections';
 import type { Attachment } from '@protocol/message-content';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { TILE_GAP } from '@/lib/attachments/media-layout';
 import { MeasuredView } from '../layout/MeasuredView';
 import { MediaTile } from '../media/MediaTile';
@@ -11,6 +10,8 @@ import { showMenu, type MenuAction } from '../popups/show-menu';
 import { openMediaViewer } from '../viewer/open-media-viewer';
 
 const COLUMN_COUNT = 3;
+// Every rendered tile holds a decrypted file.
+const RENDERED_SCREEN_COUNT = 3;
 
 interface AttachmentGridProps {
   attachments: Attachment[];
@@ -19,7 +20,10 @@ interface AttachmentGridProps {
   removeAction: Pick<MenuAction, 'label' | 'icon'> & { onSelect(attachment: Attachment): Promise<boolean> };
 }
 
-/** A scrolling grid of a user's own photos and videos, which open in the viewer. */
+/**
+ * A scrolling grid of a user's own photos and videos, which open in the viewer. It uses FlatList because
+ * LegendList, in a browser, retains the props of the page's first list, which would outlive a vault lock.
+ */
 export function AttachmentGrid({ attachments, header, removeAction }: AttachmentGridProps): ReactNode {
   function listActions(index: number, onRemoved?: () => void): MenuAction[] {
     const attachment = attachments[index];
@@ -49,15 +53,13 @@ export function AttachmentGrid({ attachments, header, removeAction }: Attachment
   return (
     <MeasuredView>
       {({ width }) => (
-        <LegendList
+        <FlatList
           data={splitIntoChunks(attachments, COLUMN_COUNT)}
-          extraData={[width, renderTile]}
           keyExtractor={(row) => row.map(({ blob }) => blob.blobId).join()}
           renderItem={({ item: row }) => (
             <View style={styles.row}>{row.map((attachment) => renderTile(attachment, width))}</View>
           )}
-          estimatedItemSize={width / COLUMN_COUNT}
-          recycleItems={false}
+          windowSize={RENDERED_SCREEN_COUNT}
           ListHeaderComponent={header}
           style={styles.list}
         />

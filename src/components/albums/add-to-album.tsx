@@ -1,5 +1,4 @@
 import type { Attachment } from '@protocol/message-content';
-import { QueryClientProvider } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,7 +9,6 @@ import { formatItemCount } from '@/lib/albums/album-labels';
 import { isVisualMedia } from '@/lib/attachments/attachment-kind';
 import { runAlbumWrite, useAlbums } from '@/state/albums/albums';
 import { showPopup, type ClosePopup } from '@/state/popups';
-import { queryClient } from '@/state/queries/query-client';
 import { showErrorToast, showToast } from '@/state/toast';
 import { ListRow } from '../layout/ListRow';
 import { QueryView } from '../layout/QueryView';
@@ -55,11 +53,7 @@ function AlbumPicker({ close }: { close: ClosePopup<NamedAlbum | 'newAlbum'> }):
 
 /** Asks for an album, and adds the photos and videos among `attachments` to it. Never rejects. */
 export async function addToAlbum(attachments: Attachment[]): Promise<void> {
-  const selection = await showPopup<NamedAlbum | 'newAlbum'>(TITLE, (close) => (
-    <QueryClientProvider client={queryClient}>
-      <AlbumPicker close={close} />
-    </QueryClientProvider>
-  ));
+  const selection = await showPopup<NamedAlbum | 'newAlbum'>(TITLE, (close) => <AlbumPicker close={close} />);
   const album = selection === 'newAlbum' ? await promptAndCreateAlbum() : selection;
   if (!album) return;
   try {

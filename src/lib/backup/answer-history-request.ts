@@ -54,6 +54,8 @@ export async function approveHistoryRequest(
   onProgress?: ProgressListener,
 ): Promise<void> {
   if (request.expiresAt <= client.serverTime.now()) throw new ApiError(BACKUP_ERRORS.historyRequestExpired);
+  // Entries from before the requester was linked may still be waiting for this device.
+  await client.inbox.synchronize();
   const manifest = await exportArchive(client, onProgress);
   const wasOpen = await sendResponse(client, request, { outcome: 'approved', manifest });
   if (!wasOpen) throw new ApiError(BACKUP_ERRORS.historyRequestExpired);

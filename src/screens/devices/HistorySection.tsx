@@ -30,7 +30,7 @@ function PendingRequest({
       <ListRow
         leading={<Spinner label="Waiting" />}
         title="Waiting for approval"
-        subtitle={`Open Fernline on ${deviceName}, and approve if it shows this safety number.`}
+        subtitle={`Open Fernline on “${deviceName}” and approve if it shows this safety number.`}
       />
       <SafetyNumberGrid safetyNumber={safetyNumber} />
       <Button

@@ -6,15 +6,13 @@ import { ErrorView } from '@/components/layout/QueryView';
 import { SectionNote } from '@/components/layout/SectionHeading';
 import { LoadingView } from '@/components/layout/StatusView';
 import { confirmDeviceRemoval, DeviceRow } from '@/components/people/DeviceRow';
-import { queryClient } from '@/state/queries/query-client';
 import { activateDevice } from '@/state/session/account-lifecycle';
 
 /** Links a further device of an existing account. At the device limit, it asks which one to remove. */
 export function DeviceActivation(): ReactNode {
-  const { mutate: activate, error } = useMutation(
-    { mutationFn: (replacedDeviceId?: string) => activateDevice(replacedDeviceId) },
-    queryClient,
-  );
+  const { mutate: activate, error } = useMutation({
+    mutationFn: (replacedDeviceId?: string) => activateDevice(replacedDeviceId),
+  });
   useEffect(() => activate(undefined), [activate]);
 
   async function replaceDevice(device: LinkedDevice): Promise<void> {

@@ -61,7 +61,7 @@ export function UnlockedVaultScreen(): ReactNode {
       backHref="/me"
       actions={
         <>
-          <Button label="Lock" variant="leaf" icon={LockKeyhole} onPress={lockVault} />
+          <Button label="Lock" variant="text" icon={LockKeyhole} onPress={lockVault} />
           {items.length > 0 && <IconButton {...addButton} isFilled />}
         </>
       }

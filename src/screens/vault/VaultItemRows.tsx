@@ -77,6 +77,8 @@ export function FileRow({ item }: { item: VaultAttachment }): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   noteIcon: {
+    // Aligns the title with the name on a file card.
+    marginRight: -2,
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
     borderRadius: SIZES.touchTarget / 2,

@@ -20,7 +20,7 @@ export function VaultSetupScreen(): ReactNode {
 
   return (
     <PinScreen
-      title={`Choose a ${VAULT_LIMITS.pinLength}-digit PIN`}
+      title={chosenPin === null ? `Choose a ${VAULT_LIMITS.pinLength}-digit PIN` : 'Enter it once more'}
       description="Your vault stays on this device only. If you forget the PIN or sign out, everything in it is lost."
     >
       <PinField label={chosenPin === null ? 'PIN' : 'Repeat PIN'} error={errorMessage} onSubmit={submitPin} />
