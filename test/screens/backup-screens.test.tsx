@@ -1,10 +1,10 @@
 import { expect, test } from '@jest/globals';
 import * as SecureStore from 'expo-secure-store';
+import { MeasuredView } from '@/components/layout/MeasuredView';
 import { importApprovedHistory, requestHistory } from '@/lib/backup/request-history';
 import { createTestAlbum, listAlbumTitles, TEST_PASSPHRASE } from '../support/test-history';
 import {
   createDevice,
-  findListText,
   fireEvent,
   navigateTo,
   pressControl,
@@ -39,7 +39,9 @@ test('a note is added to the vault', async () => {
   await pressControl('Note', 'menuitem');
   fireEvent.changeText(await screen.findByLabelText('Note'), 'Locker 12');
   await pressControl('Save');
-  expect(await findListText('Locker 12')).toBeOnTheScreen();
+  const measuredView = await waitFor(() => screen.UNSAFE_getByType(MeasuredView));
+  fireEvent(measuredView.children[0], 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
+  expect(await screen.findByText('Locker 12')).toBeOnTheScreen();
 });
 
 test('biometrics unlock the vault', async () => {

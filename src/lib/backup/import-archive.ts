@@ -1,10 +1,8 @@
 import { BACKUP_ERRORS, lookUpTombstonesEndpoint } from '@protocol/backups';
 import type { BlobPointer } from '@protocol/blob-pointer';
 import { BLOB_ERRORS } from '@protocol/blobs';
-import { splitIntoChunks } from '@protocol/collections';
 import { ApiError, matchesError } from '@protocol/errors';
 import { rewrapAlbumKeys } from '../albums/album-actions';
-import { yieldToEventLoop } from '../async/timers';
 import type { Client } from '../client/client';
 import { concatBytes } from '../e2ee/sodium';
 import {
@@ -17,7 +15,6 @@ import {
 import { NO_HISTORY_OFFER, updateHistoryOffer } from './history-offer';
 import { mergeRecords } from './merge-records';
 
-const RECORDS_PER_TRANSACTION = 500;
 const DOWNLOAD_PROGRESS_SHARE = 0.25;
 
 /** True when `importArchive` failed because a part is missing or does not match its digest. */
@@ -33,10 +30,8 @@ async function mergePart({ blobs, rest, store }: Client, part: BlobPointer): Pro
   // A deletion after this lookup reaches the device as an entry, which waits for its target.
   const messageIds = listArchivedMessages(records).map(({ id }) => id);
   const deletedMessageIds = new Set(await rest.callEndpoint(lookUpTombstonesEndpoint, { messageIds }));
-  for (const batch of splitIntoChunks(records, RECORDS_PER_TRANSACTION)) {
-    await store.runTransaction((transaction) => mergeRecords(transaction, batch, deletedMessageIds));
-    await yieldToEventLoop();
-  }
+  // One transaction per part: message ids are random, so each commit rewrites much of their index.
+  await store.runTransaction((transaction) => mergeRecords(transaction, records, deletedMessageIds));
 }
 
 async function downloadAndMergeParts(
