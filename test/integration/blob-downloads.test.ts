@@ -76,6 +76,12 @@ test('cancelling also stops a reader that waits for the same blob', async ({ ali
   await expect(read).rejects.toMatchObject(BLOB_ERRORS.downloadCancelled);
 });
 
+test('a download whose last write was interrupted starts over', async ({ alice, bob }) => {
+  const { blob, sha256 } = await uploadRandomBlob(alice, 2 * MIB);
+  await bob.client.files.appendBytes(blob.blobId, new Uint8Array(1000));
+  expect(await computeSha256(bob.client.blobs.readBlob(blob))).toBe(sha256);
+});
+
 test('simultaneous readers share one download', async ({ alice, bob }) => {
   const { blob, sha256 } = await uploadRandomBlob(alice, 2 * MIB);
   const get = vi.spyOn(bob.client.rest.http, 'get');

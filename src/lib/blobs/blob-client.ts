@@ -4,6 +4,7 @@ import { ApiError, ERRORS, isTransientError, matchesError } from '@protocol/erro
 import pLimit from 'p-limit';
 import type { EventChannel, Unsubscribe } from '../async/event-channel';
 import type { ClientCore } from '../client/client-core';
+import { computeBlobDigest } from '../e2ee/blob-cipher';
 import { generateId } from '../e2ee/sodium';
 import type { BlobUploader } from '../outbox/entry-sender';
 import type { ByteSource, FileStore } from '../storage/file-store';
@@ -11,7 +12,7 @@ import { BlobCleanup, type BlobHolder } from './blob-cleanup';
 import { downloadFile } from './download-file';
 import { DownloadQueue } from './download-queue';
 import {
-  computeFileDigest,
+  computeChunkHashes,
   readEncryptedFile,
   writeEncryptedFile,
   type TransferOptions,
@@ -157,7 +158,7 @@ export class BlobClient implements BlobUploader {
   private async deleteCopyIfCorrupt({ blobId, digest }: BlobPointer): Promise<void> {
     const { files, store } = this.core;
     const ciphertext = await files.openFile(blobId);
-    if (ciphertext && (await computeFileDigest(ciphertext)) === digest) return;
+    if (ciphertext && computeBlobDigest(await computeChunkHashes(ciphertext)) === digest) return;
     await store.runTransaction((transaction) => transaction.deleteRecord(localBlobs, blobId));
     await files.deleteFile(blobId);
   }

@@ -1,10 +1,18 @@
 import type { BlobPointer } from '@protocol/blob-pointer';
-import { BLOB_ERRORS, BLOBS_PATH, ENCRYPTED_CHUNK_BYTES, getCiphertextSize } from '@protocol/blobs';
+import {
+  BLOB_ERRORS,
+  BLOBS_PATH,
+  countBlobChunks,
+  ENCRYPTED_CHUNK_BYTES,
+  getCiphertextSize,
+} from '@protocol/blobs';
 import { ApiError, matchesError } from '@protocol/errors';
 import type { AxiosInstance } from 'axios';
 import type { LimitFunction } from 'p-limit';
+import { computeBlobDigest } from '../e2ee/blob-cipher';
+import { computeHash } from '../e2ee/sodium';
 import type { FileStore } from '../storage/file-store';
-import { computeFileDigest, type TransferOptions } from './encrypted-files';
+import { computeChunkHashes, type TransferOptions } from './encrypted-files';
 import { CHUNK_TIMEOUT_MS } from './upload-file';
 
 const PARTIAL_CONTENT = 206;
@@ -34,8 +42,18 @@ async function fetchChunk(
     signal,
   });
   const hasExpectedSize = response.headers['content-range'] === `bytes ${range}/${byteCount}`;
-  if (!hasExpectedSize || response.data.byteLength === 0) throw new ApiError(BLOB_ERRORS.blobCorrupt);
+  if (!hasExpectedSize) throw new ApiError(BLOB_ERRORS.blobCorrupt);
   return new Uint8Array(response.data);
+}
+
+/** Hashes what an earlier attempt stored. A file that ends inside a chunk is deleted, since it cannot be truncated. */
+async function hashStoredChunks(files: FileStore, { blobId, size }: BlobPointer): Promise<Uint8Array[]> {
+  const stored = await files.openFile(blobId);
+  if (!stored) return [];
+  const hasWholeChunks = stored.size % ENCRYPTED_CHUNK_BYTES === 0 || stored.size === getCiphertextSize(size);
+  if (hasWholeChunks) return computeChunkHashes(stored);
+  await files.deleteFile(blobId);
+  return [];
 }
 
 /** Downloads the rest of the blob into `files`, and verifies its digest. */
@@ -45,19 +63,16 @@ export async function downloadFile(
   options: TransferOptions,
 ): Promise<void> {
   const { blobId, size, digest } = pointer;
-  const byteCount = getCiphertextSize(size);
   try {
-    let offset = (await files.openFile(blobId))?.size ?? 0;
-    while (offset < byteCount) {
-      options.onProgress?.(offset / byteCount);
+    const chunkHashes = await hashStoredChunks(files, pointer);
+    while (chunkHashes.length < countBlobChunks(size)) {
+      const offset = chunkHashes.length * ENCRYPTED_CHUNK_BYTES;
+      options.onProgress?.(offset / getCiphertextSize(size));
       const chunk = await limitConcurrency(fetchChunk, http, pointer, offset, options);
       await files.appendBytes(blobId, chunk);
-      offset += chunk.length;
+      chunkHashes.push(computeHash(chunk));
     }
-    options.onProgress?.(1);
-    const ciphertext = await files.openFile(blobId);
-    if (!ciphertext || (await computeFileDigest(ciphertext)) !== digest)
-      throw new ApiError(BLOB_ERRORS.blobCorrupt);
+    if (computeBlobDigest(chunkHashes) !== digest) throw new ApiError(BLOB_ERRORS.blobCorrupt);
   } catch (error) {
     // Corrupt bytes cannot be resumed, and on a full disk new messages need the space.
     const isUnusable = [BLOB_ERRORS.blobCorrupt, BLOB_ERRORS.storageFull].some((body) =>

@@ -47,13 +47,13 @@ export async function writeEncryptedFile(
   return { ...blob, digest: computeBlobDigest(chunkHashes) };
 }
 
-export async function computeFileDigest(ciphertext: ByteSource): Promise<string> {
+export async function computeChunkHashes(ciphertext: ByteSource): Promise<Uint8Array[]> {
   const chunkHashes: Uint8Array[] = [];
   for (let offset = 0; offset < ciphertext.size; offset += ENCRYPTED_CHUNK_BYTES) {
     if (offset > 0) await yieldToEventLoop();
     chunkHashes.push(computeHash(await ciphertext.readBytes(offset, ENCRYPTED_CHUNK_BYTES)));
   }
-  return computeBlobDigest(chunkHashes);
+  return chunkHashes;
 }
 
 /** Yields the plaintext one chunk at a time. */

@@ -12,6 +12,11 @@ export const CHUNK_TIMEOUT_MS = 2 * MINUTE_MS;
 const TUS_HEADERS = { 'tus-resumable': '1.0.0' };
 const MISSING_UPLOAD_STATUSES = [404, 410];
 
+/** axios sends the whole buffer behind a view. */
+function toExactBuffer(bytes: Uint8Array): ArrayBufferLike {
+  return bytes.byteLength === bytes.buffer.byteLength ? bytes.buffer : new Uint8Array(bytes).buffer;
+}
+
 async function resumeOrCreateUpload(
   http: AxiosInstance,
   blobId: string,
@@ -45,8 +50,7 @@ export async function uploadFile(
   while (offset < ciphertext.size) {
     const chunkOffset = offset;
     onProgress?.(offset / ciphertext.size);
-    // axios sends the whole buffer behind a view, so the view is copied to a buffer of its own.
-    const body = new Uint8Array(await ciphertext.readBytes(offset, ENCRYPTED_CHUNK_BYTES)).buffer;
+    const body = toExactBuffer(await ciphertext.readBytes(offset, ENCRYPTED_CHUNK_BYTES));
     const response = await http.patch(`${BLOBS_PATH}/${blobId}`, body, {
       headers: { ...TUS_HEADERS, 'upload-offset': offset, 'content-type': 'application/offset+octet-stream' },
       timeout: CHUNK_TIMEOUT_MS,
