@@ -1,9 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/layout/ListRow';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { navigateToProfile } from '@/components/people/profile-navigation';
 import { ProfileSummary } from '@/components/people/ProfileSummary';
 import { showReportDialog } from '@/components/reports/show-report-dialog';
 import { useConversation } from '@/state/chats';
@@ -21,6 +23,11 @@ export function ChatInfoScreen(): ReactNode {
   return (
     <ScrollScreen title="Chat info" backHref={`/chat/${id}`}>
       <ProfileSummary profile={conversation.peer} />
+      <ListRow
+        icon={CircleUserRound}
+        title="View profile"
+        onPress={() => navigateToProfile(conversation.peer.id)}
+      />
       <ChatMediaRow conversationId={id} />
       <MuteRow conversation={conversation} />
       <BlockRow profile={conversation.peer} />
