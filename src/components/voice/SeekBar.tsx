@@ -62,7 +62,7 @@ export function SeekBar({ positionMs, durationMs, color, onSeek }: SeekBarProps)
 
   const fraction = durationMs > 0 ? shownPositionMs / durationMs : 0;
   return (
-    <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)} touchAction="pan-y" enableContextMenu>
+    <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)} touchAction="pan-y">
       <View
         accessible
         focusable
