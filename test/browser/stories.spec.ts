@@ -69,6 +69,7 @@ test('an offline device drops a story and its media after 24 hours', async ({ al
   await expect(alice.page.getByRole('img', { name: 'Photo' })).toBeVisible();
   await auditScreen(alice.page, 'story-photo');
   await alice.getButton('Close').click();
+  await expect(alice.getButton('Seen story by Noor')).toBeVisible();
   expect(await listOpfsEntryNames(alice)).toContain(photo.blob.blobId);
 
   alice.network.goOffline();
