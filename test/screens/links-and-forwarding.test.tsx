@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { runInThisContext } from 'node:vm';
 import { afterAll, beforeAll, expect, jest, test } from '@jest/globals';
 import { openBrowserAsync } from 'expo-web-browser';
@@ -15,6 +16,16 @@ import {
 } from './phone-app';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
+
+// Loaded without Node's Buffer, as on Hermes. With it, the library assumes that TextDecoder supports every encoding.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  let encoding;
+  globalThis.Buffer = undefined;
+  jest.isolateModules(() => (encoding = jest.requireActual('@exodus/bytes/encoding.js')));
+  globalThis.Buffer = nodeBuffer;
+  return encoding;
+});
 
 const PRESS_EVENT = { nativeEvent: { pageX: 10, pageY: 10 } };
 
@@ -48,9 +59,17 @@ test('a typed link gets a card that is sent with it', async () => {
   expect(await screen.findByRole('link', { name: /Lake Loop/ })).toBeOnTheScreen();
 });
 
+test('a Shift JIS page is decoded', async () => {
+  await openChatWithMessage('Where to?');
+  const url = site.addResource('/weather', 'text/html', readFileSync('test/fixtures/pages/shift_jis.html'));
+  fireEvent.changeText(screen.getByLabelText('Message'), url);
+  expect(await screen.findByText('明日の天気')).toBeOnTheScreen();
+});
+
 test('a link with an accented host opens in the system browser', async () => {
   await openChatWithMessage('see https://bücher.example.org/größe.');
-  fireEvent.press(await findListText('https://bücher.example.org/größe'));
+  // Not fireEvent: the message list ignores touches until its initial scroll has finished.
+  (await findListText('https://bücher.example.org/größe')).props.onPress();
   expect(openBrowserAsync).toHaveBeenCalledWith('https://xn--bcher-kva.example.org/gr%C3%B6%C3%9Fe');
 });
 
