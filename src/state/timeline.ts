@@ -1,13 +1,14 @@
 import { observablePrimitive } from '@legendapp/state';
 import type { CancelTimer } from '@protocol/clock';
 import { useSyncExternalStore } from 'react';
-import { EventChannel } from '@/lib/async/event-channel';
+import { EventChannel, type Unsubscribe } from '@/lib/async/event-channel';
 import type { Client } from '@/lib/client/client';
 import { findFirstUnreadMessage, loadConversationMessage } from '@/lib/messages/message-queries';
 import { MessageWindow, type WindowSnapshot } from '@/lib/messages/message-window';
 import type { UnreadMarker } from '@/lib/messages/timeline-rows';
 import type { Message } from '@/lib/storage/stored-message';
 import { chats$ } from './chats';
+import { combineCleanups } from './session/store-binding';
 import { showToast } from './toast';
 
 const HIGHLIGHT_DURATION_MS = 3000;
@@ -30,6 +31,11 @@ export class Timeline {
     private readonly conversationId: string,
   ) {
     this.messageWindow = new MessageWindow(client, conversationId);
+  }
+
+  /** Keeps the loaded messages current until the returned function is called. */
+  startUpdates(): Unsubscribe {
+    return combineCleanups(this.messageWindow.subscribeToStore(), () => this.cancelHighlightTimer?.());
   }
 
   getLoadedMessage(messageId: string): Message | undefined {

@@ -98,3 +98,10 @@ test('search ignores case and accents, and jumps to each match', async ({ server
   await expect(alice.getMessage(texts[3])).toBeInViewport();
   await auditScreen(alice.page, 'conversation-search');
 });
+
+test('the list follows a burst of incoming messages', async ({ alice, bob, chatId }) => {
+  for (let index = 0; index < 60; index++)
+    await bob.queueText(chatId, `message ${index}${'\nmore'.repeat(index % 4)}`);
+  await bob.sendText(chatId, 'last');
+  await expect(alice.getMessage('last')).toBeInViewport({ ratio: 1 });
+});

@@ -36,7 +36,7 @@ export function TimelineView({ messageId }: { messageId?: string }): ReactNode {
   );
 
   // Layout effects start the query a frame earlier than passive ones.
-  useLayoutEffect(() => timeline.messageWindow.subscribeToStore(), [timeline]);
+  useLayoutEffect(() => timeline.startUpdates(), [timeline]);
   useLayoutEffect(loadTimeline, [loadTimeline]);
 
   if (!snapshot) return error ? <ErrorView error={error} onRetry={loadTimeline} /> : <LoadingPlaceholder />;
