@@ -1,3 +1,4 @@
+import { deleteAccountEndpoint } from '@protocol/accounts';
 import { setUserBlocked } from '@/lib/conversations/conversation-actions';
 import { chooseMessageAction, startTouch } from '../support/browser-chat';
 import { auditScreen } from './audit-screen';
@@ -59,4 +60,11 @@ test('a blocked peer replaces the composer until unblocked', async ({ alice, bob
   await auditScreen(alice.page, 'conversation-blocked');
   await alice.getButton('Unblock').click();
   await expect(alice.getField('Message')).toBeVisible();
+});
+
+test("a peer's account deletion replaces the composer", async ({ alice, bob }) => {
+  bob.client.socket.disconnect();
+  await bob.client.rest.callEndpoint(deleteAccountEndpoint, {});
+  await expect(alice.getText(/^This account was deleted/)).toBeVisible();
+  await expect(alice.getField('Message')).toBeHidden();
 });

@@ -75,8 +75,10 @@ test('a long message is collapsed, yet copies and expands whole', async ({ alice
   const collapsedBox = await alice.getText(/^я+…$/).boundingBox();
   await alice.getButton('Read more').click();
   await expect(alice.getButton('Jump to latest')).toBeVisible();
-  expect((await alice.getText(text).boundingBox()).y).toBeLessThanOrEqual(collapsedBox.y);
-  expect((await alice.getText(text).boundingBox()).y).toBeGreaterThan(0);
+  // The start of the text stays on screen.
+  const expandedBox = await alice.getText(text).boundingBox();
+  expect(expandedBox.y).toBeLessThanOrEqual(collapsedBox.y);
+  expect(expandedBox.y).toBeGreaterThan(0);
 });
 
 test('text over the limit is refused and stays in the field', async ({ alice }) => {

@@ -8,6 +8,8 @@ import type { ColorName } from '@/constants/theme';
 import type { DeliveryState } from '@/lib/conversations/conversation-status';
 import { Icon, type IconGlyph } from '../primitives/Icon';
 
+export const DELIVERY_ICON_SIZE = 14;
+
 // Each state has a shape of its own, so none rests on colour alone.
 const STATE_ICONS: Record<DeliveryState, { glyph: IconGlyph; label: string }> = {
   pending: { glyph: Clock, label: 'Pending' },
@@ -26,5 +28,11 @@ export function DeliveryIcon({
 }): ReactNode {
   const readColor: ColorName = isOnBubble ? 'outgoingReadTick' : 'accentText';
   const defaultColor: ColorName = isOnBubble ? 'onOutgoingBubble' : 'secondaryText';
-  return <Icon {...STATE_ICONS[state]} size={14} color={state === 'read' ? readColor : defaultColor} />;
+  return (
+    <Icon
+      {...STATE_ICONS[state]}
+      size={DELIVERY_ICON_SIZE}
+      color={state === 'read' ? readColor : defaultColor}
+    />
+  );
 }

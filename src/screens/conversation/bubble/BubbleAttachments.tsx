@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { createMenuTriggerProps } from '@/components/popups/menu-trigger';
 import { isVisualMedia } from '@/lib/attachments/attachment-kind';
 import { getMessageContent } from '@/lib/storage/stored-message';
 import { MessageAttachments } from '../../chat-media/MessageAttachments';

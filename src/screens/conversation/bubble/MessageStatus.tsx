@@ -2,7 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { DeliveryIcon } from '@/components/messages/DeliveryIcon';
+import { DELIVERY_ICON_SIZE, DeliveryIcon } from '@/components/messages/DeliveryIcon';
 import { Text } from '@/components/primitives/Text';
 import { getDeliveryState } from '@/lib/conversations/conversation-status';
 import { isMessageSaved } from '@/lib/messages/message-actions';
@@ -14,7 +14,7 @@ import type { BubblePartProps } from './bubble-part-props';
 
 const EDITED_LABEL = 'Edited';
 const CHARACTER_WIDTH = 6.2;
-const DELIVERY_ICON_WIDTH = 18;
+const ITEM_GAP = 4;
 const GAP_AFTER_TEXT = 10;
 const MENU_ACTIONS = [{ name: 'openMenu', label: MESSAGE_MENU_LABEL }];
 // A screen reader's action has no pointer position.
@@ -37,7 +37,7 @@ export function StatusSpacer({ message, isOutgoing }: BubblePartProps): ReactNod
   const characterCount =
     formatClockTime(message.sentAt).length + (message.textEdit ? EDITED_LABEL.length : 0);
   const textWidth = characterCount * CHARACTER_WIDTH * PixelRatio.getFontScale();
-  const iconWidth = hasDeliveryIcon(message, isOutgoing) ? DELIVERY_ICON_WIDTH : 0;
+  const iconWidth = hasDeliveryIcon(message, isOutgoing) ? ITEM_GAP + DELIVERY_ICON_SIZE : 0;
   return <View style={{ width: Math.ceil(GAP_AFTER_TEXT + textWidth + iconWidth), height: 1 }} />;
 }
 
@@ -71,6 +71,6 @@ export function MessageStatus({
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: 4, _web: { userSelect: 'none' } },
-  iconPlaceholder: { width: 14 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: ITEM_GAP, _web: { userSelect: 'none' } },
+  iconPlaceholder: { width: DELIVERY_ICON_SIZE },
 });

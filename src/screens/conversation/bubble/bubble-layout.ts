@@ -16,6 +16,7 @@ export function useMaxBubbleWidth(hasAvatarColumn: boolean): number {
   const { width } = useWindowDimensions();
   const { hasSidebar, hasSplitView } = useLayoutMode();
   const paneWidth = width - (hasSidebar ? SIZES.sidebar : 0) - (hasSplitView ? SIZES.chatListPane : 0);
-  const rowWidth = paneWidth - 2 * SIZES.conversationGutter - (hasAvatarColumn ? AVATAR_COLUMN_WIDTH : 0);
-  return Math.min(Math.floor(rowWidth * MAX_WIDTH_FRACTION), SIZES.bubbleMaxWidth);
+  const rowWidth = paneWidth - 2 * SIZES.conversationGutter;
+  const freeWidth = rowWidth - SIZES.touchTarget - (hasAvatarColumn ? AVATAR_COLUMN_WIDTH : 0);
+  return Math.min(Math.floor(rowWidth * MAX_WIDTH_FRACTION), freeWidth, SIZES.bubbleMaxWidth);
 }

@@ -50,7 +50,7 @@ function scrollToRow(list: LegendListRef, index: number): void {
 /** Mount it anew for each `snapshot.generation`. */
 export function MessageList({ snapshot }: { snapshot: WindowSnapshot }): ReactNode {
   const { timeline } = useConversationState();
-  const { hasOlder, hasNewer, anchorId } = snapshot;
+  const { hasNewer, anchorId } = snapshot;
   const rows = useTimelineRows(snapshot);
   const listRef = useRef<LegendListRef>(null);
   const [initialScrollProps] = useState(() => getInitialScrollProps(rows, anchorId));
