@@ -2,7 +2,9 @@ import { afterEach, expect, jest, test } from '@jest/globals';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import type { SystemCall, SystemCallUi } from '@/lib/calls/system-call-ui';
 
-// The adapter and the libraries' JavaScript are real. Their native modules only record calls.
+// The adapter and the JavaScript of CallKeep and InCallManager are real. Their native modules only record calls.
+
+jest.mock('react-native-webrtc', () => ({ RTCAudioSession: {} }));
 
 const CALL: SystemCall = {
   id: '0b0e8b0c-58a1-4c1e-9d55-1f6c2f7a3e10',
@@ -17,8 +19,7 @@ function createNativeModuleMock() {
   return new Proxy({}, { get: (methods, name) => (methods[name] ??= jest.fn(async () => true)) });
 }
 
-for (const name of ['RNCallKeep', 'InCallManager', 'WebRTCModule'])
-  NativeModules[name] = createNativeModuleMock();
+for (const name of ['RNCallKeep', 'InCallManager']) NativeModules[name] = createNativeModuleMock();
 const { RNCallKeep, InCallManager } = NativeModules;
 const { createSystemCallUi } = jest.requireActual('../../adapters/calls/system-call-ui');
 
