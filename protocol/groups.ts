@@ -70,7 +70,7 @@ export const groupSettingsSchema = z.object({
 });
 export type GroupSettings = z.infer<typeof groupSettingsSchema>;
 
-export const newGroupSchema = groupSettingsSchema.extend({
+const newGroupSchema = groupSettingsSchema.extend({
   /** Chosen by the client, so that a repeated request creates one group. */
   groupId: idSchema,
   type: groupTypeSchema,

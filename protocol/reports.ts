@@ -3,7 +3,7 @@ import { defineEndpoint } from './contract';
 import { LIMITS } from './limits';
 import { emptySchema, idSchema } from './primitives';
 
-export const reportReasonSchema = z.enum(['spam', 'harassment', 'harmful', 'other']);
+const reportReasonSchema = z.enum(['spam', 'harassment', 'harmful', 'other']);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 const reportSubjectSchema = z.union([

@@ -1,6 +1,6 @@
 import type { SampleMembers } from './sample-members';
 
-export type SampleHandle = keyof SampleMembers;
+type SampleHandle = keyof SampleMembers;
 
 export interface SampleLine {
   author: SampleHandle;
