@@ -47,10 +47,7 @@ module.exports = function createAppConfig({ projectRoot }) {
     web: { output: 'single', favicon: resolvePath('assets/images/mark.png') },
     experiments: { typedRoutes: true, reactCompiler: true },
     plugins: [
-      [
-        'expo-router',
-        { root: 'src/app', asyncRoutes: { web: 'production', default: false }, sitemap: false },
-      ],
+      ['expo-router', { root: 'src/app', sitemap: false }],
       [
         'expo-splash-screen',
         {

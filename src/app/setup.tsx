@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
 import { SessionGate } from '@/screens/root/SessionGate';
-import { SetupScreen } from '@/screens/setup/SetupScreen';
+
+const SetupScreen = createDeferredScreen('SetupScreen');
 
 export default function SetupRoute(): ReactNode {
   return (

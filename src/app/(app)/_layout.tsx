@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
 import { SessionGate } from '@/screens/root/SessionGate';
-import { AppShell } from '@/screens/shell/AppShell';
+
+const AppShell = createDeferredScreen('AppShell');
 
 // A screen opened by its address gets the tabs beneath it.
 export const unstable_settings = { anchor: '(tabs)' };

@@ -1,1 +1,3 @@
-export { ArchivedChatsScreen as default } from '@/screens/chats/ArchivedChatsScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('ArchivedChatsScreen');

@@ -1,1 +1,3 @@
-export { CallScreen as default } from '@/screens/call/CallScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('CallScreen');

@@ -1,1 +1,3 @@
-export { ComposeScreen as default } from '@/screens/compose/ComposeScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('ComposeScreen');

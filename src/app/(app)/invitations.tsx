@@ -1,1 +1,3 @@
-export { InvitationsScreen as default } from '@/screens/invitations/InvitationsScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('InvitationsScreen');

@@ -1,1 +1,3 @@
-export { NewChatScreen as default } from '@/screens/new-chat/NewChatScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('NewChatScreen');

@@ -1,1 +1,3 @@
-export { VaultScreen as default } from '@/screens/vault/VaultScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('VaultScreen');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from './keyboard-views';
 import { Screen, type ScreenProps } from './Screen';
 
 // Keeps a focused field's hint or error above the keyboard too.

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
+import { KeyboardAvoidingView } from '../layout/keyboard-views';
 import { Button, type ButtonProps } from '../primitives/Button';
 import { Text } from '../primitives/Text';
 import { Backdrop } from './Backdrop';

@@ -3,12 +3,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Slot, SplashScreen } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 import { PopupHost } from '@/components/popups/PopupHost';
 import { queryClient } from '@/state/queries/query-client';
 import { sessionStatus$ } from '@/state/session/session-state';
+import { InputProviders } from './InputProviders';
 import { NavigationTheme } from './NavigationTheme';
 import { useAppFonts } from './use-app-fonts';
 
@@ -20,17 +19,15 @@ export function RootLayout(): ReactNode {
   }, [areFontsReady, isSessionKnown]);
 
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <NavigationTheme>
-          <QueryClientProvider client={queryClient}>
-            <PopupHost>
-              <View style={styles.page}>{areFontsReady && <Slot />}</View>
-            </PopupHost>
-          </QueryClientProvider>
-        </NavigationTheme>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <InputProviders>
+      <NavigationTheme>
+        <QueryClientProvider client={queryClient}>
+          <PopupHost>
+            <View style={styles.page}>{areFontsReady && <Slot />}</View>
+          </PopupHost>
+        </QueryClientProvider>
+      </NavigationTheme>
+    </InputProviders>
   );
 }
 

@@ -36,6 +36,6 @@ export function SessionGate({ area, children }: { area: Area; children: ReactNod
   }, [area, status, requestedPath]);
 
   if (status === 'loading') return <LoadingView />;
-  if (status === 'openElsewhere' || status === 'storageFailed') return <StartupProblem status={status} />;
+  if (status === 'openElsewhere' || status === 'startupFailed') return <StartupProblem status={status} />;
   return AREA_BY_STATUS[status] === area ? children : <Redirect href={getAreaHref(AREA_BY_STATUS[status])} />;
 }

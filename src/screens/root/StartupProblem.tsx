@@ -9,7 +9,7 @@ import { StatusView } from '@/components/layout/StatusView';
 import { useServices } from '@/state/services';
 import { takeOverSession } from '@/state/session/startup';
 
-export function StartupProblem({ status }: { status: 'openElsewhere' | 'storageFailed' }): ReactNode {
+export function StartupProblem({ status }: { status: 'openElsewhere' | 'startupFailed' }): ReactNode {
   const services = useServices();
   return (
     <View role="main" style={styles.page}>

@@ -2,9 +2,11 @@ import { observable } from '@legendapp/state';
 import type { Client } from '@/lib/client/client';
 
 export type SessionStatus =
-  'loading' | 'openElsewhere' | 'storageFailed' | 'signedOut' | 'needsProfile' | 'needsDevice' | 'ready';
+  'loading' | 'openElsewhere' | 'startupFailed' | 'signedOut' | 'needsProfile' | 'needsDevice' | 'ready';
 
 export const sessionStatus$ = observable<SessionStatus>('loading');
+/** Turns true as soon as there is a session, before its account has opened, and stays true. */
+export const hasSignedIn$ = observable(false);
 /** The name that the identity provider gave, for profile setup. */
 export const suggestedDisplayName$ = observable('');
 

@@ -1,1 +1,3 @@
-export { TabsLayout as default } from '@/screens/shell/TabsLayout';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('TabsLayout');

@@ -1,1 +1,3 @@
-export { CallHistoryScreen as default } from '@/screens/call-history/CallHistoryScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('CallHistoryScreen');

@@ -1,1 +1,3 @@
-export { FeedScreen as default } from '@/screens/feed/FeedScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('FeedScreen');

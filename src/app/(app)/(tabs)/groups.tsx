@@ -1,1 +1,3 @@
-export { GroupsScreen as default } from '@/screens/groups/GroupsScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('GroupsScreen');

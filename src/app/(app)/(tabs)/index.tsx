@@ -1,1 +1,3 @@
-export { ChatsScreen as default } from '@/screens/chats/ChatsScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('ChatsScreen');

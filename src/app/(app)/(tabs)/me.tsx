@@ -1,1 +1,3 @@
-export { MeScreen as default } from '@/screens/me/MeScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('MeScreen');

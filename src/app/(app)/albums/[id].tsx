@@ -1,1 +1,3 @@
-export { AlbumScreen as default } from '@/screens/albums/AlbumScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('AlbumScreen');

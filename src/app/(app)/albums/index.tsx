@@ -1,1 +1,3 @@
-export { AlbumsScreen as default } from '@/screens/albums/AlbumsScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('AlbumsScreen');

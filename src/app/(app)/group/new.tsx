@@ -1,1 +1,3 @@
-export { CreateGroupScreen as default } from '@/screens/group-form/CreateGroupScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('CreateGroupScreen');

@@ -1,1 +1,3 @@
-export { InviteLinkScreen as default } from '@/screens/group-preview/InviteLinkScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('InviteLinkScreen');

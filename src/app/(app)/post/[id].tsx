@@ -1,1 +1,3 @@
-export { PostScreen as default } from '@/screens/post/PostScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('PostScreen');

@@ -1,1 +1,3 @@
-export { BackupScreen as default } from '@/screens/backup/BackupScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('BackupScreen');

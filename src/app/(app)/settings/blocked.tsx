@@ -1,1 +1,3 @@
-export { BlockedUsersScreen as default } from '@/screens/blocking/BlockedUsersScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('BlockedUsersScreen');

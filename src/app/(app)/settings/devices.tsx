@@ -1,1 +1,3 @@
-export { DevicesScreen as default } from '@/screens/devices/DevicesScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('DevicesScreen');

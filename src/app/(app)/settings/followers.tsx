@@ -1,1 +1,3 @@
-export { FollowersScreen as default } from '@/screens/profile/FollowersScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('FollowersScreen');

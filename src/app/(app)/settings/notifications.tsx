@@ -1,1 +1,3 @@
-export { NotificationSettingsScreen as default } from '@/screens/notifications/NotificationSettingsScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('NotificationSettingsScreen');

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/screens/privacy/PrivacyScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('PrivacyScreen');

@@ -1,1 +1,3 @@
-export { EditProfileScreen as default } from '@/screens/me/EditProfileScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('EditProfileScreen');

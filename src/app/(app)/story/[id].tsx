@@ -1,1 +1,3 @@
-export { StoryScreen as default } from '@/screens/story/StoryScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('StoryScreen');

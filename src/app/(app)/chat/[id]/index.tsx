@@ -1,1 +1,3 @@
-export { ConversationScreen as default } from '@/screens/conversation/ConversationScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('ConversationScreen');

@@ -1,1 +1,3 @@
-export { ChatInfoScreen as default } from '@/screens/chat-info/ChatInfoScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('ChatInfoScreen');

@@ -1,1 +1,3 @@
-export { ChatMediaScreen as default } from '@/screens/chat-media/ChatMediaScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('ChatMediaScreen');

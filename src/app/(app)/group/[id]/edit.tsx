@@ -1,1 +1,3 @@
-export { EditGroupScreen as default } from '@/screens/group-form/EditGroupScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('EditGroupScreen');

@@ -1,1 +1,3 @@
-export { GroupPreviewScreen as default } from '@/screens/group-preview/GroupPreviewScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('GroupPreviewScreen');

@@ -1,1 +1,3 @@
-export { GroupInfoScreen as default } from '@/screens/group-info/GroupInfoScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('GroupInfoScreen');

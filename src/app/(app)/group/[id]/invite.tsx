@@ -1,1 +1,3 @@
-export { InvitePeopleScreen as default } from '@/screens/group-info/InvitePeopleScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('InvitePeopleScreen');

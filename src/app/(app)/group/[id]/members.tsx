@@ -1,1 +1,3 @@
-export { GroupMembersScreen as default } from '@/screens/group-info/GroupMembersScreen';
+import { createDeferredScreen } from '@/screens/root/deferred-screen';
+
+export default createDeferredScreen('GroupMembersScreen');
