@@ -9,6 +9,9 @@ export interface Anchor {
 
 const LONG_PRESS_DELAY_MS = 350;
 
+// Not per trigger: opening the menu re-renders the row between the long-press and the end of the touch.
+let hasLongPressFired = false;
+
 export function getPressAnchor({ nativeEvent, target }: GestureResponderEvent): Anchor {
   if (nativeEvent.pageX) return { x: nativeEvent.pageX, y: nativeEvent.pageY };
   // A press from the keyboard has no pointer position.
@@ -19,6 +22,8 @@ export function getPressAnchor({ nativeEvent, target }: GestureResponderEvent): 
 export interface MenuTriggerProps {
   delayLongPress: number;
   onLongPress(event: GestureResponderEvent): void;
+  onTouchStart(): void;
+  onTouchEnd(event: GestureResponderEvent): void;
   onContextMenu(event: GestureResponderEvent): void;
 }
 
@@ -26,7 +31,15 @@ export interface MenuTriggerProps {
 export function createMenuTriggerProps(openMenu: (anchor: Anchor) => unknown): MenuTriggerProps {
   return {
     delayLongPress: LONG_PRESS_DELAY_MS,
+    onTouchStart() {
+      hasLongPressFired = false;
+    },
+    onTouchEnd(event) {
+      // Otherwise a browser clicks the menu item that has appeared under the finger.
+      if (hasLongPressFired && event.cancelable) event.preventDefault();
+    },
     onLongPress(event) {
+      hasLongPressFired = true;
       playLightHaptic();
       openMenu(getPressAnchor(event));
     },
