@@ -59,7 +59,7 @@ test('acceptance 8: a video call rings, connects both people and is logged with 
   for (const { page } of [alice, bob]) expect(await listLiveCaptureKinds(page)).toEqual([]);
 });
 
-test('acceptance 8: mute silences the sound until it is turned off', async ({ createCallUser }) => {
+test('mute silences the sound until it is turned off', async ({ createCallUser }) => {
   const [alice, bob] = await Promise.all([createCallUser('Alice'), createCallUser('Bob')]);
   await connectCall(alice, bob, 'Audio call');
   await expect.poll(() => countAudiblePeers(bob.page)).toBe(1);

@@ -17,7 +17,7 @@ async function openGroupInfo(user: BrowserUser) {
   await expect(user.getText('Owner')).toBeVisible();
 }
 
-test('an ordinary member of an exclusive group can neither invite nor see the invite link', async ({
+test('acceptance 6: an ordinary member of an exclusive group can neither invite nor see the invite link', async ({
   createUser,
 }) => {
   const [alice, bob] = [await createUser('Alice'), await createUser('Bob')];

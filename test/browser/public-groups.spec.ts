@@ -27,7 +27,7 @@ async function joinFromDiscover(user: BrowserUser) {
   await expect(user.getField('Message')).toBeVisible();
 }
 
-test('one tap joins, and the newcomer posts while every member is offline', async ({
+test('acceptance 7: one tap in Discover joins, and the newcomer posts while every member is offline', async ({
   createUser,
   createDevice,
 }) => {

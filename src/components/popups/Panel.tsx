@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
 import { HeaderBar } from '../layout/Header';
+import { KeyboardAvoidingView } from '../layout/keyboard-views';
 import { useLayoutMode } from '../layout/use-layout-mode';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';

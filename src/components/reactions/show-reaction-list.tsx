@@ -10,6 +10,7 @@ import { getClient } from '@/state/session/session-state';
 import { showErrorToast } from '@/state/toast';
 import { ListRow, type ListRowProps } from '../layout/ListRow';
 import { Avatar } from '../people/Avatar';
+import { navigateToProfile } from '../people/profile-navigation';
 import type { Anchor } from '../popups/menu-trigger';
 import { Popover } from '../popups/Popover';
 import { Text } from '../primitives/Text';
@@ -32,7 +33,7 @@ function ReactionRow({
   );
 }
 
-/** Lists who reacted with what. The user's own row comes first, and a press on it withdraws the reaction. */
+/** Lists who reacted with what. A row opens that profile, except the user's own, which withdraws the reaction. */
 export async function showReactionList(message: Message, anchor: Anchor): Promise<void> {
   const client = getClient();
   const ownEmoji = getReactionOfUser(message, client.userId);
@@ -41,7 +42,7 @@ export async function showReactionList(message: Message, anchor: Anchor): Promis
     .filter(({ userId }) => userId !== client.userId);
 
   Keyboard.dismiss();
-  const shouldWithdraw = await showPopup<true>('Reactions', (close) => (
+  const selectedUserId = await showPopup<string>('Reactions', (close) => (
     <Popover anchor={anchor} onDismiss={() => close(null)}>
       <Text headingLevel={2} variant="section" color="accentText" style={styles.heading}>
         Reactions
@@ -52,15 +53,16 @@ export async function showReactionList(message: Message, anchor: Anchor): Promis
           emoji={ownEmoji}
           title="You"
           subtitle="Remove my reaction"
-          onPress={() => close(true)}
+          onPress={() => close(client.userId)}
         />
       )}
       {otherReactions.map((reaction) => (
-        <ReactionRow key={reaction.userId} {...reaction} />
+        <ReactionRow key={reaction.userId} {...reaction} onPress={() => close(reaction.userId)} />
       ))}
     </Popover>
   ));
-  if (shouldWithdraw) await setReaction(client, message.id, null).catch(showErrorToast);
+  if (selectedUserId === client.userId) await setReaction(client, message.id, null).catch(showErrorToast);
+  else if (selectedUserId !== null) navigateToProfile(selectedUserId);
 }
 
 const styles = StyleSheet.create({ heading: { paddingHorizontal: SIZES.gutter, paddingVertical: 8 } });

@@ -2,7 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import type { Conversation } from '@protocol/conversations';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from '@/components/layout/keyboard-views';
 import { OfflineBanner } from '@/components/layout/OfflineBanner';
 import { Screen } from '@/components/layout/Screen';
 import { getConversationTitle } from '@/lib/conversations/conversation-status';
