@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@protocol/collections';
 import { mergeAlbumKeyring } from '../albums/album-keyring';
 import { conversations } from '../conversations/stored-conversations';
 import { pinNewDevices } from '../keys/pinned-devices';
@@ -8,6 +9,9 @@ import { getRecordKey } from '../storage/collection';
 import type { StoreTransaction } from '../storage/store-transaction';
 import type { Message } from '../storage/stored-message';
 import { listArchivedMessages, type ArchiveRecord } from './archive-format';
+
+// Two records are prefetched per message. More than the store's record cache holds would be read one by one.
+const MESSAGES_PER_PREFETCH = 500;
 
 /** The edits and reactions that led to the message's state. */
 function listAppliedChanges({
@@ -77,5 +81,6 @@ export async function mergeRecords(
   const messages = listArchivedMessages(records).map((message) =>
     deletedMessageIds.has(message.id) ? toTombstone(message) : message,
   );
-  await mergeMessages(transaction, messages);
+  for (const batch of splitIntoChunks(messages, MESSAGES_PER_PREFETCH))
+    await mergeMessages(transaction, batch);
 }
