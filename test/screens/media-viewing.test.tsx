@@ -45,6 +45,8 @@ async function receiveAttachment(createAttachment: (device: TestDevice) => Promi
   fireEvent.press(await findListText('Noor'));
   await screen.findByLabelText('Message');
   await findListText(/^look/);
+  // The list ignores touches until its initial scroll has ended.
+  await waitFor(() => expect(screen.getByText(/^look/)).toBeVisible());
   return chatId;
 }
 

@@ -12,6 +12,7 @@ import type { LimitFunction } from 'p-limit';
 import { computeBlobDigest } from '../e2ee/blob-cipher';
 import { computeHash } from '../e2ee/sodium';
 import type { FileStore } from '../storage/file-store';
+import { BINARY_RESPONSE_TYPE, readResponseBytes } from './binary-response';
 import { computeChunkHashes, type TransferOptions } from './encrypted-files';
 import { CHUNK_TIMEOUT_MS } from './upload-file';
 
@@ -33,9 +34,9 @@ async function fetchChunk(
 ): Promise<Uint8Array> {
   const byteCount = getCiphertextSize(size);
   const range = `${offset}-${Math.min(offset + ENCRYPTED_CHUNK_BYTES, byteCount) - 1}`;
-  const response = await http.get<ArrayBuffer>(`${BLOBS_PATH}/${blobId}`, {
+  const response = await http.get<unknown>(`${BLOBS_PATH}/${blobId}`, {
     headers: { range: `bytes=${range}` },
-    responseType: 'arraybuffer',
+    responseType: BINARY_RESPONSE_TYPE,
     timeout: CHUNK_TIMEOUT_MS,
     validateStatus: (status) => status === PARTIAL_CONTENT || status === RANGE_NOT_SATISFIABLE,
     onDownloadProgress: ({ loaded }) => onProgress?.((offset + loaded) / byteCount),
@@ -43,7 +44,7 @@ async function fetchChunk(
   });
   const hasExpectedSize = response.headers['content-range'] === `bytes ${range}/${byteCount}`;
   if (!hasExpectedSize) throw new ApiError(BLOB_ERRORS.blobCorrupt);
-  return new Uint8Array(response.data);
+  return readResponseBytes(response);
 }
 
 /** Hashes what an earlier attempt stored. A file that ends inside a chunk is deleted, since it cannot be truncated. */
