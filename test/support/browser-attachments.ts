@@ -1,10 +1,10 @@
 import type { FileChooser } from '@playwright/test';
-import type { BrowserUser } from './browser-user';
+import type { AppPage } from './app-page';
 
 export type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
 
 /** Chooses a menu item that opens the file dialog, and answers the dialog with `files`. */
-export async function chooseFiles(user: BrowserUser, menuItemName: string, files: ChosenFiles) {
+export async function chooseFiles(user: AppPage, menuItemName: string, files: ChosenFiles) {
   const [fileChooser] = await Promise.all([
     user.page.waitForEvent('filechooser'),
     user.chooseMenuItem(menuItemName),
@@ -13,7 +13,7 @@ export async function chooseFiles(user: BrowserUser, menuItemName: string, files
 }
 
 export async function attachFromPicker(
-  user: BrowserUser,
+  user: AppPage,
   menuItemName: 'Photo or video' | 'File',
   files: ChosenFiles,
 ) {
@@ -21,6 +21,6 @@ export async function attachFromPicker(
   await chooseFiles(user, menuItemName, files);
 }
 
-export function getTray({ page }: BrowserUser) {
+export function getTray({ page }: AppPage) {
   return page.getByRole('group', { name: 'Attachments' });
 }

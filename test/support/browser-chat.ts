@@ -1,9 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
-import type { BrowserUser } from './browser-user';
+import type { AppPage } from './app-page';
 
 const SWIPE_STEP_COUNT = 8;
 
-export async function chooseMessageAction(user: BrowserUser, messageText: string | RegExp, action: string) {
+export async function chooseMessageAction(user: AppPage, messageText: string | RegExp, action: string) {
   // A reply quotes the same text further down.
   await user
     .getMessage(messageText)
@@ -14,7 +14,7 @@ export async function chooseMessageAction(user: BrowserUser, messageText: string
 }
 
 /** The pressable quote inside the reply whose own text is `replyText`. */
-export function getQuote(user: BrowserUser, replyText: string, quotedText: string) {
+export function getQuote(user: AppPage, replyText: string, quotedText: string) {
   return user.getMessage(replyText).getByRole('button', { name: quotedText });
 }
 

@@ -13,7 +13,7 @@ export async function startIdentityProvider() {
   const keySet = JSON.stringify({ keys: [{ ...(await exportJWK(publicKey)), kid: 'key-1' }] });
 
   const server = createServer(async (request, response) => {
-    const { pathname, searchParams } = new URL(request.url, url);
+    const { pathname, searchParams } = new URL(request.url ?? '/', url);
     if (pathname === '/auth/keys') return response.end(keySet);
     if (request.method === 'POST') {
       provider.formPosts.push({
@@ -26,7 +26,7 @@ export async function startIdentityProvider() {
     const {
       client_id: aud,
       nonce,
-      state,
+      state = '',
       redirect_uri: redirectUri,
       response_mode: responseMode,
     } = Object.fromEntries(searchParams);

@@ -12,6 +12,7 @@ import { SealedTables } from '@/lib/storage/sealed-tables';
 import { Sealer } from '@/lib/storage/sealer';
 import { getSortKeyOfSeq } from '@/lib/storage/stored-message';
 import { openNodeDatabase } from '../../dev/node-client/node-storage';
+import type { AppPage } from './app-page';
 import type { BrowserUser } from './browser-user';
 import type { TestServer } from './test-server';
 
@@ -106,9 +107,13 @@ function findDatabaseFile(page: Page) {
   }, POOL_DIRECTORY_NAME);
 }
 
-/** Like `seedMessages`, on a copy of the browser's database that then replaces it. Leaves the app on Chats. */
-export async function seedBrowserMessages(server: TestServer, user: BrowserUser, options: SeedOptions) {
-  const { page, userId } = user;
+/** Runs `editStore` on a copy of the browser's database that then replaces it. Leaves the app on Chats. */
+export async function editBrowserStore<Result>(
+  server: TestServer,
+  user: AppPage,
+  editStore: (store: LocalStore) => Promise<Result>,
+) {
+  const { page } = user;
   // A document of the same origin that does not run the app.
   await Promise.all([page.goto('/metadata.json'), loadSodium()]);
   const fileHandle = await findDatabaseFile(page);
@@ -122,7 +127,7 @@ export async function seedBrowserMessages(server: TestServer, user: BrowserUser,
 
   const tables = new SealedTables(openNodeDatabase(databasePath), new Sealer(await readStoreKey(page)));
   const store = new LocalStore(tables, () => undefined);
-  const messageIds = await seedMessages(server, { store, userId }, options);
+  const result = await editStore(store);
   await store.close();
 
   const bytes = await readFile(databasePath);
@@ -138,5 +143,12 @@ export async function seedBrowserMessages(server: TestServer, user: BrowserUser,
 
   await page.goto('/');
   await user.getField('Search chats').waitFor();
-  return messageIds;
+  return result;
+}
+
+/** `seedMessages` in the browser's store. Leaves the app on Chats. */
+export function seedBrowserMessages(server: TestServer, user: BrowserUser, options: SeedOptions) {
+  return editBrowserStore(server, user, (store) =>
+    seedMessages(server, { store, userId: user.userId }, options),
+  );
 }
