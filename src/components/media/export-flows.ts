@@ -39,10 +39,6 @@ export function saveChunks(chunks: Chunks, options: TemporaryFileOptions): Promi
   return runExport(saveMediaFile, chunks, options);
 }
 
-export function shareChunks(chunks: Chunks, options: TemporaryFileOptions): Promise<void> {
-  return runExport(shareFile, chunks, options);
-}
-
 export function saveAttachment(attachment: Attachment): Promise<void> {
   return runExport(
     isVisualMedia(attachment) ? saveMediaFile : saveFile,
@@ -52,5 +48,5 @@ export function saveAttachment(attachment: Attachment): Promise<void> {
 }
 
 export function shareAttachment(attachment: Attachment): Promise<void> {
-  return shareChunks(readAttachment(attachment), attachment);
+  return runExport(shareFile, readAttachment(attachment), attachment);
 }
