@@ -43,6 +43,7 @@ export const DEFAULT_RATE_LIMITS = {
   control: { points: 2400, durationMs: MINUTE_MS },
   join: { points: 100, durationMs: HOUR_MS },
   invite: { points: 1000, durationMs: HOUR_MS },
+  relationship: { points: 1000, durationMs: HOUR_MS },
   search: { points: 300, durationMs: MINUTE_MS },
   prekeyFetch: { points: 20_000, durationMs: HOUR_MS },
   contactMatch: { points: 20_000, durationMs: DAY_MS },

@@ -13,7 +13,7 @@ import type { SocketRouter } from './infrastructure/socket-router';
 import type { ServerServices } from './services';
 
 /** Returns the users whose devices `caller` may address in the scope, or throws an ApiError. */
-export type ControlScopeResolver = (caller: Caller, header: ControlHeader) => Promise<string[]>;
+type ControlScopeResolver = (caller: Caller, header: ControlHeader) => Promise<string[]>;
 
 type LifecycleHook = (transaction: Transaction, id: string) => Promise<void>;
 

@@ -1,6 +1,6 @@
 import type { IdentityProvider } from '@protocol/auth';
 
-export interface IdentityClaim {
+interface IdentityClaim {
   provider: IdentityProvider;
   identityToken: string;
   /** The value that the token's `nonce` claim must equal. */

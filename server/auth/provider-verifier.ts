@@ -7,7 +7,7 @@ import type { IdentityVerifier } from './identity-verifier';
 
 const CLOCK_TOLERANCE_SECONDS = 30;
 
-export interface ProviderSettings {
+interface ProviderSettings {
   issuers: string[];
   keysUrl: string;
   /** Empty disables the provider. */

@@ -5,7 +5,7 @@ import {
   signOutEndpoint,
 } from '@protocol/auth';
 import { ApiError, ERRORS } from '@protocol/errors';
-import { HOUR_MS } from '@protocol/limits';
+import { DAY_MS, HOUR_MS } from '@protocol/limits';
 import type { ServerContext } from '../context';
 import { revokeDevice } from '../devices/device-lifecycle';
 import { loadAccount } from '../users/profiles';
@@ -15,6 +15,7 @@ import { generateSecretToken, hashSecretToken } from './secret-tokens';
 import { authenticateSession, createSession } from './sessions';
 
 const NONCE_LIFETIME_MS = HOUR_MS;
+const UNLINKED_SESSION_LIFETIME_MS = 7 * DAY_MS;
 
 export async function registerAuth(context: ServerContext): Promise<void> {
   const { rest, database, clock, logger, services, runTransaction } = context;
@@ -67,6 +68,14 @@ export async function registerAuth(context: ServerContext): Promise<void> {
     }),
   );
 
+  // A session without a device is not listed under Devices, so its user has no other way to end it.
+  context.jobs.addJob('delete expired unlinked sessions', HOUR_MS, () =>
+    database
+      .deleteFrom('sessions')
+      .where((where) => where.and({ deviceId: null, revokedAt: null }))
+      .where('createdAt', '<=', new Date(clock.now() - UNLINKED_SESSION_LIFETIME_MS))
+      .execute(),
+  );
   context.jobs.addJob('delete expired nonces', NONCE_LIFETIME_MS, () =>
     database.deleteFrom('signInNonces').where('expiresAt', '<=', new Date(clock.now())).execute(),
   );

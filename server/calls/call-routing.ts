@@ -5,7 +5,7 @@ import { HOUR_MS, SECOND_MS } from '@protocol/limits';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { requireMembership } from '../conversations/rosters';
-import { buildIsBlockedEitherWay, buildIsContact } from '../privacy/relationships';
+import { buildHasBlocked, buildIsContact } from '../privacy/relationships';
 import type { TurnSettings } from '../services';
 import { findCall } from './call-queries';
 
@@ -28,7 +28,8 @@ export async function loadCallRouting(
   await requireMembership(database, call.conversationId, userId);
 
   const memberId = sql.ref<string>('conversationMembers.userId');
-  const isContact = sql<boolean>`${buildIsContact(userId, memberId)} and not ${buildIsBlockedEitherWay(userId, memberId)}`;
+  // A block by the member is ignored, since the result would reveal it.
+  const isContact = sql<boolean>`${buildIsContact(userId, memberId)} and not ${buildHasBlocked(userId, memberId)}`;
   const otherMembers = await database
     .selectFrom('conversationMembers')
     .select(['userId', isContact.as('isContact')])

@@ -17,6 +17,7 @@ interface ParticipantRow {
   deviceId: string;
   lastConnectedAt: Date;
   isConversationMember: boolean;
+  isDeviceLinked: boolean;
 }
 
 /** Runs `applyChange` in a transaction that holds the call's lock. Does nothing if the call has ended. */
@@ -36,8 +37,10 @@ function listParticipants(database: Database): Promise<ParticipantRow[]> {
   return database
     .selectFrom('calls')
     .innerJoin('callMembers', 'callMembers.callId', 'calls.id')
+    .innerJoin('devices', 'devices.id', 'callMembers.deviceId')
     .select(['callId', 'ringDeadline', 'deviceId', 'lastConnectedAt'])
     .select(buildIsConversationMember(sql.ref('callMembers.userId')).as('isConversationMember'))
+    .select(sql<boolean>`devices.revoked_at is null`.as('isDeviceLinked'))
     .where('endedAt', 'is', null)
     .where('status', '=', 'joined')
     .$narrowType<{ deviceId: string; lastConnectedAt: Date }>()
@@ -79,7 +82,7 @@ async function enforceDeadlines(context: ServerContext, processStartedAt: number
     // Media keeps flowing while the server is down, so a restart gives devices the full timeout to reconnect.
     const disconnectedMs = now - Math.max(participant.lastConnectedAt.getTime(), processStartedAt);
     const hasTimedOut = !isConnected(participant) && disconnectedMs >= CALL_LIMITS.disconnectTimeoutMs;
-    if (hasTimedOut || !participant.isConversationMember) {
+    if (hasTimedOut || !participant.isConversationMember || !participant.isDeviceLinked) {
       await changeOngoingCall(context, participant.callId, (transaction, call) =>
         leaveCall(transaction, call, participant.deviceId),
       );

@@ -10,6 +10,7 @@ import {
 } from '@protocol/calls';
 import type { ControlHeader } from '@protocol/entries';
 import { ApiError } from '@protocol/errors';
+import { sql } from 'kysely';
 import type { Caller } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { requireMembership } from '../conversations/rosters';
@@ -59,7 +60,13 @@ async function deleteUserCalls(transaction: Transaction, userId: string): Promis
     const deviceId = call.participants.find((participant) => participant.userId === userId)?.deviceId;
     await (deviceId ? leaveCall(transaction, call, deviceId) : declineCall(transaction, call, userId));
   }
-  await database.deleteFrom('callMembers').where('userId', '=', userId).execute();
+  // A call stays for as long as it is in someone's history.
+  await sql`
+    with deleted as (delete from call_members where user_id = ${userId} returning call_id)
+    delete from calls where id in (select call_id from deleted)
+      and not exists (select from call_members where call_id = calls.id and user_id <> ${userId})`.execute(
+    database,
+  );
 }
 
 async function deleteGroupCalls(transaction: Transaction, groupId: string): Promise<void> {

@@ -5,6 +5,7 @@ import {
   publishPrekeysEndpoint,
 } from '@protocol/devices';
 import { ApiError, ERRORS } from '@protocol/errors';
+import { findOngoingCall } from '../calls/call-queries';
 import type { ServerContext } from '../context';
 import { listMemberIds, requireMembership } from '../conversations/rosters';
 import type { Database } from '../database/schema';
@@ -23,9 +24,8 @@ async function listReachableUserIds(
   if (peerId === null) return listMemberIds(database, conversationId);
   const isReachable =
     (await evaluatePredicate(database, buildAcceptsContact(peerId, userId, 'message'))) ||
-    (await evaluatePredicate(database, buildAcceptsContact(peerId, userId, 'call'))) ||
-    // Whoever answers a call sends the offer, whatever the caller's own policies are.
-    (await evaluatePredicate(database, buildAcceptsContact(userId, peerId, 'call')));
+    // Call signals need a session, whatever the peer's message policy is.
+    (await findOngoingCall(database, conversationId)) !== undefined;
   if (!isReachable) throw new ApiError(ERRORS.messagesRefused);
   return [userId, peerId];
 }

@@ -1,9 +1,11 @@
 import { ApiError, ERRORS } from '@protocol/errors';
 import { FEED_ERRORS, FEED_LIMITS, type CommentInput, type PostComment } from '@protocol/feed';
 import type { Page } from '@protocol/paging';
+import { sql } from 'kysely';
 import { buildPage } from '../database/paging';
 import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
+import { evaluatePredicate } from '../privacy/relationships';
 import { announceActivity } from '../push/announce-activity';
 import { buildCanDeleteComment, buildIsCommentVisible, buildIsInAudience } from './access-rules';
 import { invalidateComments, invalidatePostCounts } from './invalidation';
@@ -89,6 +91,9 @@ export async function addComment(
     .executeTakeFirst();
   if (!inserted) return;
   await invalidateComments(transaction, post, authorId);
+  // An author who has left the post's group may not learn who comments there.
+  const isAuthorInAudience = sql<boolean>`(select ${buildIsInAudience(post.authorId)} from posts where id = ${postId})`;
+  if (!(await evaluatePredicate(database, isAuthorInAudience))) return;
   await announceActivity(transaction, {
     actorId: authorId,
     recipientIds: [post.authorId],

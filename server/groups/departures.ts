@@ -1,5 +1,6 @@
 import { ApiError } from '@protocol/errors';
 import { GROUP_ERRORS } from '@protocol/groups';
+import { sql } from 'kysely';
 import type { ServerHooks } from '../context';
 import { lockConversations } from '../conversations/locks';
 import type { Transaction } from '../database/transaction';
@@ -40,6 +41,19 @@ async function ensureOtherAdmin(transaction: Transaction, action: GroupAction): 
     await promoteMember(transaction, { ...action, userId: successor.userId });
 }
 
+/** A deleted group keeps its name only for former members, so the name goes with the last of their accounts. */
+async function eraseOrphanedGroupNames({ database }: Transaction, deletedUserId: string): Promise<void> {
+  await sql`
+    update groups set name = ''
+    where deleted_at is not null
+      and id in (select conversation_id from conversation_members where user_id = ${deletedUserId})
+      and not exists (
+        select from conversation_members join users on users.id = user_id
+        where conversation_id = groups.id and user_id <> ${deletedUserId} and users.deleted_at is null)`.execute(
+    database,
+  );
+}
+
 /** For account deletion, which the last-admin rule must not block. */
 export async function removeUserFromGroups(
   transaction: Transaction,
@@ -69,4 +83,5 @@ export async function removeUserFromGroups(
     .execute();
   await database.deleteFrom('groupJoinRequests').where('userId', '=', userId).execute();
   await database.deleteFrom('groupBans').where('userId', '=', userId).execute();
+  await eraseOrphanedGroupNames(transaction, userId);
 }

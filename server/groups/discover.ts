@@ -3,6 +3,7 @@ import type { Page } from '@protocol/paging';
 import { idSchema } from '@protocol/primitives';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
+import { buildPage } from '../database/paging';
 import type { Database } from '../database/schema';
 import { parseInput } from '../infrastructure/request-errors';
 import { buildGroupSummaryJson } from './group-summaries';
@@ -84,8 +85,7 @@ async function loadPage(
   after: Position | null,
 ): Promise<Page<GroupSummary>> {
   const pageSize = GROUP_LIMITS.discoverPageSize;
-  // One result past the page shows that there is a next page.
-  const results: (Position & { summary: GroupSummary })[] = [];
+  const results: { item: GroupSummary; cursor: string }[] = [];
   for (const [tierIndex, isInTier] of tiers.entries()) {
     if (tierIndex < (after?.tierIndex ?? 0) || results.length > pageSize) continue;
     const isInEarlierTier = tiers[tierIndex - 1] ?? sql`false`;
@@ -100,14 +100,10 @@ async function loadPage(
         order by liveliness desc, group_id desc limit ${pageSize + 1 - results.length}
       ) listing
       order by liveliness desc, group_id desc`.execute(database);
-    results.push(...rows.map((row) => ({ ...row, spelling, tierIndex })));
+    for (const { summary, ...listing } of rows)
+      results.push({ item: summary, cursor: encodeCursor({ ...listing, spelling, tierIndex }) });
   }
-
-  const lastResult = results.length > pageSize ? results[pageSize - 1] : undefined;
-  return {
-    items: results.slice(0, pageSize).map(({ summary }) => summary),
-    nextCursor: lastResult ? encodeCursor(lastResult) : null,
-  };
+  return buildPage(results, pageSize);
 }
 
 /** Typos are corrected only when the query as typed finds nothing. */

@@ -9,7 +9,7 @@ import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
 import { buildAcceptsContact, buildIsBlockedEitherWay, evaluatePredicate } from '../privacy/relationships';
 import { announceActivity } from '../push/announce-activity';
-import { buildProfileJson } from '../users/profiles';
+import { buildIsActiveUser, buildProfileJson } from '../users/profiles';
 import {
   findMemberRole,
   isUserBanned,
@@ -22,6 +22,12 @@ import { buildGroupSummaryJson } from './group-summaries';
 import { admitMember } from './membership';
 import { closeInvitations } from './pending-admissions';
 import { invalidateGroupQueries } from './query-invalidation';
+
+/** False for a `group_invitations` row whose inviter has since been blocked or suspended. */
+const IS_INVITATION_VISIBLE = sql<boolean>`(
+  select ${buildIsActiveUser('inviter')}
+    and not ${buildIsBlockedEitherWay(sql.ref('inviter.id'), sql.ref('groupInvitations.inviteeId'))}
+  from users inviter where inviter.id = group_invitations.inviter_id)`;
 
 /** Returns false when a block or the invitee's message policy excludes the inviter. */
 export async function sendInvitation(
@@ -41,7 +47,14 @@ export async function sendInvitation(
       status: 'pending',
       createdAt: now,
     })
-    .onConflict((conflict) => conflict.doNothing())
+    // An invitee has one pending invitation per group, so a hidden one is replaced.
+    .onConflict((conflict) =>
+      conflict
+        .columns(['groupId', 'inviteeId'])
+        .where('status', '=', sql.lit('pending'))
+        .doUpdateSet({ inviterId: actorId, createdAt: now })
+        .where(({ not }) => not(IS_INVITATION_VISIBLE)),
+    )
     .executeTakeFirst();
   if (numInsertedOrUpdatedRows === 1n) {
     invalidateGroupQueries(transaction, groupId, [userId]);
@@ -108,7 +121,7 @@ export function listInvitations(database: Database, userId: string): Promise<Inv
       buildProfileJson('users', userId).as('inviter'),
     ])
     .where((where) => where.and({ inviteeId: userId, status: 'pending' }))
-    .where((where) => where.not(buildIsBlockedEitherWay(userId, sql.ref('users.id'))))
+    .where(IS_INVITATION_VISIBLE)
     .orderBy('groupInvitations.createdAt', 'desc')
     .execute();
 }

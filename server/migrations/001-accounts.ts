@@ -66,6 +66,7 @@ export const accountsMigration = defineSqlMigration(`
     revoked_at timestamptz
   );
   create index on sessions (user_id);
+  create index on sessions (created_at) where device_id is null and revoked_at is null;
 
   create table one_time_prekeys (
     device_id uuid not null references devices,

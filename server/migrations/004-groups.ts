@@ -86,5 +86,6 @@ export const groupsMigration = defineSqlMigration(`
     primary key (reporter_id, subject_kind, subject_id)
   );
   create index on reports (created_at);
+  create index on reports (reported_user_id);
   create index on users (suspended_at) where suspended_at is not null;
 `);

@@ -1,6 +1,7 @@
 import { ApiError } from '@protocol/errors';
 import { USER_ERRORS } from '@protocol/users';
 import type { Transaction } from '../database/transaction';
+import { FOLLOW_TABLES } from '../social/tables';
 import { hasActiveProfile } from '../users/profiles';
 
 export async function blockUser(
@@ -16,7 +17,7 @@ export async function blockUser(
     .values({ blockerId, blockedId, createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  for (const table of ['follows', 'followRequests'] as const) {
+  for (const table of FOLLOW_TABLES) {
     await database
       .deleteFrom(table)
       .where('followerId', 'in', [blockerId, blockedId])

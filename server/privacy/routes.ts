@@ -15,7 +15,7 @@ import { beginRelationshipChange } from './relationship-changes';
 const SETTINGS_COLUMNS = privacySettingsSchema.keyof().options;
 
 export function registerPrivacy(context: ServerContext): void {
-  const { rest, database, realtime, runTransaction } = context;
+  const { rest, database, realtime, rateLimiter, runTransaction } = context;
   registerPresence(context);
 
   rest.addRoute(getPrivacySettingsEndpoint, (_input, { userId }) =>
@@ -45,6 +45,7 @@ export function registerPrivacy(context: ServerContext): void {
   });
 
   rest.addRoute(setBlockedEndpoint, async ({ userId: otherId, isBlocked }, { userId }) => {
+    await rateLimiter.consumePoints('relationship', userId);
     await runTransaction(async (transaction) => {
       await beginRelationshipChange(transaction, [userId, otherId]);
       await (isBlocked ? blockUser : unblockUser)(transaction, userId, otherId);

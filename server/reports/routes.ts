@@ -1,6 +1,7 @@
 import { HOUR_MS, SECOND_MS } from '@protocol/limits';
 import { fileReportEndpoint } from '@protocol/reports';
 import type { ServerContext } from '../context';
+import type { Transaction } from '../database/transaction';
 import { getUserRoom } from '../infrastructure/realtime';
 import { loadEvidence } from './report-subjects';
 
@@ -16,8 +17,17 @@ async function disconnectSuspendedUsers({ database, clock, realtime }: ServerCon
   for (const { id } of users) realtime.disconnectRoom(getUserRoom(id));
 }
 
+/** Reports quote the user's name and text. One about a group stays, because the group can outlive its owner. */
+async function deleteReportsAboutUser({ database }: Transaction, userId: string): Promise<void> {
+  await database
+    .deleteFrom('reports')
+    .where('reportedUserId', '=', userId)
+    .where('subjectKind', '<>', 'group')
+    .execute();
+}
+
 export function registerReports(context: ServerContext): void {
-  const { rest, database, rateLimiter, clock, jobs } = context;
+  const { rest, database, rateLimiter, clock, jobs, hooks } = context;
   rest.addRoute(fileReportEndpoint, async ({ subject, reason }, { userId }) => {
     await rateLimiter.consumePoints('report', userId);
     const now = new Date(clock.now());
@@ -34,4 +44,5 @@ export function registerReports(context: ServerContext): void {
   jobs.addJob('disconnectSuspendedUsers', SUSPENSION_CHECK_INTERVAL_MS, () =>
     disconnectSuspendedUsers(context),
   );
+  hooks.accountDeletion.push(deleteReportsAboutUser);
 }

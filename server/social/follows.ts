@@ -8,11 +8,9 @@ import { beginRelationshipChange } from '../privacy/relationship-changes';
 import { buildHasBlocked, buildIsBlockedEitherWay, buildIsFollowing } from '../privacy/relationships';
 import { announceActivity } from '../push/announce-activity';
 import { buildIsActiveUser } from '../users/profiles';
+import { FOLLOW_TABLES, type FollowTable } from './tables';
 
-export const FOLLOW_TABLES = ['follows', 'followRequests'] as const;
-export type FollowTable = (typeof FOLLOW_TABLES)[number];
-
-interface Follow {
+export interface Follow {
   followerId: string;
   followeeId: string;
 }

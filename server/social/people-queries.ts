@@ -7,7 +7,8 @@ import { buildPage } from '../database/paging';
 import type { Database } from '../database/schema';
 import { buildAcceptsContact, buildHasBlocked, buildIsProfileVisible } from '../privacy/relationships';
 import { buildIsActiveUser, buildProfileJson } from '../users/profiles';
-import { buildFollowState, type FollowTable } from './follows';
+import { buildFollowState } from './follows';
+import type { FollowTable } from './tables';
 
 export async function loadProfileDetails(
   database: Database,

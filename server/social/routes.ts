@@ -11,8 +11,9 @@ import {
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/transaction';
 import { matchContacts } from './contact-matching';
-import { acceptFollowRequest, endFollow, FOLLOW_TABLES, followUser } from './follows';
+import { acceptFollowRequest, endFollow, followUser, type Follow } from './follows';
 import { listIncomingFollows, loadProfileDetails } from './people-queries';
+import { FOLLOW_TABLES } from './tables';
 
 async function deleteUserRelationships({ database }: Transaction, userId: string): Promise<void> {
   for (const table of FOLLOW_TABLES) {
@@ -30,29 +31,36 @@ async function deleteUserRelationships({ database }: Transaction, userId: string
 }
 
 export function registerSocial({ rest, database, rateLimiter, runTransaction, hooks }: ServerContext): void {
+  /** Rate-limited, because each change makes the other person's devices sync and refetch. */
+  async function changeFollow<Result>(
+    callerId: string,
+    applyChange: (transaction: Transaction, follow: Follow) => Promise<Result>,
+    follow: Follow,
+  ): Promise<Result> {
+    await rateLimiter.consumePoints('relationship', callerId);
+    return runTransaction((transaction) => applyChange(transaction, follow));
+  }
+
   rest.addRoute(getProfileDetailsEndpoint, ({ userId: ownerId }, { userId }) =>
     loadProfileDetails(database, ownerId, userId),
   );
 
-  rest.addRoute(followUserEndpoint, async ({ userId: followeeId }, { userId: followerId }) => {
-    await rateLimiter.consumePoints('invite', followerId);
-    return {
-      state: await runTransaction((transaction) => followUser(transaction, { followerId, followeeId })),
-    };
-  });
+  rest.addRoute(followUserEndpoint, async ({ userId: followeeId }, { userId }) => ({
+    state: await changeFollow(userId, followUser, { followerId: userId, followeeId }),
+  }));
 
-  rest.addRoute(unfollowUserEndpoint, async ({ userId: followeeId }, { userId: followerId }) => {
-    await runTransaction((transaction) => endFollow(transaction, { followerId, followeeId }));
+  rest.addRoute(unfollowUserEndpoint, async ({ userId: followeeId }, { userId }) => {
+    await changeFollow(userId, endFollow, { followerId: userId, followeeId });
     return {};
   });
 
-  rest.addRoute(acceptFollowerEndpoint, async ({ userId: followerId }, { userId: followeeId }) => {
-    await runTransaction((transaction) => acceptFollowRequest(transaction, { followerId, followeeId }));
+  rest.addRoute(acceptFollowerEndpoint, async ({ userId: followerId }, { userId }) => {
+    await changeFollow(userId, acceptFollowRequest, { followerId, followeeId: userId });
     return {};
   });
 
-  rest.addRoute(removeFollowerEndpoint, async ({ userId: followerId }, { userId: followeeId }) => {
-    await runTransaction((transaction) => endFollow(transaction, { followerId, followeeId }));
+  rest.addRoute(removeFollowerEndpoint, async ({ userId: followerId }, { userId }) => {
+    await changeFollow(userId, endFollow, { followerId, followeeId: userId });
     return {};
   });
 

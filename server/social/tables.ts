@@ -1,4 +1,5 @@
-export {};
+export const FOLLOW_TABLES = ['follows', 'followRequests'] as const;
+export type FollowTable = (typeof FOLLOW_TABLES)[number];
 
 declare module '../database/schema' {
   interface DatabaseSchema {

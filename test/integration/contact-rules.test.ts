@@ -1,3 +1,4 @@
+import { claimPrekeyBundlesEndpoint } from '@protocol/devices';
 import { ERRORS } from '@protocol/errors';
 import { updatePrivacySettingsEndpoint } from '@protocol/privacy';
 import { expect } from 'vitest';
@@ -54,4 +55,14 @@ test('unblocking restores delivery', async ({ alice, bob, chatId }) => {
   await setUserBlocked(bob.client, alice.userId, false);
   await alice.sendText(chatId, 'accepted');
   await expect.poll(() => bob.listTexts(chatId)).toEqual(['accepted']);
+});
+
+test('policy "nobody" refuses a prekey claim, as a block does', async ({ alice, bob, chatId }) => {
+  await setMessagePolicy(bob, 'nobody');
+  await expect(
+    alice.client.rest.callEndpoint(claimPrekeyBundlesEndpoint, {
+      conversationId: chatId,
+      deviceIds: [bob.deviceId],
+    }),
+  ).rejects.toMatchObject(ERRORS.messagesRefused);
 });

@@ -1,4 +1,4 @@
-import { deleteAccountEndpoint } from '@protocol/accounts';
+import { deleteAccountEndpoint, removeDeviceEndpoint } from '@protocol/accounts';
 import {
   CALL_LIMITS,
   listCallHistoryEndpoint,
@@ -292,6 +292,21 @@ describe('interruptions', () => {
     await bob.client.rest.callEndpoint(deleteAccountEndpoint, {});
     expect(await callerApp.waitForEndReason()).toBe('ended');
     expect(await countBusyUsers(server, callerApp, calleeApp)).toBe(0);
+  });
+
+  test("removing a participant's device ends the call before the disconnect timeout", async ({
+    server,
+    callerApp,
+    calleeApp,
+    bob,
+    chatId,
+    createDevice,
+  }) => {
+    const laptop = await createDevice(bob);
+    await connectCall(chatId, callerApp, calleeApp);
+    await laptop.client.rest.callEndpoint(removeDeviceEndpoint, { deviceId: bob.deviceId });
+    await server.clock.advanceBy(SECOND_MS);
+    await expect.poll(() => countBusyUsers(server, callerApp, calleeApp)).toBe(0);
   });
 
   test('the ring deadline survives a server restart', async ({ server, callerApp, calleeApp, chatId }) => {

@@ -1,4 +1,6 @@
 import { newActivityEvent } from '@protocol/activity';
+import { ERRORS } from '@protocol/errors';
+import { DEFAULT_RATE_LIMITS } from '@protocol/limits';
 import {
   acceptFollowerEndpoint,
   getProfileDetailsEndpoint,
@@ -103,4 +105,15 @@ test("a blocked person's request is not listed", async ({ alice, bob }) => {
   await setUserBlocked(bob.client, alice.userId, true);
   await followUser(alice, bob);
   expect(await listNames(bob, listFollowRequestsEndpoint)).toEqual([]);
+});
+
+test('unfollowing is rate-limited', async ({ server, alice, bob }) => {
+  await server.context.rateLimiter.consumePoints(
+    'relationship',
+    alice.userId,
+    DEFAULT_RATE_LIMITS.relationship.points,
+  );
+  await expect(
+    alice.client.rest.callEndpoint(unfollowUserEndpoint, { userId: bob.userId }),
+  ).rejects.toMatchObject(ERRORS.rateLimited);
 });

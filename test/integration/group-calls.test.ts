@@ -1,4 +1,4 @@
-import { CALL_LIMITS } from '@protocol/calls';
+import { CALL_LIMITS, getCallRoutingRequest } from '@protocol/calls';
 import { SECOND_MS } from '@protocol/limits';
 import { MAX_TIMESTAMP } from '@protocol/primitives';
 import { expect } from 'vitest';
@@ -149,4 +149,20 @@ test('deleting the group ends its call', async ({ server, callerApp, calleeApp, 
   await deleteGroup(alice.client, groupId);
   expect(await calleeApp.waitForEndReason()).toBe('ended');
   expect(await countBusyUsers(server, callerApp, calleeApp, carol)).toBe(0);
+});
+
+test("a contact's block is not revealed by the call's routing", async ({
+  callerApp,
+  alice,
+  bob,
+  chatId,
+  groupId,
+}) => {
+  await alice.sendText(chatId, 'hi');
+  await setUserBlocked(bob.client, alice.userId, true);
+  await callerApp.manager.startCall(groupId, 'audio');
+  const routing = await alice.client.socket.sendRequest(getCallRoutingRequest, {
+    callId: callerApp.state.callId,
+  });
+  expect(routing.contactIds).toEqual([bob.userId]);
 });

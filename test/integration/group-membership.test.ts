@@ -252,6 +252,22 @@ test('a block stops invitations, at creation too', async ({ alice, bob }) => {
   expect(await bob.client.rest.callEndpoint(listInvitationsEndpoint, {})).toEqual([]);
 });
 
+test("another member's invitation replaces one from a blocked inviter", async ({
+  alice,
+  bob,
+  createDevice,
+}) => {
+  const carol = await createDevice('Carol');
+  const groupId = await createTestGroup(alice, [bob], { type: 'private' });
+  await bob.client.rest.callEndpoint(inviteUserEndpoint, { groupId, userId: carol.userId });
+  await setUserBlocked(carol.client, bob.userId, true);
+  await alice.client.rest.callEndpoint(inviteUserEndpoint, { groupId, userId: carol.userId });
+
+  expect(await carol.client.rest.callEndpoint(listInvitationsEndpoint, {})).toMatchObject([
+    { inviter: { id: alice.userId } },
+  ]);
+});
+
 test('an admin cannot add someone who has not asked to join', async ({ alice, bob }) => {
   const groupId = await createTestGroup(alice, [], { type: 'exclusive' });
 

@@ -3,8 +3,10 @@ import { ENTRY_ERRORS } from '@protocol/entries';
 import { LIMITS } from '@protocol/limits';
 import { expect } from 'vitest';
 import { ACK_TIMEOUT_MS } from '@/lib/api/socket-connection';
-import { retryMessage } from '@/lib/messages/message-actions';
+import { cancelMessageUpload } from '@/lib/blobs/cancel-upload';
+import { changeMessage, retryMessage } from '@/lib/messages/message-actions';
 import { failEntryWrites } from '../support/server-faults';
+import { createTestGroup, waitForTexts } from '../support/test-groups';
 import { waitUntil } from '../support/wait-until';
 import { test } from './fixtures';
 
@@ -104,4 +106,20 @@ test('a message that no device could receive fails with that reason', async ({ a
   await bob.client.rest.callEndpoint(signOutEndpoint, {});
   const messageId = await alice.sendText(chatId, 'hi');
   expect((await alice.getMessage(messageId))?.failure).toEqual(ENTRY_ERRORS.recipientHasNoDevice);
+});
+
+test("the edit of a failed message is sent once the group's log confirms that message", async ({
+  alice,
+  bob,
+}) => {
+  const groupId = await createTestGroup(alice, [bob]);
+  await alice.sendText(groupId, 'hi');
+  alice.network.dropResponses();
+  const messageId = await alice.queueText(groupId, 'at eight');
+  await waitForTexts(bob, groupId, ['hi', 'at eight']);
+  await cancelMessageUpload(alice.client, messageId);
+  await changeMessage(alice.client, messageId, { kind: 'edit', text: 'at nine' });
+
+  await alice.goOnline();
+  await waitForTexts(bob, groupId, ['hi', 'at nine']);
 });

@@ -9,7 +9,7 @@ import {
 } from '@protocol/feed';
 import { describe, expect } from 'vitest';
 import { setUserBlocked } from '@/lib/conversations/conversation-actions';
-import { createTestGroup } from '../support/test-groups';
+import { createTestGroup, removeTestMember } from '../support/test-groups';
 import { addTestComment, publishTestPost } from '../support/test-posts';
 import { test as baseTest } from './fixtures';
 
@@ -39,6 +39,18 @@ describe('comments', () => {
     const activity = new Promise((resolve) => alice.client.socket.addListener(newActivityEvent, resolve));
     await addTestComment(bob, postId);
     expect(await activity).toMatchObject({ actorId: bob.userId, subject: { kind: 'comment', postId } });
+  });
+
+  test("a comment is not announced to an author who has left the post's group", async ({ alice, bob }) => {
+    const groupId = await createTestGroup(bob, [alice], { type: 'private' });
+    const postId = await publishTestPost(alice, { audience: { type: 'group', groupId } });
+    await removeTestMember(bob, groupId, alice);
+    const activities: unknown[] = [];
+    alice.client.socket.addListener(newActivityEvent, (activity) => activities.push(activity));
+
+    await addTestComment(bob, postId);
+    await alice.synchronize();
+    expect(activities).toEqual([]);
   });
 
   test('the limit is 1,000 characters', async ({ bob, postId }) => {

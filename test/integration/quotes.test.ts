@@ -8,6 +8,7 @@ import {
 } from '@/lib/messages/message-actions';
 import { resolveQuote } from '@/lib/messages/quotes';
 import { addTestMember, createTestGroup } from '../support/test-groups';
+import { backUpDevice, restoreDevice } from '../support/test-history';
 import { test } from './fixtures';
 
 test('a reply to a pending message carries only its id', async ({ alice, bob, chatId }) => {
@@ -70,5 +71,18 @@ test('a quote is "notOnDevice" on a member\'s device linked after the message', 
   const groupId = await createTestGroup(alice, [bob], { type: 'private' });
   const messageId = await alice.sendText(groupId, 'after the join');
   const laptop = await createDevice(bob);
+  expect(await resolveQuote(laptop.client, groupId, messageId)).toEqual({ status: 'notOnDevice' });
+});
+
+test('a quote is "notOnDevice" when its original is newer than the restored backup', async ({
+  alice,
+  bob,
+  createDevice,
+}) => {
+  const groupId = await createTestGroup(alice, [bob], { type: 'private' });
+  await backUpDevice(bob);
+  const messageId = await alice.sendText(groupId, 'after the backup');
+  const laptop = await createDevice(bob);
+  await restoreDevice(laptop);
   expect(await resolveQuote(laptop.client, groupId, messageId)).toEqual({ status: 'notOnDevice' });
 });

@@ -1,4 +1,6 @@
+import { deleteAccountEndpoint } from '@protocol/accounts';
 import { ERRORS } from '@protocol/errors';
+import { listInvitationsEndpoint } from '@protocol/group-invitations';
 import { discoverGroupsEndpoint } from '@protocol/groups';
 import { MINUTE_MS } from '@protocol/limits';
 import { fileReportEndpoint, type ReportSubject } from '@protocol/reports';
@@ -96,6 +98,21 @@ test('a suspended account is disconnected and refused until the suspension is li
 
   await runCommand(server, 'unsuspend', bob.identity.handle);
   expect(await bob.client.rest.callEndpoint(getAccountEndpoint, {})).toMatchObject({ id: bob.userId });
+});
+
+test("a suspended account's invitations are hidden", async ({ server, alice, bob }) => {
+  await createTestGroup(bob, [], { inviteeIds: [alice.userId] });
+  await runCommand(server, 'suspend', bob.identity.handle);
+
+  expect(await alice.client.rest.callEndpoint(listInvitationsEndpoint, {})).toEqual([]);
+});
+
+test('a report does not keep the name of a deleted account', async ({ server, alice, createDevice }) => {
+  const reportedDevice = await createDevice('Wilhelmina');
+  await fileReport(alice, { kind: 'person', id: reportedDevice.userId });
+  await reportedDevice.client.rest.callEndpoint(deleteAccountEndpoint, {});
+
+  expect(await server.dumpDatabase()).not.toMatch(/wilhelmina/i);
 });
 
 test('an unlisted group stays out of Discover, even when edited, until it is relisted', async ({

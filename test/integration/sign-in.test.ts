@@ -1,5 +1,6 @@
 import { createNonceEndpoint, signInEndpoint, signOutEndpoint } from '@protocol/auth';
-import { HOUR_MS } from '@protocol/limits';
+import { ERRORS } from '@protocol/errors';
+import { DAY_MS, HOUR_MS } from '@protocol/limits';
 import { getAccountEndpoint } from '@protocol/users';
 import { exportPKCS8, generateKeyPair, importPKCS8, jwtVerify, UnsecuredJWT } from 'jose';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -145,4 +146,13 @@ test('signing out revokes the token', async () => {
   const session = new RestClient(server.url, (await signIn('google')).token);
   await session.callEndpoint(signOutEndpoint, {});
   await expect(session.callEndpoint(getAccountEndpoint, {})).rejects.toMatchObject({ status: 401 });
+});
+
+test('a session that links no device expires after a week', async () => {
+  const { token } = await signIn('google');
+  await server.clock.advanceBy(7 * DAY_MS);
+  server.clock.setOffset(0);
+  await expect(new RestClient(server.url, token).callEndpoint(getAccountEndpoint, {})).rejects.toMatchObject(
+    ERRORS.unauthorized,
+  );
 });

@@ -4,6 +4,7 @@ import type { EntryPayload } from '@protocol/message-content';
 import type { ClientCore } from '../client/client-core';
 import { getUnreadBoundarySeq } from '../conversations/conversation-status';
 import { conversations } from '../conversations/stored-conversations';
+import { enqueuePendingChanges } from '../outbox/outbox-items';
 import { defineCollection, getRecordKey } from '../storage/collection';
 import type { StoreTransaction } from '../storage/store-transaction';
 import { getSortKeyOfSeq, type Message, type MessageBody } from '../storage/stored-message';
@@ -16,6 +17,9 @@ export const hiddenMessages = defineCollection<true>('hiddenMessages');
 
 /** By `getWaitingChangesId`: changes whose target has not arrived. */
 export const waitingChanges = defineCollection<MessageChange[]>('waitingChanges');
+
+/** By group id: the user's latest join notice that this device read from the log, and not from an archive. */
+export const receivedJoinSeqs = defineCollection<number>('receivedJoinSeqs');
 
 export function getWaitingChangesId(conversationId: string, targetId: string): string {
   return `${conversationId}/${targetId}`;
@@ -96,6 +100,8 @@ export async function applyMessageEntry(
     body,
     pendingChanges: existing?.pendingChanges,
   });
+  // The server can confirm a message that was given up, whose changes had left the outbox with it.
+  if (existing?.sendState === 'failed') await enqueuePendingChanges(transaction, message);
   if (
     senderId !== core.userId &&
     message.body.type === 'content' &&
@@ -179,12 +185,10 @@ export async function applyNoticeEntry(
     body: { type: 'notice', notice },
   });
 
-  if (
-    conversation.kind === 'group' &&
-    notice.type === 'group' &&
-    notice.action === 'messagesRemoved' &&
-    notice.subjectId
-  ) {
+  if (conversation.kind !== 'group' || notice.type !== 'group') return;
+  if (notice.action === 'joined' && seq === conversation.joinedSeq + 1)
+    transaction.putRecord(receivedJoinSeqs, conversationId, seq);
+  if (notice.action === 'messagesRemoved' && notice.subjectId) {
     for (const message of await transaction.listMessagesOfSender(conversationId, notice.subjectId)) {
       if (message.body.type !== 'notice' && message.seq !== null && message.seq < seq)
         transaction.putMessage(toTombstone(message));

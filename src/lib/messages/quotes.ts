@@ -1,8 +1,8 @@
 import type { ClientCore } from '../client/client-core';
 import { conversations } from '../conversations/stored-conversations';
-import { getSortKeyOfSeq, type Message } from '../storage/stored-message';
-import { hiddenMessages } from './apply-entry';
-import { loadConversationMessage, queryMessages } from './message-queries';
+import type { Message } from '../storage/stored-message';
+import { hiddenMessages, receivedJoinSeqs } from './apply-entry';
+import { loadConversationMessage } from './message-queries';
 
 export type QuoteResolution =
   { status: 'available'; message: Message } | { status: 'deleted' | 'beforeJoin' | 'notOnDevice' };
@@ -11,15 +11,11 @@ export function toQuoteResolution(message: Message): QuoteResolution {
   return message.body.type === 'deleted' ? { status: 'deleted' } : { status: 'available', message };
 }
 
-/** True when the device holds the user's own join notice, and therefore everything sent after it. */
-async function hasHistorySinceJoin(core: ClientCore, conversationId: string): Promise<boolean> {
-  const conversation = await core.store.getRecord(conversations, conversationId);
-  if (conversation?.kind !== 'group' || conversation.joinedSeq === 0) return false;
-  const joinNotices = await queryMessages(core, 'conversation_id = ? and sort_key = ?', [
-    conversationId,
-    getSortKeyOfSeq(conversation.joinedSeq + 1),
-  ]);
-  return joinNotices.length > 0;
+/** True when the device has read the log since the user joined, and none of that was deleted with the chat. */
+async function hasHistorySinceJoin({ store }: ClientCore, conversationId: string): Promise<boolean> {
+  const conversation = await store.getRecord(conversations, conversationId);
+  const joinSeq = await store.getRecord(receivedJoinSeqs, conversationId);
+  return conversation !== undefined && joinSeq !== undefined && joinSeq > conversation.clearedSeq;
 }
 
 /** A reply carries only `messageId`, so its quote comes from this device's own copy of the conversation. */

@@ -57,6 +57,14 @@ export async function enqueueChange(
   );
 }
 
+export async function enqueuePendingChanges(
+  transaction: StoreTransaction,
+  message: Pick<Message, 'id' | 'conversationId' | 'pendingChanges'>,
+): Promise<void> {
+  for (const change of message.pendingChanges ?? [])
+    await enqueueChange(transaction, message, change.id, change.payload);
+}
+
 /** Stores the message as pending, and queues it followed by its pending changes. */
 export async function enqueueMessage(
   transaction: StoreTransaction,
@@ -80,8 +88,7 @@ export async function enqueueMessage(
     failure: undefined,
     body: { type: 'content', content },
   });
-  for (const change of message.pendingChanges ?? [])
-    await enqueueChange(transaction, message, change.id, change.payload);
+  await enqueuePendingChanges(transaction, message);
 }
 
 export function dequeueMessage(transaction: StoreTransaction, message: Message): void {
