@@ -148,10 +148,10 @@ test('signing out revokes the token', async () => {
   await expect(session.callEndpoint(getAccountEndpoint, {})).rejects.toMatchObject({ status: 401 });
 });
 
-test('a session that links no device expires after a week', async () => {
+test('a session that links no device expires after a week', async ({ onTestFinished }) => {
+  onTestFinished(() => server.clock.setOffset(0));
   const { token } = await signIn('google');
   await server.clock.advanceBy(7 * DAY_MS);
-  server.clock.setOffset(0);
   await expect(new RestClient(server.url, token).callEndpoint(getAccountEndpoint, {})).rejects.toMatchObject(
     ERRORS.unauthorized,
   );
