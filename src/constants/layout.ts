@@ -7,6 +7,7 @@ export const SIZES = {
   header: 64,
   chatRow: 70,
   avatar: 50,
+  largeAvatar: 80,
   sidebar: 250,
   chatListPane: 360,
   contentMaxWidth: 640,
@@ -17,6 +18,9 @@ export const SIZES = {
   composerMinHeight: 48,
   composerMaxHeight: 120,
 } as const;
+
+/** A plain object, for library components, which drop Unistyles styles in a browser. */
+export const FILL_STYLE = { flex: 1 } as const;
 
 export const LEAF_CORNERS = {
   borderTopLeftRadius: 20,

@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import Video from 'lucide-react-native/icons/video';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -15,6 +14,7 @@ import { Icon, type IconGlyph } from '../primitives/Icon';
 import { Spinner } from '../primitives/Spinner';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { RemoveTileButton } from './RemoveTileButton';
 import { reviewTrayItem } from './review-tray-item';
 
 const TILE_EDGE = 96;
@@ -87,16 +87,7 @@ export function TrayTile({ item }: { item: TrayItem }): ReactNode {
   return (
     <View style={styles.tile}>
       <TileContent item={item} />
-      <Touchable
-        aria-label={`Remove ${item.file.name}`}
-        feedback="fade"
-        onPress={() => removeTrayItem(item.id)}
-        style={styles.removeButton}
-      >
-        <View style={styles.removeCircle}>
-          <Icon glyph={X} size={14} color="white" />
-        </View>
-      </Touchable>
+      <RemoveTileButton label={`Remove ${item.file.name}`} onPress={() => removeTrayItem(item.id)} />
       {percentage !== null && (
         <View
           role="progressbar"
@@ -133,15 +124,5 @@ const styles = StyleSheet.create((theme) => ({
     pointerEvents: 'none',
     backgroundColor: theme.colors.mediaOverlay,
   },
-  removeButton: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    width: SIZES.touchTarget,
-    height: SIZES.touchTarget,
-    alignItems: 'flex-end',
-    padding: 4,
-  },
-  removeCircle: { padding: 5, borderRadius: 12, backgroundColor: theme.colors.mediaOverlay },
   progress: { position: 'absolute', left: 0, bottom: 0, height: 4, backgroundColor: theme.colors.accent },
 }));

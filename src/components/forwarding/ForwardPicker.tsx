@@ -1,17 +1,14 @@
 import { LIMITS } from '@protocol/limits';
 import type { MessageContent } from '@protocol/message-content';
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { SIZES } from '@/constants/layout';
 import type { ForwardSource } from '@/lib/forwarding/forward-messages';
 import { formatTargetNames, getTargetKey, type ForwardTarget } from '@/lib/forwarding/forward-targets';
 import type { ClosePopup } from '@/state/popups';
 import { describeError } from '@/state/toast';
-import { MessageInput } from '../messages/MessageInput';
+import { CommentBar } from '../messages/CommentBar';
 import { Panel } from '../popups/Panel';
-import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { ForwardSummary } from './ForwardSummary';
 import { ForwardTargetList } from './ForwardTargetList';
@@ -65,47 +62,27 @@ export function ForwardPicker({ sources, contents, close }: ForwardPickerProps):
       onDismiss={() => close(null)}
     >
       <ForwardTargetList selectedKeys={targets.map(getTargetKey)} onToggle={toggleTarget} />
-      <View style={styles.footer}>
-        {errorText !== null && (
-          <Text role="alert" variant="small" color="danger">
-            {errorText}
-          </Text>
-        )}
-        {/* A search can hide ticked rows, so the recipients are named here. */}
-        {targets.length > 0 && (
-          <Text variant="small" color="secondaryText" numberOfLines={2}>
-            {`To ${formatTargetNames(targets)}`}
-          </Text>
-        )}
-        <ForwardSummary contents={contents} />
-        <View style={styles.commentRow}>
-          <MessageInput
-            label="Add a comment"
-            value={comment}
-            onChangeText={setComment}
-            onSubmit={submitPicker}
-          />
-          <IconButton
-            label="Send"
-            icon={SendHorizontal}
-            isFilled
-            disabled={!canSubmit}
-            onPress={submitPicker}
-          />
-        </View>
-      </View>
+      <CommentBar
+        label="Add a comment"
+        value={comment}
+        error={errorText}
+        header={
+          <>
+            {/* A search can hide ticked rows, so the recipients are named here. */}
+            {targets.length > 0 && (
+              <Text variant="small" color="secondaryText" numberOfLines={2}>
+                {`To ${formatTargetNames(targets)}`}
+              </Text>
+            )}
+            <ForwardSummary contents={contents} />
+          </>
+        }
+        canSubmit={canSubmit}
+        onChangeText={setComment}
+        onSubmit={submitPicker}
+      />
     </Panel>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  counter: { marginRight: 12 },
-  footer: {
-    gap: 8,
-    paddingHorizontal: SIZES.conversationGutter,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderColor: theme.colors.hairline,
-  },
-  commentRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, marginTop: 4 },
-}));
+const styles = StyleSheet.create({ counter: { marginRight: 12 } });

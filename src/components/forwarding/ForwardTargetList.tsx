@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useValue } from '@legendapp/state/react';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
@@ -11,10 +10,10 @@ import { useUserSearch } from '@/state/queries/user-search';
 import { SearchField } from '../forms/SearchField';
 import { ErrorView } from '../layout/QueryView';
 import { LoadingView, StatusView } from '../layout/StatusView';
+import { VirtualList } from '../layout/VirtualList';
 import { Text } from '../primitives/Text';
 import { ForwardTargetRow } from './ForwardTargetRow';
 
-const LIST_STYLE = { flex: 1 };
 const ESTIMATED_ROW_HEIGHT = 60;
 
 interface ForwardTargetListProps {
@@ -53,7 +52,7 @@ export function ForwardTargetList({ selectedKeys, onToggle }: ForwardTargetListP
           Recent
         </Text>
       )}
-      <LegendList
+      <VirtualList
         data={targets}
         extraData={selectedKeys}
         keyExtractor={getTargetKey}
@@ -66,9 +65,6 @@ export function ForwardTargetList({ selectedKeys, onToggle }: ForwardTargetListP
         )}
         ListEmptyComponent={<NoTargetsView search={search} />}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        recycleItems={false}
-        keyboardShouldPersistTaps="handled"
-        style={LIST_STYLE}
       />
     </>
   );

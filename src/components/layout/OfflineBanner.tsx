@@ -1,7 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 import { ERRORS } from '@protocol/errors';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
@@ -10,34 +10,27 @@ import { getClient } from '@/state/session/session-state';
 import { Button } from '../primitives/Button';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { DelayedAppearance } from './DelayedAppearance';
 
 // Connecting at start, or after a brief drop, should not flash the banner.
 const APPEARANCE_DELAY_MS = 2000;
 
-function DelayedBanner(): ReactNode {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!isVisible) return null;
-
-  return (
-    <View role="status" style={styles.banner}>
-      <Icon glyph={WifiOff} size={18} color="secondaryText" />
-      <View style={styles.texts}>
-        <Text variant="smallStrong">{ERRORS.offline.message}</Text>
-        <Text variant="caption" color="secondaryText">
-          Messages will send when you reconnect.
-        </Text>
-      </View>
-      <Button label="Reconnect" variant="text" onPress={() => getClient().socket.probeConnection()} />
-    </View>
-  );
-}
-
 export function OfflineBanner(): ReactNode {
-  return useValue(isOnline$) ? null : <DelayedBanner />;
+  if (useValue(isOnline$)) return null;
+  return (
+    <DelayedAppearance delayMs={APPEARANCE_DELAY_MS}>
+      <View role="status" style={styles.banner}>
+        <Icon glyph={WifiOff} size={18} color="secondaryText" />
+        <View style={styles.texts}>
+          <Text variant="smallStrong">{ERRORS.offline.message}</Text>
+          <Text variant="caption" color="secondaryText">
+            Messages will send when you reconnect.
+          </Text>
+        </View>
+        <Button label="Reconnect" variant="text" onPress={() => getClient().socket.probeConnection()} />
+      </View>
+    </DelayedAppearance>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

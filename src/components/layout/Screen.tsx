@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
 import { Header, type HeaderProps } from './Header';
+import { PageMarginContext } from './page-margin';
 import { usePageTitle } from './use-page-title';
 
 export interface ScreenProps extends HeaderProps {
@@ -24,11 +25,20 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactNode {
   usePageTitle(headerProps.title);
+  const [pageMargin, setPageMargin] = useState(0);
+
+  function updatePageMargin({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setPageMargin(isFullWidth ? 0 : Math.max(0, Math.floor((layout.width - SIZES.contentMaxWidth) / 2)));
+  }
+
   return (
-    <View style={[styles.page, (hasBottomInset ?? headerProps.backHref !== undefined) && styles.bottomInset]}>
+    <View
+      onLayout={updatePageMargin}
+      style={[styles.page, (hasBottomInset ?? headerProps.backHref !== undefined) && styles.bottomInset]}
+    >
       <View style={[styles.column, !isFullWidth && styles.limitedWidth]}>
         {header === undefined ? <Header {...headerProps} /> : header}
-        {children}
+        <PageMarginContext value={pageMargin}>{children}</PageMarginContext>
       </View>
     </View>
   );

@@ -6,8 +6,18 @@ export function navigateBack(fallbackHref: Href): void {
   else router.replace(fallbackHref);
 }
 
+export function dismissToTabs(): void {
+  if (router.canDismiss()) router.dismissAll();
+}
+
+/** The tabs lie beneath the stack, so navigating to one from above would push a second set of them. */
+export function navigateToTab(href: Href): void {
+  dismissToTabs();
+  router.navigate(href);
+}
+
 /** Opens a chat directly above the tabs, so that Back leaves it for a list rather than for another chat. */
 export function navigateToChat(conversationId: string, params?: { messageId: string }): void {
-  if (router.canDismiss()) router.dismissAll();
+  dismissToTabs();
   router.push({ pathname: '/chat/[id]', params: { id: conversationId, ...params } });
 }

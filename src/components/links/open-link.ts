@@ -7,7 +7,7 @@ import { listAppUrls } from '@/state/links/app-urls';
 import { showErrorToast } from '@/state/toast';
 
 /** Opens an http or https URL: one of the app's own screens in the app, and any other in a browser. */
-export function openLink(url: string): void {
+function openLink(url: string): void {
   const webUrl = parseWebUrl(url);
   const route = getAppRoute(url, listAppUrls());
   if (route) router.push(route as Href);

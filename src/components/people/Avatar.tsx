@@ -1,8 +1,11 @@
 import type { BlobPointer } from '@protocol/blob-pointer';
 import type { Conversation } from '@protocol/conversations';
+import type { GroupSummary } from '@protocol/groups';
 import { MEDIA_LIMITS } from '@protocol/media';
 import type { Profile } from '@protocol/users';
 import { Image } from 'expo-image';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -10,6 +13,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { SIZES } from '@/constants/layout';
 import { AVATAR_COLORS } from '@/constants/theme';
 import { useBlobUri } from '@/state/blobs/use-blob-uri';
+import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 
 // Image decoders go by content, so the declared type need not be exact.
@@ -30,12 +34,23 @@ function getAvatarColor(id: string): string | undefined {
   return AVATAR_COLORS[parseInt(id.slice(0, 8), 16) % AVATAR_COLORS.length];
 }
 
+/** Shows an icon while a form's name field is still blank. */
+function Initial({ name, shape, size }: Required<Pick<AvatarProps, 'name' | 'shape' | 'size'>>): ReactNode {
+  const [initial] = splitGraphemes(name.trim().toUpperCase());
+  if (!initial)
+    return <Icon glyph={shape === 'leaf' ? UsersRound : UserRound} size={size * 0.45} color="white" />;
+  return (
+    <Text variant="bodyStrong" color="white" allowFontScaling={false} style={styles.initial(size)}>
+      {initial}
+    </Text>
+  );
+}
+
 export function Avatar({ id, name, image, shape, size = SIZES.avatar }: AvatarProps): ReactNode {
   const { data: uri } = useBlobUri(
     image && image.size <= MEDIA_LIMITS.avatarBytes ? image : null,
     AVATAR_FILE,
   );
-  const [initial = ''] = splitGraphemes(name.trim().toUpperCase());
   return (
     <View
       aria-hidden
@@ -47,9 +62,7 @@ export function Avatar({ id, name, image, shape, size = SIZES.avatar }: AvatarPr
       {uri ? (
         <Image source={{ uri }} cachePolicy="memory" accessibilityLabel="" style={IMAGE_STYLE} />
       ) : (
-        <Text variant="bodyStrong" color="white" allowFontScaling={false} style={styles.initial(size)}>
-          {initial}
-        </Text>
+        <Initial name={name} shape={shape} size={size} />
       )}
     </View>
   );
@@ -61,6 +74,16 @@ export function ProfileAvatar({ profile, size }: { profile: Profile; size?: numb
   );
 }
 
+export function GroupAvatar({
+  group,
+  size,
+}: {
+  group: Pick<GroupSummary, 'id' | 'name' | 'avatar'>;
+  size?: number;
+}): ReactNode {
+  return <Avatar id={group.id} name={group.name} image={group.avatar} shape="leaf" size={size} />;
+}
+
 export function ConversationAvatar({
   conversation,
   size,
@@ -69,15 +92,7 @@ export function ConversationAvatar({
   size?: number;
 }): ReactNode {
   if (conversation.kind === 'direct') return <ProfileAvatar profile={conversation.peer} size={size} />;
-  return (
-    <Avatar
-      id={conversation.id}
-      name={conversation.group.name}
-      image={conversation.group.avatar}
-      shape="leaf"
-      size={size}
-    />
-  );
+  return <GroupAvatar group={{ ...conversation.group, id: conversation.id }} size={size} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { SIZES } from '@/constants/layout';
+import { FILL_STYLE, SIZES } from '@/constants/layout';
 import { KeyboardAvoidingView } from '../layout/keyboard-views';
 import { Button, type ButtonProps } from '../primitives/Button';
 import { Text } from '../primitives/Text';
 import { Backdrop } from './Backdrop';
-
-const FILL_STYLE = { flex: 1 };
 
 interface DialogProps {
   title: string;

@@ -2,15 +2,13 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
-import { SIZES } from '@/constants/layout';
+import { FILL_STYLE, SIZES } from '@/constants/layout';
 import { HeaderBar } from '../layout/Header';
 import { KeyboardAvoidingView } from '../layout/keyboard-views';
 import { useLayoutMode } from '../layout/use-layout-mode';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { Backdrop } from './Backdrop';
-
-const FILL_STYLE = { flex: 1 };
 
 interface PanelProps {
   title: string;

@@ -48,7 +48,7 @@ export function Button({
       ) : (
         icon && <Icon glyph={icon} size={18} color={color} />
       )}
-      <Text variant={isFilled ? 'bodyStrong' : 'smallStrong'} color={color} isCentered style={styles.label}>
+      <Text variant="button" color={color} isCentered style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -24,6 +24,7 @@ export const TYPE_STYLES = {
   tabLabelStrong: createTypeStyle(FONTS.headingStrong, 12, 16),
   body: createTypeStyle(FONTS.body, 16, 22),
   bodyStrong: createTypeStyle(FONTS.bodyStrong, 16, 22),
+  button: createTypeStyle(FONTS.bodyStrong, 15, 20),
   small: createTypeStyle(FONTS.body, 14, 20),
   smallStrong: createTypeStyle(FONTS.bodyStrong, 14, 20),
   caption: createTypeStyle(FONTS.body, 12, 16),

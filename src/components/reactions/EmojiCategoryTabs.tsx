@@ -7,7 +7,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import Smile from 'lucide-react-native/icons/smile';
 import Volleyball from 'lucide-react-native/icons/volleyball';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SMILEYS_GROUP } from '@/lib/reactions/emoji-catalog';
 import { IconButton } from '../primitives/IconButton';
@@ -24,6 +24,8 @@ const CATEGORIES = [
   { group: 9, label: 'Flags', icon: Flag },
 ];
 
+const CENTERED_CONTENT_STYLE = { flexGrow: 1, justifyContent: 'center' } as const;
+
 export function EmojiCategoryTabs({
   selectedGroup,
   onSelect,
@@ -32,30 +34,35 @@ export function EmojiCategoryTabs({
   onSelect(group: number): void;
 }): ReactNode {
   return (
-    <View role="tablist" aria-label="Emoji categories" style={styles.tabs}>
-      {CATEGORIES.map(({ group, label, icon }) => (
-        <IconButton
-          key={group}
-          role="tab"
-          aria-selected={group === selectedGroup}
-          label={label}
-          icon={icon}
-          color={group === selectedGroup ? 'accentText' : 'secondaryText'}
-          onPress={() => onSelect(group)}
-          style={[styles.tab, group === selectedGroup && styles.selectedTab]}
-        />
-      ))}
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CENTERED_CONTENT_STYLE}
+      >
+        <View role="tablist" aria-label="Emoji categories" style={styles.tabs}>
+          {CATEGORIES.map(({ group, label, icon }) => (
+            <IconButton
+              key={group}
+              role="tab"
+              aria-selected={group === selectedGroup}
+              label={label}
+              icon={icon}
+              color={group === selectedGroup ? 'accentText' : 'secondaryText'}
+              onPress={() => onSelect(group)}
+              style={[styles.tab, group === selectedGroup && styles.selectedTab]}
+            />
+          ))}
+        </View>
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  tabs: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    borderBottomWidth: 1,
-    borderColor: theme.colors.hairline,
-  },
-  tab: { flexShrink: 1, borderRadius: 0, borderBottomWidth: 2, borderColor: 'transparent' },
+  bar: { borderBottomWidth: 1, borderColor: theme.colors.hairline },
+  tabs: { flexDirection: 'row' },
+  tab: { borderRadius: 0, borderBottomWidth: 2, borderColor: 'transparent' },
   selectedTab: { borderColor: theme.colors.accentText },
 }));

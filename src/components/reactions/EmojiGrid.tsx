@@ -1,13 +1,12 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { splitIntoChunks } from '@protocol/collections';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
 import { getEmojiVariant, type CatalogEmoji } from '@/lib/reactions/emoji-catalog';
+import { VirtualList } from '../layout/VirtualList';
 import { EmojiButton } from './EmojiButton';
 
-const LIST_STYLE = { flex: 1 };
 const CONTENT_STYLE = { paddingTop: 8, paddingBottom: 8 };
 const MIN_COLUMN_COUNT = 7;
 
@@ -22,7 +21,7 @@ export function EmojiGrid({ entries, skinTone, onSelect }: EmojiGridProps): Reac
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / SIZES.touchTarget));
   const cells = entries.map((entry) => ({ label: entry.label, emoji: getEmojiVariant(entry, skinTone) }));
   return (
-    <LegendList
+    <VirtualList
       data={splitIntoChunks(cells, columnCount)}
       keyExtractor={(row) => row.map(({ emoji }) => emoji).join()}
       extraData={columnCount}
@@ -34,10 +33,7 @@ export function EmojiGrid({ entries, skinTone, onSelect }: EmojiGridProps): Reac
         </View>
       )}
       estimatedItemSize={SIZES.touchTarget}
-      recycleItems={false}
-      keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={LIST_STYLE}
       contentContainerStyle={CONTENT_STYLE}
     />
   );

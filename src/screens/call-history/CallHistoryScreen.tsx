@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { router, useIsFocused } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
@@ -6,11 +5,10 @@ import { OfflineBanner } from '@/components/layout/OfflineBanner';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { StatusView } from '@/components/layout/StatusView';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { SIZES } from '@/constants/layout';
 import { useCallHistory, useMarkMissedCallsSeen } from '@/state/calls/call-history';
 import { CallHistoryRow } from './CallHistoryRow';
-
-const LIST_STYLE = { flex: 1 };
 
 function EmptyHistory(): ReactNode {
   return (
@@ -34,16 +32,14 @@ export function CallHistoryScreen(): ReactNode {
           records.length === 0 ? (
             <EmptyHistory />
           ) : (
-            <LegendList
+            <VirtualList
               data={records}
               keyExtractor={({ callId }) => callId}
               renderItem={({ item }) => <CallHistoryRow record={item} />}
               estimatedItemSize={SIZES.chatRow}
-              recycleItems={false}
               onEndReached={() =>
                 historyQuery.hasNextPage && historyQuery.fetchNextPage({ cancelRefetch: false })
               }
-              style={LIST_STYLE}
             />
           )
         }

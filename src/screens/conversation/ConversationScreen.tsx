@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from '@/components/layout/keyboard-views';
 import { OfflineBanner } from '@/components/layout/OfflineBanner';
 import { Screen } from '@/components/layout/Screen';
+import { FILL_STYLE } from '@/constants/layout';
 import { getConversationTitle } from '@/lib/conversations/conversation-status';
 import { useConversation } from '@/state/chats';
 import {
@@ -22,8 +23,6 @@ import { SelectionHeader } from './header/SelectionHeader';
 import { TimelineView } from './list/TimelineView';
 import { DeletePromptProvider } from './menu/delete-prompt';
 import { useCancelKey } from './use-cancel-key';
-
-const FILL_STYLE = { flex: 1 };
 
 function ActiveHeader({ conversation }: { conversation: Conversation }): ReactNode {
   const { selectedIds$, searchQuery$ } = useConversationState();

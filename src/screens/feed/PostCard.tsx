@@ -1,17 +1,15 @@
 import type { Post } from '@protocol/feed';
 import type { Attachment } from '@protocol/message-content';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLayoutMode } from '@/components/layout/use-layout-mode';
 import { MediaGrid } from '@/components/media/MediaGrid';
-import { getPressAnchor } from '@/components/popups/menu-trigger';
-import { IconButton } from '@/components/primitives/IconButton';
+import { MenuButton } from '@/components/popups/MenuButton';
 import { openMediaViewer } from '@/components/viewer/open-media-viewer';
 import { SIZES } from '@/constants/layout';
 import { AuthorLine } from './AuthorLine';
-import { showPostMenu } from './post-flows';
+import { listPostActions } from './post-flows';
 import { PostResponses } from './PostResponses';
 import { PostText } from './PostText';
 
@@ -33,12 +31,7 @@ export function PostCard({ post, onCommentsPress }: { post: Post; onCommentsPres
   return (
     <View role="article" aria-label={`Post by ${post.author.displayName}`} style={styles.card}>
       <AuthorLine publication={post}>
-        <IconButton
-          label="Post options"
-          icon={Ellipsis}
-          color="secondaryText"
-          onPress={(event) => showPostMenu('post', post, getPressAnchor(event))}
-        />
+        <MenuButton label="Post options" actions={listPostActions('post', post)} />
       </AuthorLine>
       <View style={styles.content}>
         {post.text !== '' && <PostText text={post.text} />}

@@ -1,16 +1,15 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { listStoryAuthorsEndpoint, type Post } from '@protocol/feed';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { NextPageButton } from '@/components/layout/NextPageButton';
 import { QueryView } from '@/components/layout/QueryView';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { invalidateEndpoints } from '@/state/queries/endpoint-queries';
 import { loadNextPage, type PagedQuery } from '@/state/queries/paged-queries';
 import { navigateToPost } from './feed-navigation';
 import { PostCard } from './PostCard';
 
-const LIST_STYLE = { flex: 1 };
 const ESTIMATED_POST_HEIGHT = 220;
 
 interface PostListProps {
@@ -30,12 +29,11 @@ export function PostList({ query, header, emptyState }: PostListProps): ReactNod
   }
 
   return (
-    <LegendList
+    <VirtualList
       data={query.data ?? []}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <PostCard post={item} onCommentsPress={() => navigateToPost(item.id)} />}
       estimatedItemSize={ESTIMATED_POST_HEIGHT}
-      recycleItems={false}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <View style={styles.status}>
@@ -50,9 +48,6 @@ export function PostList({ query, header, emptyState }: PostListProps): ReactNod
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > ESTIMATED_POST_HEIGHT)}
       refreshing={isRefreshing}
       onRefresh={refreshPosts}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      style={LIST_STYLE}
     />
   );
 }

@@ -9,8 +9,7 @@ import {
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import { confirmAction } from '@/components/popups/confirm-action';
-import type { Anchor } from '@/components/popups/menu-trigger';
-import { showMenu, type MenuAction } from '@/components/popups/show-menu';
+import type { MenuAction } from '@/components/popups/show-menu';
 import { showReportDialog } from '@/components/reports/show-report-dialog';
 import { applyOwnReaction } from '@/lib/feed/post-reactions';
 import { updateCachedPost } from '@/state/feed/post-cache';
@@ -42,12 +41,11 @@ async function confirmAndDelete(kind: ContentKind, deleteContent: () => Promise<
   if (isConfirmed) await runWriteOrToast(deleteContent);
 }
 
-function showContentMenu(
+function listContentActions(
   kind: ContentKind,
   content: Publication | PostComment,
-  anchor: Anchor,
   deleteContent: () => Promise<unknown>,
-): Promise<void> {
+): MenuAction[] {
   const actions: MenuAction[] = [];
   if (content.author.id !== getClient().userId) {
     const target = { kind: kind === 'comment' ? 'comment' : 'post', id: content.id } as const;
@@ -61,19 +59,19 @@ function showContentMenu(
       onSelect: () => confirmAndDelete(kind, deleteContent),
     });
   }
-  return showMenu({ label: `Options for this ${kind}`, anchor, actions });
+  return actions;
 }
 
-export function showPostMenu(kind: PostKind, post: Publication, anchor: Anchor): Promise<void> {
-  return showContentMenu(kind, post, anchor, async () => {
+export function listPostActions(kind: PostKind, post: Publication): MenuAction[] {
+  return listContentActions(kind, post, async () => {
     await getClient().rest.callEndpoint(deletePostEndpoint, { postId: post.id });
     updateCachedPost(post.id, () => null);
     releaseMedia(post.media);
   });
 }
 
-export function showCommentMenu(comment: PostComment, anchor: Anchor): Promise<void> {
-  return showContentMenu('comment', comment, anchor, () =>
+export function listCommentActions(comment: PostComment): MenuAction[] {
+  return listContentActions('comment', comment, () =>
     getClient().rest.callEndpoint(deleteCommentEndpoint, { commentId: comment.id }),
   );
 }

@@ -2,14 +2,11 @@ import type { GroupConversation } from '@protocol/conversations';
 import { matchesError } from '@protocol/errors';
 import { getGroupEndpoint, GROUP_ERRORS } from '@protocol/groups';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
-import { Text } from '@/components/primitives/Text';
-import { SIZES } from '@/constants/layout';
+import { ReadOnlyNotice } from '@/components/messages/ReadOnlyNotice';
+import { AsyncButton } from '@/components/primitives/AsyncButton';
 import { joinGroup } from '@/lib/groups/group-actions';
 import { useEndpointQuery } from '@/state/queries/endpoint-queries';
 import { runWriteOrToast } from '@/state/queries/writes';
-import { AsyncButton } from '../groups/AsyncButton';
 
 const STATUS_TEXTS = {
   deleted: 'This group was deleted.',
@@ -28,31 +25,14 @@ function useFormerMemberStatus({ id, group }: GroupConversation): keyof typeof S
 export function LeftGroupBar({ conversation }: { conversation: GroupConversation }): ReactNode {
   const status = useFormerMemberStatus(conversation);
   return (
-    <View style={styles.bar}>
-      <Text variant="small" color="secondaryText" style={styles.text}>
-        {STATUS_TEXTS[status]}
-      </Text>
+    <ReadOnlyNotice text={STATUS_TEXTS[status]}>
       {status === 'left' && conversation.group.type === 'public' && (
         <AsyncButton
           label="Rejoin"
+          variant="leaf"
           onPress={() => runWriteOrToast((client) => joinGroup(client, conversation.id))}
         />
       )}
-    </View>
+    </ReadOnlyNotice>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 16,
-    minHeight: SIZES.header,
-    paddingHorizontal: SIZES.gutter,
-    paddingVertical: 8,
-    borderTopWidth: 1,
-    borderColor: theme.colors.hairline,
-  },
-  text: { flexShrink: 1 },
-}));

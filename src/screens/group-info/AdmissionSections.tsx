@@ -8,35 +8,10 @@ import type { Profile } from '@protocol/users';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { SectionHeading } from '@/components/layout/SectionHeading';
-import { navigateToProfile } from '@/components/people/profile-navigation';
-import { ProfileRow } from '@/components/people/ProfileRow';
+import { ProfileSection } from '@/components/people/ProfileSection';
+import { AsyncButton } from '@/components/primitives/AsyncButton';
 import { IconButton } from '@/components/primitives/IconButton';
-import { AsyncButton } from '../groups/AsyncButton';
-import { submitGroupChange } from '../groups/group-flows';
-
-interface ProfileSectionProps {
-  title: string;
-  profiles: Profile[];
-  renderActions(profile: Profile): ReactNode;
-}
-
-function ProfileSection({ title, profiles, renderActions }: ProfileSectionProps): ReactNode {
-  if (profiles.length === 0) return null;
-  return (
-    <>
-      <SectionHeading>{title}</SectionHeading>
-      {profiles.map((profile) => (
-        <ProfileRow
-          key={profile.id}
-          profile={profile}
-          actions={renderActions(profile)}
-          onPress={() => navigateToProfile(profile.id)}
-        />
-      ))}
-    </>
-  );
-}
+import { callEndpointOrToast } from '@/state/queries/writes';
 
 interface AdmissionSectionProps {
   groupId: string;
@@ -53,13 +28,13 @@ export function JoinRequestsSection({ groupId, profiles }: AdmissionSectionProps
           <IconButton
             label={`Decline ${displayName}`}
             icon={X}
-            onPress={() => submitGroupChange(declineJoinRequestEndpoint, { groupId, userId })}
+            onPress={() => callEndpointOrToast(declineJoinRequestEndpoint, { groupId, userId })}
           />
           <IconButton
             label={`Approve ${displayName}`}
             icon={Check}
             isFilled
-            onPress={() => submitGroupChange(approveJoinRequestEndpoint, { groupId, userId })}
+            onPress={() => callEndpointOrToast(approveJoinRequestEndpoint, { groupId, userId })}
           />
         </>
       )}
@@ -77,7 +52,7 @@ export function InviteesSection({ groupId, profiles }: AdmissionSectionProps): R
           label="Revoke"
           aria-label={`Revoke the invitation of ${displayName}`}
           variant="leaf"
-          onPress={() => submitGroupChange(revokeInvitationEndpoint, { groupId, userId })}
+          onPress={() => callEndpointOrToast(revokeInvitationEndpoint, { groupId, userId })}
         />
       )}
     />
@@ -94,7 +69,7 @@ export function BannedSection({ groupId, profiles }: AdmissionSectionProps): Rea
           label="Unban"
           aria-label={`Unban ${displayName}`}
           variant="leaf"
-          onPress={() => submitGroupChange(unbanMemberEndpoint, { groupId, userId })}
+          onPress={() => callEndpointOrToast(unbanMemberEndpoint, { groupId, userId })}
         />
       )}
     />

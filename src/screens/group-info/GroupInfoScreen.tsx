@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ListRow } from '@/components/layout/ListRow';
+import { dismissToTabs } from '@/components/layout/navigation';
 import { QueryView } from '@/components/layout/QueryView';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { SectionNote } from '@/components/layout/SectionHeading';
@@ -27,7 +28,7 @@ import { MembersSection } from './MembersSection';
 import { confirmAndDeleteGroup, confirmAndLeaveGroup } from './group-info-flows';
 
 async function closeAfterSuccess(flow: Promise<boolean>): Promise<void> {
-  if (await flow) router.dismissAll();
+  if (await flow) dismissToTabs();
 }
 
 function ExitRows({ conversation }: { conversation: GroupConversation }): ReactNode {

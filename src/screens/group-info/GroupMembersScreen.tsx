@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { GroupConversation } from '@protocol/conversations';
 import type { GroupDetails } from '@protocol/groups';
 import { foldSearchText } from '@protocol/search-text';
@@ -9,11 +8,11 @@ import { useState, type ReactNode } from 'react';
 import { SearchField } from '@/components/forms/SearchField';
 import { Screen } from '@/components/layout/Screen';
 import { StatusView } from '@/components/layout/StatusView';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { GroupDetailsGate } from './GroupDetailsGate';
 import { MemberRow } from './MemberRow';
 
 const ROW_HEIGHT = 60;
-const LIST_STYLE = { flex: 1 };
 
 function matchesQuery({ displayName, handle }: Profile, query: string): boolean {
   const searchText = foldSearchText(`${displayName} @${handle}`);
@@ -33,7 +32,7 @@ function MemberList({
   return (
     <>
       <SearchField label="Search members" value={query} onChangeText={setQuery} />
-      <LegendList
+      <VirtualList
         data={details.members.filter(({ profile }) => matchesQuery(profile, query))}
         extraData={`${conversation.role}/${details.ownerId}`}
         keyExtractor={({ profile }) => profile.id}
@@ -41,13 +40,9 @@ function MemberList({
           <MemberRow conversation={conversation} member={item} ownerId={details.ownerId} />
         )}
         estimatedItemSize={ROW_HEIGHT}
-        recycleItems={false}
         ListEmptyComponent={
           <StatusView icon={SearchX} title="No members match" description="Try a name or a handle." />
         }
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        style={LIST_STYLE}
       />
     </>
   );

@@ -9,10 +9,10 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { StatusView } from '@/components/layout/StatusView';
 import { ProfileRow } from '@/components/people/ProfileRow';
 import { UserSearchResults } from '@/components/people/UserSearchResults';
+import { AsyncButton } from '@/components/primitives/AsyncButton';
 import { Text } from '@/components/primitives/Text';
 import { listRecentPeers } from '@/state/groups/recent-peers';
-import { AsyncButton } from '../groups/AsyncButton';
-import { submitGroupChange } from '../groups/group-flows';
+import { callEndpointOrToast } from '@/state/queries/writes';
 import { GroupDetailsGate } from './GroupDetailsGate';
 
 const MAX_SUGGESTIONS = 20;
@@ -38,7 +38,7 @@ function InviteSearch({ groupId, details }: { groupId: string; details: GroupDet
         label="Invite"
         aria-label={`Invite ${profile.displayName}`}
         variant="leaf"
-        onPress={() => submitGroupChange(inviteUserEndpoint, { groupId, userId: profile.id })}
+        onPress={() => callEndpointOrToast(inviteUserEndpoint, { groupId, userId: profile.id })}
       />
     );
     return <ProfileRow key={profile.id} profile={profile} actions={action} />;

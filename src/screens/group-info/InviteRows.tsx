@@ -1,10 +1,10 @@
 import type { GroupConversation } from '@protocol/conversations';
 import { canInviteToGroup } from '@protocol/groups';
-import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/layout/ListRow';
+import { NavigationRow } from '@/components/layout/NavigationRow';
 import { Button } from '@/components/primitives/Button';
 import { shareGroupLink } from '@/state/groups/group-links';
 import { confirmAndResetInviteLink } from './group-info-flows';
@@ -26,11 +26,7 @@ export function InviteRows({ conversation: { id, role, group }, inviteCode }: In
   );
   return (
     <>
-      <ListRow
-        icon={UserRoundPlus}
-        title="Invite people"
-        onPress={() => router.push(`/group/${id}/invite`)}
-      />
+      <NavigationRow icon={UserRoundPlus} title="Invite people" href={`/group/${id}/invite`} />
       {group.type === 'public' && (
         <ListRow icon={Link} title="Share link" onPress={() => shareGroupLink(`/group/${id}`)} />
       )}

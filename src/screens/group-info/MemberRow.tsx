@@ -1,16 +1,14 @@
 import type { GroupConversation } from '@protocol/conversations';
 import type { GroupDetails } from '@protocol/groups';
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { ReactNode } from 'react';
 import { navigateToProfile } from '@/components/people/profile-navigation';
 import { ProfileRow } from '@/components/people/ProfileRow';
-import { getPressAnchor } from '@/components/popups/menu-trigger';
-import { showMenu, type MenuAction } from '@/components/popups/show-menu';
-import { IconButton } from '@/components/primitives/IconButton';
+import { MenuButton } from '@/components/popups/MenuButton';
+import type { MenuAction } from '@/components/popups/show-menu';
 import { Text } from '@/components/primitives/Text';
 import { getClient } from '@/state/session/session-state';
 import {
@@ -63,7 +61,6 @@ export function MemberRow({ conversation, member, ownerId }: MemberRowProps): Re
   const { profile, role } = member;
   const isOwner = profile.id === ownerId;
   const isSelf = profile.id === getClient().userId;
-  const menuLabel = `Manage ${profile.displayName}`;
   return (
     <ProfileRow
       profile={profile}
@@ -80,16 +77,9 @@ export function MemberRow({ conversation, member, ownerId }: MemberRowProps): Re
         conversation.role === 'admin' &&
         !isOwner &&
         !isSelf && (
-          <IconButton
-            label={menuLabel}
-            icon={Ellipsis}
-            onPress={(event) =>
-              showMenu({
-                label: menuLabel,
-                anchor: getPressAnchor(event),
-                actions: listAdminActions(conversation, member),
-              })
-            }
+          <MenuButton
+            label={`Manage ${profile.displayName}`}
+            actions={listAdminActions(conversation, member)}
           />
         )
       }

@@ -1,9 +1,8 @@
 import type { GroupConversation } from '@protocol/conversations';
 import type { GroupDetails } from '@protocol/groups';
-import { router } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
-import { ListRow } from '@/components/layout/ListRow';
+import { NavigationRow } from '@/components/layout/NavigationRow';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { MemberRow } from './MemberRow';
 
@@ -25,10 +24,10 @@ export function MembersSection({
         <MemberRow key={member.profile.id} conversation={conversation} member={member} ownerId={ownerId} />
       ))}
       {members.length > MAX_INLINE_MEMBERS && (
-        <ListRow
+        <NavigationRow
           icon={UsersRound}
           title={`Show all ${members.length} members`}
-          onPress={() => router.push(`/group/${conversation.id}/members`)}
+          href={`/group/${conversation.id}/members`}
         />
       )}
     </>

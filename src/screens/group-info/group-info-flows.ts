@@ -2,9 +2,8 @@ import type { GroupConversation } from '@protocol/conversations';
 import { resetInviteLinkEndpoint } from '@protocol/group-invitations';
 import { confirmAction } from '@/components/popups/confirm-action';
 import { deleteGroup, leaveGroup } from '@/lib/groups/group-actions';
-import { runWriteOrToast } from '@/state/queries/writes';
+import { callEndpointOrToast, runWriteOrToast } from '@/state/queries/writes';
 import { showToast } from '@/state/toast';
-import { submitGroupChange } from '../groups/group-flows';
 
 function describeLeaving({ type, memberCount }: GroupConversation['group']): string {
   if (memberCount === 1) return "You're the last member, so the group will be deleted.";
@@ -41,6 +40,6 @@ export async function confirmAndResetInviteLink(groupId: string): Promise<void> 
     confirmLabel: 'Reset link',
     isDestructive: true,
   });
-  if (isConfirmed && (await submitGroupChange(resetInviteLinkEndpoint, { groupId })))
+  if (isConfirmed && (await callEndpointOrToast(resetInviteLinkEndpoint, { groupId })))
     showToast('The group has a new invite link');
 }

@@ -6,8 +6,8 @@ import {
   removeMemberEndpoint,
 } from '@protocol/groups';
 import { confirmAction } from '@/components/popups/confirm-action';
+import { callEndpointOrToast } from '@/state/queries/writes';
 import { showToast } from '@/state/toast';
-import { submitGroupChange } from '../groups/group-flows';
 
 export interface ModerationTarget {
   groupId: string;
@@ -22,7 +22,7 @@ export async function confirmAndPromoteMember({ displayName, ...address }: Moder
       'Admins can remove people, delete messages, and edit or delete the group. They stay an admin for as long as they are in it.',
     confirmLabel: 'Make admin',
   });
-  if (isConfirmed) await submitGroupChange(promoteMemberEndpoint, address);
+  if (isConfirmed) await callEndpointOrToast(promoteMemberEndpoint, address);
 }
 
 export async function confirmAndRemoveMember(
@@ -37,7 +37,7 @@ export async function confirmAndRemoveMember(
     confirmLabel: 'Remove',
     isDestructive: true,
   });
-  if (isConfirmed) await submitGroupChange(removeMemberEndpoint, address);
+  if (isConfirmed) await callEndpointOrToast(removeMemberEndpoint, address);
 }
 
 export async function confirmAndBanMember({ displayName, ...address }: ModerationTarget): Promise<void> {
@@ -48,7 +48,7 @@ export async function confirmAndBanMember({ displayName, ...address }: Moderatio
     confirmLabel: 'Ban',
     isDestructive: true,
   });
-  if (isConfirmed && (await submitGroupChange(banMemberEndpoint, address)))
+  if (isConfirmed && (await callEndpointOrToast(banMemberEndpoint, address)))
     showToast(`${displayName} is banned`);
 }
 
@@ -62,5 +62,5 @@ export async function confirmAndDeleteMemberMessages({
     confirmLabel: 'Delete all',
     isDestructive: true,
   });
-  if (isConfirmed) await submitGroupChange(deleteMemberMessagesEndpoint, address);
+  if (isConfirmed) await callEndpointOrToast(deleteMemberMessagesEndpoint, address);
 }

@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { AsyncButton } from '@/components/primitives/AsyncButton';
 import { IconButton } from '@/components/primitives/IconButton';
 import { shareGroupLink } from '@/state/groups/group-links';
 import { useEndpointQuery } from '@/state/queries/endpoint-queries';
-import { AsyncButton } from '../groups/AsyncButton';
 import { joinAndOpenGroup } from '../groups/group-flows';
 import { GroupPreview } from './GroupPreview';
 

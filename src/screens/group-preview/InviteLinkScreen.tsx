@@ -2,10 +2,10 @@ import { getInviteLinkEndpoint, requestToJoinEndpoint } from '@protocol/group-in
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
+import { AsyncButton } from '@/components/primitives/AsyncButton';
 import { Text } from '@/components/primitives/Text';
 import { useEndpointQuery } from '@/state/queries/endpoint-queries';
-import { AsyncButton } from '../groups/AsyncButton';
-import { submitGroupChange } from '../groups/group-flows';
+import { callEndpointOrToast } from '@/state/queries/writes';
 import { GroupPreview } from './GroupPreview';
 
 function JoinRequestControl({ code, isRequested }: { code: string; isRequested: boolean }): ReactNode {
@@ -16,7 +16,10 @@ function JoinRequestControl({ code, isRequested }: { code: string; isRequested: 
           Request sent
         </Text>
       ) : (
-        <AsyncButton label="Ask to join" onPress={() => submitGroupChange(requestToJoinEndpoint, { code })} />
+        <AsyncButton
+          label="Ask to join"
+          onPress={() => callEndpointOrToast(requestToJoinEndpoint, { code })}
+        />
       )}
       <Text role="status" variant="small" color="secondaryText" isCentered>
         {isRequested

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { discoverGroupsEndpoint, GROUP_LIMITS, type GroupSummary } from '@protocol/groups';
 import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
@@ -9,11 +8,10 @@ import { SearchField } from '@/components/forms/SearchField';
 import { NextPageButton } from '@/components/layout/NextPageButton';
 import { QueryView } from '@/components/layout/QueryView';
 import { StatusView } from '@/components/layout/StatusView';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { loadNextPage, usePagedQuery, type PagedQuery } from '@/state/queries/paged-queries';
 import { SEARCH_DEBOUNCE_MS } from '@/state/queries/user-search';
 import { DISCOVER_ROW_HEIGHT, DiscoverRow } from './DiscoverRow';
-
-const LIST_STYLE = { flex: 1 };
 
 function EmptyResults({ isSearching }: { isSearching: boolean }): ReactNode {
   return (
@@ -38,19 +36,15 @@ function ResultList({
   // A group whose rank changes between two requests can be on both pages.
   const uniqueGroups = [...new Map(groups.map((group) => [group.id, group])).values()];
   return (
-    <LegendList
+    <VirtualList
       data={uniqueGroups}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <DiscoverRow group={item} />}
       estimatedItemSize={DISCOVER_ROW_HEIGHT}
-      recycleItems={false}
       onEndReached={() => loadNextPage(search)}
       onEndReachedThreshold={1}
       ListFooterComponent={<NextPageButton query={search} label="Show more groups" />}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets
-      style={LIST_STYLE}
     />
   );
 }

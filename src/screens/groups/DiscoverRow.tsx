@@ -4,13 +4,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { GroupAvatar } from '@/components/people/Avatar';
+import { AsyncButton } from '@/components/primitives/AsyncButton';
 import { Text } from '@/components/primitives/Text';
 import { Touchable } from '@/components/primitives/Touchable';
 import { SIZES } from '@/constants/layout';
 import { describeGroupActivity, formatMemberCount } from '@/lib/groups/group-labels';
 import { coarseNow$ } from '@/state/connection';
-import { AsyncButton } from './AsyncButton';
-import { GroupAvatar } from './GroupAvatar';
 import { joinAndOpenGroup } from './group-flows';
 import { useJoinState } from './use-join-state';
 

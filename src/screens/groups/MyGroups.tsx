@@ -1,11 +1,9 @@
 import { useValue } from '@legendapp/state/react';
-import { router } from 'expo-router';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
-import { ListRow } from '@/components/layout/ListRow';
+import { NavigationRow } from '@/components/layout/NavigationRow';
 import { StatusView } from '@/components/layout/StatusView';
-import { Badge } from '@/components/primitives/Badge';
 import { compareChats } from '@/lib/conversations/chat-list';
 import { chats$ } from '@/state/chats';
 import { invitationCount$ } from '@/state/groups/invitation-count';
@@ -25,12 +23,7 @@ export function MyGroups(): ReactNode {
   const invitationCount = useValue(invitationCount$);
   return (
     <>
-      <ListRow
-        icon={MailOpen}
-        title="Invitations"
-        trailing={<Badge count={invitationCount} label={`${invitationCount} waiting`} />}
-        onPress={() => router.push('/invitations')}
-      />
+      <NavigationRow icon={MailOpen} title="Invitations" pendingCount={invitationCount} href="/invitations" />
       {groupIds.length > 0 ? (
         <ChatList conversationIds={groupIds} />
       ) : (

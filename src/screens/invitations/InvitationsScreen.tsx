@@ -11,15 +11,15 @@ import { navigateToChat } from '@/components/layout/navigation';
 import { QueryView } from '@/components/layout/QueryView';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { StatusView } from '@/components/layout/StatusView';
+import { GroupAvatar } from '@/components/people/Avatar';
+import { AsyncButton } from '@/components/primitives/AsyncButton';
 import { Text } from '@/components/primitives/Text';
 import { SIZES } from '@/constants/layout';
 import { acceptInvitation } from '@/lib/groups/group-actions';
 import { describeGroupSize } from '@/lib/groups/group-labels';
 import { useEndpointQuery } from '@/state/queries/endpoint-queries';
-import { runWriteOrToast } from '@/state/queries/writes';
-import { AsyncButton } from '../groups/AsyncButton';
-import { GroupAvatar } from '../groups/GroupAvatar';
-import { FIND_GROUP_BUTTON, submitGroupChange } from '../groups/group-flows';
+import { callEndpointOrToast, runWriteOrToast } from '@/state/queries/writes';
+import { FIND_GROUP_BUTTON } from '../groups/group-flows';
 
 async function acceptAndOpenGroup(groupId: string): Promise<void> {
   if (await runWriteOrToast((client) => acceptInvitation(client, groupId))) navigateToChat(groupId);
@@ -52,7 +52,7 @@ function InvitationRow({ invitation: { group, inviter } }: { invitation: Invitat
             label="Decline"
             variant="leaf"
             accessibilityHint={group.name}
-            onPress={() => submitGroupChange(declineInvitationEndpoint, { groupId: group.id })}
+            onPress={() => callEndpointOrToast(declineInvitationEndpoint, { groupId: group.id })}
           />
         </View>
       </View>

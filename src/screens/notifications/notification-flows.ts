@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import { navigateToChat } from '@/components/layout/navigation';
+import { navigateToChat, navigateToTab } from '@/components/layout/navigation';
 import { showPermissionRefusal } from '@/components/popups/show-permission-refusal';
 import { requestNotificationPermission } from '@/platform/notifications/system-notifications';
 import {
@@ -17,8 +17,7 @@ export function openNotification(path: string): void {
   banner$.set(null);
   const conversationId = parseConversationId(path);
   if (conversationId) return navigateToChat(conversationId);
-  // A tab lies beneath the stack, so navigating to it from above would push a second set of tabs.
-  if (path === '/calls' && router.canDismiss()) router.dismissAll();
+  if (path === '/calls') return navigateToTab(path);
   router.navigate(path as Href);
 }
 

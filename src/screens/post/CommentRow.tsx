@@ -1,19 +1,17 @@
 import { useValue } from '@legendapp/state/react';
 import type { PostComment } from '@protocol/feed';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ProfileAvatar } from '@/components/people/Avatar';
 import { navigateToProfile } from '@/components/people/profile-navigation';
-import { getPressAnchor } from '@/components/popups/menu-trigger';
-import { IconButton } from '@/components/primitives/IconButton';
+import { MenuButton } from '@/components/popups/MenuButton';
 import { Text } from '@/components/primitives/Text';
 import { Touchable } from '@/components/primitives/Touchable';
 import { SIZES } from '@/constants/layout';
 import { formatListTime } from '@/lib/text/time-labels';
 import { coarseNow$ } from '@/state/connection';
-import { showCommentMenu } from '../feed/post-flows';
+import { listCommentActions } from '../feed/post-flows';
 import { PostText } from '../feed/PostText';
 
 const AVATAR_SIZE = 32;
@@ -34,12 +32,7 @@ export function CommentRow({ comment }: { comment: PostComment }): ReactNode {
         <Text variant="caption" color="secondaryText" style={styles.time}>
           {formatListTime(createdAt, now)}
         </Text>
-        <IconButton
-          label="Comment options"
-          icon={Ellipsis}
-          color="secondaryText"
-          onPress={(event) => showCommentMenu(comment, getPressAnchor(event))}
-        />
+        <MenuButton label="Comment options" actions={listCommentActions(comment)} />
       </View>
       <PostText text={text} style={styles.text} />
     </View>

@@ -1,6 +1,6 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { LegendListRef } from '@legendapp/list/react-native';
 import { FEED_ERRORS, listCommentsEndpoint, type Post } from '@protocol/feed';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
@@ -10,14 +10,16 @@ import { NextPageButton } from '@/components/layout/NextPageButton';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { StatusView } from '@/components/layout/StatusView';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { Text } from '@/components/primitives/Text';
+import { FILL_STYLE } from '@/constants/layout';
 import { usePost } from '@/state/feed/feed-queries';
 import { usePagedQuery } from '@/state/queries/paged-queries';
+import { GO_TO_FEED_BUTTON } from '../feed/feed-navigation';
 import { PostCard } from '../feed/PostCard';
 import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 
-const FILL_STYLE = { flex: 1 };
 const LIST_CONTENT_STYLE = { paddingBottom: 12 };
 const ESTIMATED_COMMENT_HEIGHT = 72;
 
@@ -42,13 +44,12 @@ function PostThread({ post }: { post: Post }): ReactNode {
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={FILL_STYLE}>
-      <LegendList
+      <VirtualList
         ref={listRef}
         data={oldestFirst}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <CommentRow comment={item} />}
         estimatedItemSize={ESTIMATED_COMMENT_HEIGHT}
-        recycleItems={false}
         ListHeaderComponent={
           <>
             <PostCard post={post} onCommentsPress={() => inputRef.current?.focus()} />
@@ -62,8 +63,6 @@ function PostThread({ post }: { post: Post }): ReactNode {
             <Note>Only members of the group can read and write comments.</Note>
           )
         }
-        keyboardShouldPersistTaps="handled"
-        style={FILL_STYLE}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
       {post.canRespond && (
@@ -87,7 +86,7 @@ export function PostScreen(): ReactNode {
               icon={Newspaper}
               title={FEED_ERRORS.postUnavailable.message}
               description="It was deleted, or it isn't shared with you."
-              action={{ label: 'Go to Feed', onPress: () => router.dismissTo('/feed') }}
+              action={GO_TO_FEED_BUTTON}
             />
           )
         }

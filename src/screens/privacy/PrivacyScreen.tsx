@@ -5,13 +5,12 @@ import {
   type PrivacySettings,
   type ProfileVisibility,
 } from '@protocol/privacy';
-import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { RadioGroup, type RadioOption } from '@/components/forms/RadioGroup';
 import { SwitchRow } from '@/components/forms/SwitchRow';
-import { ListRow } from '@/components/layout/ListRow';
+import { NavigationRow } from '@/components/layout/NavigationRow';
 import { QueryView } from '@/components/layout/QueryView';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { SectionHeading, SectionNote } from '@/components/layout/SectionHeading';
@@ -92,8 +91,8 @@ export function PrivacyScreen(): ReactNode {
     <ScrollScreen title="Privacy" backHref="/me">
       <QueryView query={settingsQuery}>{(settings) => <AccountSettings settings={settings} />}</QueryView>
       <SectionHeading>People</SectionHeading>
-      <ListRow icon={UsersRound} title="Followers" onPress={() => router.push('/settings/followers')} />
-      <ListRow icon={Ban} title="Blocked" onPress={() => router.push('/settings/blocked')} />
+      <NavigationRow icon={UsersRound} title="Followers" href="/settings/followers" />
+      <NavigationRow icon={Ban} title="Blocked" href="/settings/blocked" />
       <LinkPreviewSettings />
     </ScrollScreen>
   );

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AvatarPicker } from '@/components/attachments/AvatarPicker';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { useDiscardConfirmation } from '@/components/forms/use-discard-confirmation';
 import { Button } from '@/components/primitives/Button';
 import { Text } from '@/components/primitives/Text';
 import { SIZES } from '@/constants/layout';
@@ -32,7 +33,8 @@ export function ProfileForm({ initialValues, onSaved }: ProfileFormProps): React
     resolver: zodResolver(profileInputSchema),
     defaultValues: initialValues,
   });
-  const { errors, isSubmitting } = useFormState({ control });
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  useDiscardConfirmation(isDirty && !isSubmitting && !isSubmitSuccessful);
   const [displayName, avatar] = useWatch({ control, name: ['displayName', 'avatar'] });
 
   const submitForm = handleSubmit(async (input) => {
@@ -53,7 +55,7 @@ export function ProfileForm({ initialValues, onSaved }: ProfileFormProps): React
         name={displayName}
         shape="circle"
         value={avatar ?? null}
-        onChange={(pointer) => setValue('avatar', pointer)}
+        onChange={(pointer) => setValue('avatar', pointer, { shouldDirty: true })}
       />
       <FormTextField
         control={control}

@@ -1,19 +1,15 @@
 import type { ProfileDetails } from '@protocol/social';
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { ReactNode } from 'react';
-import { getPressAnchor } from '@/components/popups/menu-trigger';
-import { showMenu, type MenuAction } from '@/components/popups/show-menu';
-import { IconButton } from '@/components/primitives/IconButton';
+import { MenuButton } from '@/components/popups/MenuButton';
+import type { MenuAction } from '@/components/popups/show-menu';
 import { showReportDialog } from '@/components/reports/show-report-dialog';
 import { useIsUserBlocked } from '@/state/account';
 import { getClient } from '@/state/session/session-state';
 import { confirmAndBlockUser } from '../blocking/block-flows';
 import { confirmAndRemoveFollower } from './follow-flows';
-
-const LABEL = 'Profile options';
 
 function listActions({ profile, incomingFollow }: ProfileDetails, isBlocked: boolean): MenuAction[] {
   const actions: MenuAction[] = [];
@@ -44,13 +40,5 @@ function listActions({ profile, incomingFollow }: ProfileDetails, isBlocked: boo
 export function ProfileMenuButton({ details }: { details: ProfileDetails }): ReactNode {
   const isBlocked = useIsUserBlocked(details.profile.id);
   if (details.profile.id === getClient().userId) return null;
-  return (
-    <IconButton
-      label={LABEL}
-      icon={Ellipsis}
-      onPress={(event) =>
-        showMenu({ label: LABEL, anchor: getPressAnchor(event), actions: listActions(details, isBlocked) })
-      }
-    />
-  );
+  return <MenuButton label="Profile options" actions={listActions(details, isBlocked)} />;
 }

@@ -1,7 +1,7 @@
 import { listUserPostsEndpoint } from '@protocol/feed';
 import type { ProfileDetails } from '@protocol/social';
 import { USER_ERRORS } from '@protocol/users';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Lock from 'lucide-react-native/icons/lock';
 import Newspaper from 'lucide-react-native/icons/newspaper';
@@ -14,7 +14,7 @@ import { useIsUserBlocked } from '@/state/account';
 import { useProfileDetails } from '@/state/feed/feed-queries';
 import { usePagedQuery } from '@/state/queries/paged-queries';
 import { getClient } from '@/state/session/session-state';
-import { navigateToComposer } from '../feed/feed-navigation';
+import { GO_TO_FEED_BUTTON, navigateToComposer } from '../feed/feed-navigation';
 import { PostList } from '../feed/PostList';
 import { ProfileHeader } from './ProfileHeader';
 import { ProfileMenuButton } from './ProfileMenuButton';
@@ -69,7 +69,7 @@ export function ProfileScreen(): ReactNode {
               icon={SearchX}
               title={USER_ERRORS.userNotFound.message}
               description="The account may have been deleted."
-              action={{ label: 'Go to Feed', onPress: () => router.dismissTo('/feed') }}
+              action={GO_TO_FEED_BUTTON}
             />
           )
         }

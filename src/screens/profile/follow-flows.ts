@@ -6,24 +6,22 @@ import {
 } from '@protocol/social';
 import type { Profile } from '@protocol/users';
 import { confirmAction } from '@/components/popups/confirm-action';
-import { runWriteOrToast } from '@/state/queries/writes';
-
-// The server invalidates every query that these writes affect.
+import { callEndpointOrToast } from '@/state/queries/writes';
 
 export function followUser(userId: string): Promise<boolean> {
-  return runWriteOrToast(({ rest }) => rest.callEndpoint(followUserEndpoint, { userId }));
+  return callEndpointOrToast(followUserEndpoint, { userId });
 }
 
 export function unfollowUser(userId: string): Promise<boolean> {
-  return runWriteOrToast(({ rest }) => rest.callEndpoint(unfollowUserEndpoint, { userId }));
+  return callEndpointOrToast(unfollowUserEndpoint, { userId });
 }
 
 export function acceptFollower(userId: string): Promise<boolean> {
-  return runWriteOrToast(({ rest }) => rest.callEndpoint(acceptFollowerEndpoint, { userId }));
+  return callEndpointOrToast(acceptFollowerEndpoint, { userId });
 }
 
 export function removeFollower(userId: string): Promise<boolean> {
-  return runWriteOrToast(({ rest }) => rest.callEndpoint(removeFollowerEndpoint, { userId }));
+  return callEndpointOrToast(removeFollowerEndpoint, { userId });
 }
 
 export async function confirmAndRemoveFollower({ id, displayName }: Profile): Promise<void> {

@@ -10,11 +10,14 @@ import { CallHost } from '../call/CallHost';
 import { ChatListPane } from '../chats/ChatListPane';
 import { NotificationHost } from '../notifications/NotificationHost';
 import { Sidebar } from './Sidebar';
+import { getSection } from './tabs';
 
 /** The frame around every signed-in screen. */
 export function AppShell(): ReactNode {
   const { hasSidebar, hasSplitView } = useLayoutMode();
-  const [, section, conversationId] = usePathname().split('/');
+  const pathname = usePathname();
+  const section = getSection(pathname);
+  const conversationId = pathname.split('/')[2];
   const hasChatListPane = hasSplitView && (section === '' || section === 'chat');
   return (
     <>

@@ -1,8 +1,9 @@
 import { useValue } from '@legendapp/state/react';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { navigateToTab } from '@/components/layout/navigation';
 import { Badge } from '@/components/primitives/Badge';
 import { Icon } from '@/components/primitives/Icon';
 import { Text } from '@/components/primitives/Text';
@@ -13,11 +14,6 @@ const LABEL_VARIANTS = {
   bar: { active: 'tabLabelStrong', inactive: 'tabLabel' },
   sidebar: { active: 'bodyStrong', inactive: 'body' },
 } as const;
-
-function navigateToTab({ href }: TabDefinition): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(href);
-}
 
 export function TabButton({
   tab,
@@ -38,7 +34,7 @@ export function TabButton({
         aria-selected={isActive}
         aria-describedby={badgeId}
         accessibilityHint={badgeCount > 0 ? `${badgeCount} unread` : undefined}
-        onPress={() => navigateToTab(tab)}
+        onPress={() => navigateToTab(tab.href)}
         style={placement === 'bar' ? styles.barButton : styles.sidebarButton}
       >
         <Icon glyph={tab.icon} size={placement === 'bar' ? 24 : 22} color={color} />

@@ -45,6 +45,12 @@ export const TABS: TabDefinition[] = [
   { label: 'Me', href: '/me', icon: CircleUserRound, sections: ['me', 'settings', 'albums', 'vault'] },
 ];
 
+/** The first path segment. A group's info screens open from its chat, so they count as `chat`. */
+export function getSection(pathname: string): string {
+  const [, section = '', , childSegment] = pathname.split('/');
+  return section === 'group' && childSegment ? 'chat' : section;
+}
+
 export function isTabActive({ sections }: TabDefinition, pathname: string): boolean {
-  return sections.includes(pathname.split('/')[1] ?? '');
+  return sections.includes(getSection(pathname));
 }

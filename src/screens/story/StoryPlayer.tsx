@@ -2,7 +2,6 @@ import { useObservable, useValue } from '@legendapp/state/react';
 import { markStorySeenEndpoint } from '@protocol/feed';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
@@ -11,7 +10,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { navigateBack } from '@/components/layout/navigation';
 import { usePageTitle } from '@/components/layout/use-page-title';
-import { getPressAnchor } from '@/components/popups/menu-trigger';
+import { MenuButton } from '@/components/popups/MenuButton';
 import { IconButton } from '@/components/primitives/IconButton';
 import { Text } from '@/components/primitives/Text';
 import { useKeyHandlers } from '@/components/viewer/desktop-input';
@@ -21,7 +20,7 @@ import { isAppFocused$ } from '@/state/app-focus';
 import { openPopups$ } from '@/state/popups';
 import { getClient } from '@/state/session/session-state';
 import { AuthorLine } from '../feed/AuthorLine';
-import { showPostMenu } from '../feed/post-flows';
+import { listPostActions } from '../feed/post-flows';
 import { SlideContent } from './SlideContent';
 import { StoryProgress } from './StoryProgress';
 import { TapZones } from './TapZones';
@@ -85,11 +84,10 @@ export function StoryPlayer({ slides }: { slides: StorySlide[] }): ReactNode {
             icon={isPausedByUser ? Play : Pause}
             onPress={() => setIsPausedByUser(!isPausedByUser)}
           />
-          <IconButton
+          <MenuButton
             {...CONTROL_PROPS}
             label="Story options"
-            icon={Ellipsis}
-            onPress={(event) => showPostMenu('story', slide.story, getPressAnchor(event))}
+            actions={listPostActions('story', slide.story)}
           />
           <IconButton {...CONTROL_PROPS} label="Close" icon={X} onPress={closePlayer} />
         </AuthorLine>

@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { QueryView } from '@/components/layout/QueryView';
@@ -8,6 +8,7 @@ import { LoadingView, StatusView } from '@/components/layout/StatusView';
 import { listStorySlides } from '@/lib/feed/story-slides';
 import { isOnline$ } from '@/state/connection';
 import { useUserStories } from '@/state/feed/feed-queries';
+import { GO_TO_FEED_BUTTON } from '../feed/feed-navigation';
 import { StoryPlayer } from './StoryPlayer';
 
 export function StoryScreen(): ReactNode {
@@ -29,7 +30,7 @@ export function StoryScreen(): ReactNode {
               icon={Hourglass}
               title="This story is gone"
               description="Stories disappear after 24 hours."
-              action={{ label: 'Go to Feed', onPress: () => router.dismissTo('/feed') }}
+              action={GO_TO_FEED_BUTTON}
             />
           )}
         </QueryView>

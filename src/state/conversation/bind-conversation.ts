@@ -3,7 +3,8 @@ import { showToast } from '../toast';
 import { bindDrafts } from './drafts';
 
 const REFUSED_CHANGE_TEXTS = {
-  edit: "Your edit wasn't saved.",
+  // A link card that loads after sending is an edit too.
+  edit: "The message wasn't updated.",
   delete: "The message wasn't deleted.",
   reaction: "Your reaction wasn't sent.",
 };

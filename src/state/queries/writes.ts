@@ -1,4 +1,6 @@
+import type { Endpoint } from '@protocol/contract';
 import { MutationObserver } from '@tanstack/react-query';
+import type { z } from 'zod';
 import type { Client } from '@/lib/client/client';
 import { getClient } from '../session/session-state';
 import { showErrorToast } from '../toast';
@@ -18,4 +20,12 @@ export async function runWriteOrToast(write: (client: Client) => Promise<unknown
     showErrorToast(error);
     return false;
   }
+}
+
+/** `runWriteOrToast` for a single request. The server invalidates the affected queries. */
+export function callEndpointOrToast<Input extends z.ZodType>(
+  endpoint: Endpoint<Input>,
+  input: z.input<Input>,
+): Promise<boolean> {
+  return runWriteOrToast(({ rest }) => rest.callEndpoint(endpoint, input));
 }

@@ -31,7 +31,7 @@ export function BubbleAttachments({
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   statusOverlay: {
     position: 'absolute',
     right: 6,
@@ -39,8 +39,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     paddingVertical: 3,
     borderRadius: 10,
-    // Dark enough for white text over a white photo.
-    backgroundColor: 'rgba(0, 0, 0, 0.6)',
+    backgroundColor: theme.colors.mediaOverlay,
     pointerEvents: 'none',
   },
-});
+}));

@@ -1,12 +1,13 @@
-import {
-  LegendList,
-  type LegendListProps,
-  type LegendListRef,
-  type OnViewableItemsChangedInfo,
+import type {
+  LegendListProps,
+  LegendListRef,
+  OnViewableItemsChangedInfo,
 } from '@legendapp/list/react-native';
 import { observablePrimitive } from '@legendapp/state';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { VirtualList } from '@/components/layout/VirtualList';
+import { FILL_STYLE } from '@/constants/layout';
 import type { WindowSnapshot } from '@/lib/messages/message-window';
 import { findMessageRowIndex, type TimelineRow } from '@/lib/messages/timeline-rows';
 import { useConversationState } from '@/state/conversation/conversation-state';
@@ -14,7 +15,6 @@ import { TimelineRowView } from './TimelineRowView';
 import { useTimelineRows } from './use-timeline-rows';
 import { ViewportObserver } from './ViewportObserver';
 
-const FILL_STYLE = { flex: 1 };
 const CONTENT_STYLE = { paddingBottom: 10 };
 const ESTIMATED_ROW_HEIGHT = 52;
 // Enough that a row's padding alone does not make it count as seen.
@@ -86,7 +86,7 @@ export function MessageList({ snapshot }: { snapshot: WindowSnapshot }): ReactNo
 
   return (
     <View style={FILL_STYLE}>
-      <LegendList
+      <VirtualList
         ref={listRef}
         data={rows}
         keyExtractor={({ key }) => key}
@@ -94,7 +94,6 @@ export function MessageList({ snapshot }: { snapshot: WindowSnapshot }): ReactNo
         renderItem={({ item }) => <TimelineRowView row={item} />}
 
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        recycleItems={false}
         alignItemsAtEnd
         {...initialScrollProps}
         maintainScrollAtEnd={hasReachedEnd && !hasNewer}
@@ -103,9 +102,7 @@ export function MessageList({ snapshot }: { snapshot: WindowSnapshot }): ReactNo
         onViewableItemsChanged={handleViewableItems}
         onReady={() => setIsPositioned(true)}
         keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_STYLE}
-        style={FILL_STYLE}
       />
       {isPositioned && (
         <ViewportObserver listRef={listRef} rows={rows} hasNewer={hasNewer} visibleKeys$={visibleKeys$} />

@@ -1,14 +1,13 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useCallback, useLayoutEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { DelayedAppearance } from '@/components/layout/DelayedAppearance';
 import { ErrorView } from '@/components/layout/QueryView';
 import { LoadingView, StatusView } from '@/components/layout/StatusView';
+import { FILL_STYLE } from '@/constants/layout';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { useWindowSnapshot, type Timeline } from '@/state/timeline';
-import { DelayedAppearance } from './DelayedAppearance';
 import { MessageList } from './MessageList';
-
-const FILL_STYLE = { flex: 1 };
 
 async function openTimeline(timeline: Timeline, messageId: string | undefined): Promise<void> {
   if (messageId) await timeline.jumpToMessage(messageId);

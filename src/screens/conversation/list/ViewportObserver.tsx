@@ -2,10 +2,10 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import type { ObservablePrimitive } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
 import { useEffect, useState, type ReactNode, type RefObject } from 'react';
+import { DelayedAppearance } from '@/components/layout/DelayedAppearance';
 import type { TimelineRow } from '@/lib/messages/timeline-rows';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { getClient } from '@/state/session/session-state';
-import { DelayedAppearance } from './DelayedAppearance';
 import { JumpButton } from './JumpButton';
 import { useReadReceipts } from './use-read-receipts';
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Button, type ButtonProps } from '@/components/primitives/Button';
+import { Button, type ButtonProps } from './Button';
 
 interface AsyncButtonProps extends Omit<ButtonProps, 'isBusy'> {
   onPress(): Promise<unknown>;
