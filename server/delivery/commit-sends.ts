@@ -2,7 +2,6 @@ import { ENTRY_ERRORS, type MemberEntry, type SendReceipt } from '@protocol/entr
 import { ApiError } from '@protocol/errors';
 import { sql } from 'kysely';
 import { insertBlobReferences, lockReferableBlobs } from '../blobs/references';
-import { lockConversations } from '../conversations/locks';
 import { loadRoster } from '../conversations/rosters';
 import type { Transaction } from '../database/transaction';
 import { announceEntryAgain } from './announcements';
@@ -17,17 +16,25 @@ interface AcceptedSend {
   entry: MemberEntry;
 }
 
-function buildEntry({ header, caller, ciphertext }: SendRequest, receipt: SendReceipt): MemberEntry {
-  const envelope = typeof ciphertext === 'string' ? ciphertext : null;
-  return { ...header, ...receipt, senderId: caller.userId, senderDeviceId: caller.deviceId, envelope };
+// Spelled out because object spread is many times slower, and this runs for every copy of every message.
+function buildEntry(
+  { header, caller }: SendRequest,
+  { seq, sentAt }: SendReceipt,
+  envelope: string | null,
+): MemberEntry {
+  const { id, conversationId, kind, targetId, blobIds } = header;
+  const { userId: senderId, deviceId: senderDeviceId } = caller;
+  return { id, conversationId, kind, targetId, blobIds, seq, sentAt, senderId, senderDeviceId, envelope };
 }
 
-function toEntryWrite({ entry, request: { ciphertext } }: AcceptedSend): EntryWrite {
-  if (typeof ciphertext === 'string') return { entry, mailboxWrites: null };
-  return {
-    entry,
-    mailboxWrites: ciphertext.map(({ deviceId, envelope }) => ({ deviceId, item: { ...entry, envelope } })),
-  };
+function toEntryWrite({ entry, request }: AcceptedSend): EntryWrite {
+  const { ciphertext, rosterVersion } = request;
+  if (typeof ciphertext === 'string') return { entry, rosterVersion, mailboxWrites: null };
+  const mailboxWrites = ciphertext.map(({ deviceId, envelope }) => ({
+    deviceId,
+    item: buildEntry(request, entry, envelope),
+  }));
+  return { entry, rosterVersion, mailboxWrites };
 }
 
 async function writeAcceptedSends(transaction: Transaction, sends: AcceptedSend[]): Promise<void> {
@@ -57,17 +64,13 @@ async function writeAcceptedSends(transaction: Transaction, sends: AcceptedSend[
   }
 }
 
-/** Decides and stores a batch of sends in one transaction. A refusal affects only its own request. */
+/** Decides and stores a batch of sends. A refusal affects only its own request. */
 export async function commitSends(
   transaction: Transaction,
   requests: SendRequest[],
 ): Promise<(SendReceipt | ApiError)[]> {
   const { database } = transaction;
   const now = transaction.now.getTime();
-  await lockConversations(
-    database,
-    requests.map(({ header }) => header.conversationId),
-  );
   const factsByIndex = await loadSendFacts(database, requests);
   const referableBlobIds = await lockReferableBlobs(
     database,
@@ -104,7 +107,11 @@ export async function commitSends(
     if (refusal) return new ApiError(refusal);
 
     const receipt = { seq: (lastSeqByConversation.get(conversationId) ?? facts.lastSeq) + 1, sentAt: now };
-    const entry = buildEntry(request, receipt);
+    const entry = buildEntry(
+      request,
+      receipt,
+      typeof request.ciphertext === 'string' ? request.ciphertext : null,
+    );
     lastSeqByConversation.set(conversationId, receipt.seq);
     entriesById.set(id, { ...entry, isDeleted: false });
     if (target && kind === 'delete') target.isDeleted = true;

@@ -1,7 +1,7 @@
 import type { MailboxItem } from '@protocol/entries';
 import { LIMITS } from '@protocol/limits';
 import type { MailboxRow } from '@protocol/streams';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
 import { announceMailboxRows } from './announcements';
@@ -11,25 +11,36 @@ export interface MailboxWrite {
   item: MailboxItem;
 }
 
-export async function writeMailboxRows(
-  { database, afterCommit }: Transaction,
+/** An INSERT that returns the new ids, which ascend in the order of `writes`. */
+export function buildMailboxInsert(
   writes: MailboxWrite[],
-): Promise<void> {
-  if (writes.length === 0) return;
+  condition: RawBuilder<unknown>,
+): RawBuilder<{ id: number }> {
   const records = writes.map(({ deviceId, item }) => ({ deviceId, itemId: item.id, item }));
-  // Identity values are drawn in input order, so the sorted ids line up with `writes`.
-  const { rows } = await sql<{ id: number }>`
-    with inserted as (
-      insert into mailbox (device_id, item_id, byte_count, item)
-      select "deviceId", "itemId", octet_length(item::text), item
-      from json_to_recordset(${JSON.stringify(records)}) as record ("deviceId" uuid, "itemId" uuid, item json)
-      returning id
-    )
-    select id from inserted order by id`.execute(database);
-  const mailboxRows = rows.flatMap(({ id }, index) =>
-    writes[index] ? [{ ...writes[index], rowId: id }] : [],
+  return sql`
+    insert into mailbox (device_id, item_id, byte_count, item)
+    select "deviceId", "itemId", octet_length(item::text), item
+    from json_to_recordset(${JSON.stringify(records)}) as record ("deviceId" uuid, "itemId" uuid, item json)
+    where ${condition}
+    returning id`;
+}
+
+export function announceMailboxWrites(
+  { afterCommit }: Transaction,
+  writes: MailboxWrite[],
+  rowIds: number[],
+): void {
+  const rows = writes.map(({ deviceId, item }, index) => ({ deviceId, item, rowId: rowIds[index] ?? 0 }));
+  afterCommit((realtime) => announceMailboxRows(realtime, rows));
+}
+
+export async function writeMailboxRows(transaction: Transaction, writes: MailboxWrite[]): Promise<void> {
+  const { rows } = await buildMailboxInsert(writes, sql`true`).execute(transaction.database);
+  announceMailboxWrites(
+    transaction,
+    writes,
+    rows.map(({ id }) => id),
   );
-  afterCommit((realtime) => announceMailboxRows(realtime, mailboxRows));
 }
 
 /** A page ends with the row that reaches the byte cap, so it always holds at least one row. */

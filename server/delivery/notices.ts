@@ -12,9 +12,9 @@ export async function appendNotice(
   notice: Notice,
 ): Promise<void> {
   const { database, now } = transaction;
-  const { kind, lastSeq } = await database
+  const { kind, lastSeq, rosterVersion } = await database
     .selectFrom('conversations')
-    .select(['kind', 'lastSeq'])
+    .select(['kind', 'lastSeq', 'rosterVersion'])
     .where('id', '=', conversationId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
@@ -28,5 +28,5 @@ export async function appendNotice(
   };
   const roster = kind === 'direct' ? await loadRoster(database, conversationId) : null;
   const mailboxWrites = roster && roster.devices.map((device) => ({ deviceId: device.id, item: entry }));
-  await writeEntries(transaction, [{ entry, mailboxWrites }]);
+  await writeEntries(transaction, [{ entry, rosterVersion, mailboxWrites }]);
 }

@@ -20,7 +20,7 @@ export interface StoredEntry {
   isDeleted: boolean;
 }
 
-/** The database state that decides one send, read under the conversation lock. */
+/** The database state that decides one send. */
 export interface SendFacts {
   /** Null unless the sender is a current member on a linked device. */
   role: MemberRole | null;

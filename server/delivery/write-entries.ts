@@ -1,41 +1,65 @@
+import { groupBy } from '@protocol/collections';
 import type { Entry } from '@protocol/entries';
 import { sql } from 'kysely';
 import type { Transaction } from '../database/transaction';
 import { announceLogEntries } from './announcements';
-import { writeMailboxRows, type MailboxWrite } from './mailbox';
+import { announceMailboxWrites, buildMailboxInsert, type MailboxWrite } from './mailbox';
 
 export interface EntryWrite {
   entry: Entry;
+  /** The roster version under which the entry was accepted. */
+  rosterVersion: number;
   /** The per-device copies of a direct entry. Null for a group entry, which is read from the log. */
   mailboxWrites: MailboxWrite[] | null;
 }
 
-/** Stores entries that already have their sequence numbers, and announces them after commit. */
+export class ConcurrentWriteError extends Error {}
+
+function summarizeConversations(writes: EntryWrite[]): object[] {
+  return [...groupBy(writes, ({ entry }) => entry.conversationId)].map(([id, group]) => ({
+    id,
+    rosterVersion: group[0]?.rosterVersion,
+    firstSeq: group[0]?.entry.seq,
+    lastSeq: group.at(-1)?.entry.seq,
+    hasMessage: group.some(({ entry }) => entry.kind === 'message'),
+  }));
+}
+
+/**
+ * Stores entries that already have their sequence numbers, in one statement, and announces them after commit.
+ * The statement locks the conversations. If one has gained an entry or changed its roster since it was read,
+ * nothing is written and this throws a ConcurrentWriteError.
+ */
 export async function writeEntries(transaction: Transaction, writes: EntryWrite[]): Promise<void> {
-  await sql`
-    with inserted as (
+  const { database, now } = transaction;
+  const mailboxWrites = writes.flatMap((write) => write.mailboxWrites ?? []);
+  const isUnchanged = sql`(select bool_and(is_unchanged) from locked)`;
+  const { rows } = await sql<{ rowIds: number[] }>`
+    with locked as materialized (
+      select batch.*, last_seq + 1 = "firstSeq" and roster_version = "rosterVersion" as is_unchanged
+      from json_to_recordset(${JSON.stringify(summarizeConversations(writes))}) as batch (
+        id uuid, "rosterVersion" integer, "firstSeq" integer, "lastSeq" integer, "hasMessage" boolean)
+      join conversations using (id)
+      order by id for no key update of conversations
+    ), advanced as (
+      update conversations
+      set last_seq = "lastSeq", last_message_at = case when "hasMessage" then ${now} else last_message_at end
+      from locked where conversations.id = locked.id and ${isUnchanged}
+    ), new_entries as (
       insert into entries (id, conversation_id, seq, kind, sender_id, sender_device_id, target_id, blob_ids, sent_at, envelope, notice)
       select id, "conversationId", seq, kind, "senderId", "senderDeviceId", "targetId", coalesce("blobIds", '{}'),
-        ${transaction.now}, envelope, notice
+        ${now}, envelope, notice
       from json_to_recordset(${JSON.stringify(writes.map(({ entry }) => entry))}) as entry (
         id uuid, "conversationId" uuid, seq integer, kind text, "senderId" uuid, "senderDeviceId" uuid,
         "targetId" uuid, "blobIds" uuid[], envelope text, notice jsonb)
-      returning conversation_id, seq, kind
-    )
-    update conversations
-    set last_seq = latest.seq,
-      last_message_at = case when latest.has_message then ${transaction.now} else last_message_at end
-    from (
-      select conversation_id, max(seq) as seq, bool_or(kind = 'message') as has_message from inserted group by conversation_id
-    ) latest
-    where id = latest.conversation_id and id = any(${writes.map(({ entry }) => entry.conversationId)})`.execute(
-    transaction.database,
+      where ${isUnchanged}
+    ), new_rows as (${buildMailboxInsert(mailboxWrites, isUnchanged)})
+    select to_json(array(select id from new_rows order by id)) as row_ids where ${isUnchanged}`.execute(
+    database,
   );
+  if (!rows[0]) throw new ConcurrentWriteError('a conversation changed between the read and the write');
 
-  await writeMailboxRows(
-    transaction,
-    writes.flatMap(({ mailboxWrites }) => mailboxWrites ?? []),
-  );
-  const logEntries = writes.flatMap(({ entry, mailboxWrites }) => (mailboxWrites ? [] : [entry]));
+  announceMailboxWrites(transaction, mailboxWrites, rows[0].rowIds);
+  const logEntries = writes.filter((write) => write.mailboxWrites === null).map(({ entry }) => entry);
   transaction.afterCommit((realtime) => announceLogEntries(realtime, logEntries));
 }

@@ -68,3 +68,15 @@ test('a call rings, connects and ends across processes', async ({ cluster: { ali
   caller.manager.hangUp();
   expect(await callee.waitForEndReason()).toBe('ended');
 });
+
+test('two processes writing to one conversation agree on one order', async ({
+  cluster: { alice, bob, chatId },
+}) => {
+  await bob.openChatWith(alice);
+  const texts = Array.from({ length: 80 }, (_value, index) => `message ${index}`);
+  await Promise.all(texts.map((text, index) => (index % 2 === 0 ? alice : bob).sendText(chatId, text)));
+  await Promise.all([alice.synchronize(), bob.synchronize()]);
+  const deliveredTexts = await alice.listTexts(chatId);
+  expect(deliveredTexts.toSorted()).toEqual(texts.toSorted());
+  expect(await bob.listTexts(chatId)).toEqual(deliveredTexts);
+});
