@@ -74,7 +74,8 @@ test('two processes writing to one conversation agree on one order', async ({
 }) => {
   await bob.openChatWith(alice);
   const texts = Array.from({ length: 80 }, (_value, index) => `message ${index}`);
-  await Promise.all(texts.map((text, index) => (index % 2 === 0 ? alice : bob).sendText(chatId, text)));
+  await Promise.all(texts.map((text, index) => (index % 2 === 0 ? alice : bob).queueText(chatId, text)));
+  await Promise.all([alice.waitForEmptyOutbox(), bob.waitForEmptyOutbox()]);
   await Promise.all([alice.synchronize(), bob.synchronize()]);
   const deliveredTexts = await alice.listTexts(chatId);
   expect(deliveredTexts.toSorted()).toEqual(texts.toSorted());
