@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { updatePrivacySettingsEndpoint } from '@protocol/privacy';
 import type { Client } from '@/lib/client/client';
 import { connectAndSynchronize, linkNodeClient } from '../node-client/open-node-client';
 
@@ -15,6 +16,7 @@ export async function startSampleMembers(serverUrl: string, dataDirectory: strin
       { serverUrl, directory: join(dataDirectory, handle) },
     );
     await connectAndSynchronize(client);
+    await client.rest.callEndpoint(updatePrivacySettingsEndpoint, { isLastSeenVisible: true });
     return [handle, client];
   });
   return Object.fromEntries(await Promise.all(entries)) as SampleMembers;

@@ -1,4 +1,5 @@
 import { dumpBrowserStorage } from '../support/browser-storage';
+import { auditScreen } from './audit-screen';
 import { expect, test } from './fixtures';
 
 test('acceptance 1: a fresh install signs in, sets up a profile and shows "No chats yet"', async ({
@@ -48,8 +49,20 @@ test('an edited profile shows on Me', async ({ createUser }) => {
   const alice = await createUser('Alice');
   await alice.openTab('Me');
   await alice.getButton('Edit profile').click();
+  await expect(alice.getField('Display name')).toHaveValue('Alice');
+  await auditScreen(alice.page, 'edit-profile');
   await alice.submitProfile({ displayName: '  Alicia ', handle: ' @Alicia_2 ' });
   await expect(alice.getText('@alicia_2')).toBeVisible();
+});
+
+test('leaving an edited profile asks before discarding it', async ({ createUser }) => {
+  const alice = await createUser('Alice');
+  await alice.openTab('Me');
+  await alice.getButton('Edit profile').click();
+  await alice.getField('Display name').fill('Alicia');
+  await alice.getButton('Back').click();
+  await alice.confirmDialog('Cancel');
+  await expect(alice.getField('Display name')).toHaveValue('Alicia');
 });
 
 test('the chosen theme survives a reload', async ({ createUser }) => {
@@ -91,10 +104,10 @@ test('a ninth device asks which one to remove', async ({ openBrowser, createDevi
   const alice = await openBrowser(firstDevice);
   await alice.page.goto('/');
   await alice.submitTestLogin();
-  await alice
-    .getButton(/^Remove/)
-    .first()
-    .click();
+  const removeButtons = alice.getButton(/^Remove/);
+  await expect(removeButtons).toHaveCount(8);
+  await auditScreen(alice.page, 'device-limit');
+  await removeButtons.first().click();
   await alice.confirmDialog('Remove');
   await expect(alice.getField('Search chats')).toBeVisible();
   await expect.poll(() => firstDevice.client.socket.isOnline).toBe(false);
@@ -107,6 +120,15 @@ test('a second tab can take over from the first', async ({ createUser }) => {
   await secondTab.getByRole('button', { name: 'Use here' }).click();
   await expect(secondTab.getByText('No chats yet')).toBeVisible();
   await expect(alice.getText('Fernline is open in another tab')).toBeVisible();
+});
+
+test('a second tab keeps its address while it waits to take over', async ({ createUser }) => {
+  const alice = await createUser('Alice');
+  const secondTab = await alice.page.context().newPage();
+  await secondTab.goto('/settings/privacy');
+  await expect(secondTab.getByText('Fernline is open in another tab')).toBeVisible();
+  await auditScreen(secondTab, 'open-elsewhere');
+  await expect(secondTab).toHaveURL('/settings/privacy');
 });
 
 test('cached settings show while offline, and a failed write is reported', async ({ createUser }) => {

@@ -39,13 +39,13 @@ test('an album is renamed and deleted', async ({ createUser }) => {
   const alice = await createUser('Alice');
   await openAlbums(alice);
   await createAlbum(alice, 'Alps');
-  await alice.getButton('Album actions').click();
+  await alice.getButton('Album options').click();
   await alice.chooseMenuItem('Rename');
   await alice.getField('Name').fill('Dolomites');
   await alice.confirmDialog('Save');
   await expect(alice.page.getByRole('heading', { name: 'Dolomites' })).toBeVisible();
 
-  await alice.getButton('Album actions').click();
+  await alice.getButton('Album options').click();
   await alice.chooseMenuItem('Delete album');
   await alice.confirmDialog('Delete');
   await expect(alice.getText('No albums yet')).toBeVisible();

@@ -1,5 +1,6 @@
 import { DESKTOP_VIEWPORT, type BrowserUser } from '../support/browser-user';
 import type { CreateDevice } from '../support/test-device';
+import { auditScreen } from './audit-screen';
 import { expect, test } from './fixtures';
 
 async function receiveChats(user: BrowserUser, createDevice: CreateDevice, names: string[]) {
@@ -50,6 +51,7 @@ test('an archived chat moves to the archived list', async ({ createUser, createD
   await expect(alice.getChatRow('Ivo')).toBeHidden();
   await alice.getButton(/^Archived/).click();
   await expect(alice.getChatRow('Ivo')).toBeVisible();
+  await auditScreen(alice.page, 'archived');
 });
 
 test('a chat can be deleted with the keyboard, after a question', async ({ createUser, createDevice }) => {
@@ -83,6 +85,8 @@ test('someone blocked in Chat info can be unblocked from the blocked list', asyn
   await expect(alice.getButton('Unblock')).toBeVisible();
 
   await alice.page.goto('/settings/blocked');
+  await expect(alice.getButton('Unblock Bob')).toBeVisible();
+  await auditScreen(alice.page, 'blocked');
   await alice.getButton('Unblock Bob').click();
   await expect(alice.getText("You haven't blocked anyone")).toBeVisible();
 });

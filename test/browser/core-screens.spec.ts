@@ -1,3 +1,4 @@
+import { DESKTOP_VIEWPORT } from '../support/browser-user';
 import { auditScreen } from './audit-screen';
 import { expect, test } from './fixtures';
 
@@ -56,4 +57,23 @@ test('the chat screens are accessible', async ({ createUser, createDevice }) => 
   await alice.getButton('Chat info').click();
   await expect(alice.page.getByRole('group', { name: 'Safety number' })).toBeVisible();
   await auditScreen(alice.page, 'chat-info');
+});
+
+test('an unknown address leads back to Chats', async ({ createUser }) => {
+  const alice = await createUser('Alice');
+  await alice.page.goto('/unknown');
+  await expect(alice.getText("There's nothing at this address")).toBeVisible();
+  await auditScreen(alice.page, 'not-found');
+  await alice.getButton('Go to Chats').click();
+  await expect(alice.getText('No chats yet')).toBeVisible();
+});
+
+test('a wide page scrolls with the pointer beside its column', async ({ createUser }) => {
+  const alice = await createUser('Alice', { viewport: DESKTOP_VIEWPORT });
+  await alice.openTab('Me');
+  await expect(alice.getButton('Albums')).toBeVisible();
+  await expect(alice.getButton('Delete account')).not.toBeInViewport();
+  await alice.page.mouse.move(DESKTOP_VIEWPORT.width - 50, 400);
+  await alice.page.mouse.wheel(0, 1000);
+  await expect(alice.getButton('Delete account')).toBeInViewport();
 });

@@ -64,6 +64,14 @@ test('the chips list who reacted, and my row takes mine back', async ({
   await expectReaction(null);
 });
 
+test('a name in the list of reactions opens that profile', async ({ alice, bob, messageId }) => {
+  await expect(alice.getMessage(TEXT)).toBeVisible();
+  await setReaction(bob.client, messageId, '😂');
+  await alice.getButton('Reactions: 😂 1').click();
+  await alice.page.getByRole('dialog').getByRole('button', { name: 'Bob' }).click();
+  await expect(alice.page).toHaveURL(`/user/${bob.client.userId}`);
+});
+
 test('the full picker offers emoji by category', async ({ alice, expectReaction }) => {
   await openMessageMenu(alice);
   await alice.getButton('More reactions').click();

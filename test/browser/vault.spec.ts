@@ -49,13 +49,13 @@ async function typeNote(user: BrowserUser, text = NOTE) {
 async function addNote(user: BrowserUser, text = NOTE) {
   await typeNote(user, text);
   await user.confirmDialog('Save');
-  await expect(user.getButton('Note actions')).toBeVisible();
+  await expect(user.getButton('Note options')).toBeVisible();
 }
 
 async function addFile(user: BrowserUser) {
   await user.getButton('Add to vault').click();
   await chooseFiles(user, 'File', SECRET_FILE);
-  await expect(user.getButton('File actions')).toBeVisible();
+  await expect(user.getButton('File options')).toBeVisible();
 }
 
 async function addMedia(user: BrowserUser, ...fixturePaths: string[]) {
@@ -153,6 +153,15 @@ test('a note that is being typed when the vault locks is kept', async ({ alice }
   await stayInBackground(alice, MINUTE_MS);
   await enterPin(alice, PIN);
   await expect(alice.getText(NOTE)).toBeVisible();
+});
+
+test('Esc asks before discarding a typed note', async ({ alice }) => {
+  await setUpVault(alice);
+  await typeNote(alice);
+  await alice.page.keyboard.press('Escape');
+  await expect(alice.getText('Discard your changes?')).toBeVisible();
+  await alice.confirmDialog('Cancel');
+  await expect(alice.getField('Note')).toHaveValue(NOTE);
 });
 
 test('vault items are neither uploaded nor readable in browser storage', async ({ alice, server }) => {

@@ -59,7 +59,7 @@ export function RecordingBar({ draft, recorder, isHeld, onDiscard }: RecordingBa
         )}
         <View style={styles.hint}>
           {isHeld && <Icon glyph={ChevronLeft} size={16} color="secondaryText" />}
-          <Text variant="small" color="secondaryText" numberOfLines={1} aria-live="polite">
+          <Text variant="caption" color="secondaryText" numberOfLines={1} aria-live="polite">
             {isHeld ? 'Slide to cancel' : statusLabels[phase]}
           </Text>
         </View>
@@ -87,9 +87,9 @@ const styles = StyleSheet.create((theme) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: 8,
     minHeight: SIZES.composerMinHeight,
-    paddingHorizontal: 16,
+    paddingHorizontal: 14,
     borderRadius: SIZES.composerMinHeight / 2,
     backgroundColor: theme.colors.incomingBubble,
   },

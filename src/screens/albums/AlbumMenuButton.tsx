@@ -1,15 +1,11 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { promptAndRenameAlbum } from '@/components/albums/album-name-flows';
-import { getPressAnchor } from '@/components/popups/menu-trigger';
-import { showMenu, type MenuAction } from '@/components/popups/show-menu';
-import { IconButton } from '@/components/primitives/IconButton';
+import { MenuButton } from '@/components/popups/MenuButton';
+import type { MenuAction } from '@/components/popups/show-menu';
 import type { Album } from '@/lib/albums/album-cipher';
 import { confirmAndDeleteAlbum } from './album-flows';
-
-const LABEL = 'Album actions';
 
 function listAlbumActions(album: Album): MenuAction[] {
   const deleteAction = {
@@ -23,13 +19,5 @@ function listAlbumActions(album: Album): MenuAction[] {
 }
 
 export function AlbumMenuButton({ album }: { album: Album }): ReactNode {
-  return (
-    <IconButton
-      label={LABEL}
-      icon={Ellipsis}
-      onPress={(event) =>
-        showMenu({ label: LABEL, anchor: getPressAnchor(event), actions: listAlbumActions(album) })
-      }
-    />
-  );
+  return <MenuButton label="Album options" actions={listAlbumActions(album)} />;
 }

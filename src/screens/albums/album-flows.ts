@@ -8,7 +8,7 @@ import { isVisualMedia } from '@/lib/attachments/attachment-kind';
 import type { PickedFile } from '@/lib/media/picked-file';
 import { runAlbumWrite } from '@/state/albums/albums';
 import { createAttachment } from '@/state/attachments/create-attachment';
-import { runWriteOrToast } from '@/state/queries/writes';
+import { callEndpointOrToast } from '@/state/queries/writes';
 import { getClient } from '@/state/session/session-state';
 import { showErrorToast, showToast } from '@/state/toast';
 
@@ -46,12 +46,7 @@ export async function confirmAndRemoveAlbumItem(
     confirmLabel: 'Remove',
     isDestructive: true,
   });
-  return (
-    isConfirmed &&
-    runWriteOrToast(({ rest }) =>
-      rest.callEndpoint(removeAlbumItemEndpoint, { albumId, blobId: blob.blobId }),
-    )
-  );
+  return isConfirmed && callEndpointOrToast(removeAlbumItemEndpoint, { albumId, blobId: blob.blobId });
 }
 
 export async function confirmAndDeleteAlbum(album: Album): Promise<void> {
@@ -63,8 +58,6 @@ export async function confirmAndDeleteAlbum(album: Album): Promise<void> {
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  const isDeleted = await runWriteOrToast(({ rest }) =>
-    rest.callEndpoint(deleteAlbumEndpoint, { albumId: album.id }),
-  );
+  const isDeleted = await callEndpointOrToast(deleteAlbumEndpoint, { albumId: album.id });
   if (isDeleted) navigateBack('/albums');
 }

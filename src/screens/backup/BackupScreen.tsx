@@ -1,6 +1,5 @@
 import { useValue } from '@legendapp/state/react';
 import { getBackupEndpoint, type Backup } from '@protocol/backups';
-import { router } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
@@ -8,6 +7,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ListRow } from '@/components/layout/ListRow';
+import { NavigationRow } from '@/components/layout/NavigationRow';
 import { QueryView } from '@/components/layout/QueryView';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { SectionHeading, SectionNote } from '@/components/layout/SectionHeading';
@@ -66,11 +66,11 @@ export function BackupScreen(): ReactNode {
             </SectionNote>
             <SectionNote>Your vault is never backed up.</SectionNote>
             <SectionHeading>Without a backup</SectionHeading>
-            <ListRow
+            <NavigationRow
               icon={MonitorSmartphone}
               title="Get history from another device"
               subtitle="You approve it there. No passphrase needed."
-              onPress={() => router.push('/settings/devices')}
+              href="/settings/devices"
             />
           </>
         )}

@@ -2,6 +2,7 @@ import { listDevicesEndpoint } from '@protocol/accounts';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { SafetyNumberGrid } from '@/components/people/SafetyNumberGrid';
 import { Dialog } from '@/components/popups/Dialog';
 import { SIZES } from '@/constants/layout';
 import { declineHistoryRequest } from '@/lib/backup/answer-history-request';
@@ -10,7 +11,6 @@ import { runHistorySendTask } from '@/state/backup/history-tasks';
 import { showPopup, type ClosePopup } from '@/state/popups';
 import { useEndpointQuery } from '@/state/queries/endpoint-queries';
 import { getClient } from '@/state/session/session-state';
-import { SafetyNumberGrid } from '../chat-info/SafetyNumber';
 
 type PromptResult = 'approved' | 'withdrawn';
 

@@ -4,8 +4,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/layout/ListRow';
+import { NavigationRow } from '@/components/layout/NavigationRow';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
-import { navigateToProfile } from '@/components/people/profile-navigation';
 import { ProfileSummary } from '@/components/people/ProfileSummary';
 import { showReportDialog } from '@/components/reports/show-report-dialog';
 import { useConversation } from '@/state/chats';
@@ -23,11 +23,7 @@ export function ChatInfoScreen(): ReactNode {
   return (
     <ScrollScreen title="Chat info" backHref={`/chat/${id}`}>
       <ProfileSummary profile={conversation.peer} />
-      <ListRow
-        icon={CircleUserRound}
-        title="View profile"
-        onPress={() => navigateToProfile(conversation.peer.id)}
-      />
+      <NavigationRow icon={CircleUserRound} title="View profile" href={`/user/${conversation.peer.id}`} />
       <ChatMediaRow conversationId={id} />
       <MuteRow conversation={conversation} />
       <BlockRow profile={conversation.peer} />

@@ -1,10 +1,7 @@
-import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
-import { ListRow } from '@/components/layout/ListRow';
+import { NavigationRow } from '@/components/layout/NavigationRow';
 
 export function ChatMediaRow({ conversationId }: { conversationId: string }): ReactNode {
-  return (
-    <ListRow icon={Images} title="Chat media" onPress={() => router.push(`/chat/${conversationId}/media`)} />
-  );
+  return <NavigationRow icon={Images} title="Chat media" href={`/chat/${conversationId}/media`} />;
 }

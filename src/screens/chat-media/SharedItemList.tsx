@@ -1,10 +1,10 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { groupBy, splitIntoChunks } from '@protocol/collections';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { navigateToChat } from '@/components/layout/navigation';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { LoadingView, StatusView } from '@/components/layout/StatusView';
+import { VirtualList } from '@/components/layout/VirtualList';
 import type { IconGlyph } from '@/components/primitives/Icon';
 import { TILE_GAP } from '@/lib/attachments/media-layout';
 import type { SharedItem } from '@/lib/attachments/shared-items';
@@ -57,7 +57,7 @@ export function SharedItemList<Item extends SharedItem>({
     );
 
   return (
-    <LegendList
+    <VirtualList
       data={buildRows(items, columnCount)}
       extraData={renderItem}
       keyExtractor={({ key }) => key}
@@ -71,16 +71,13 @@ export function SharedItemList<Item extends SharedItem>({
         )
       }
       estimatedItemSize={estimatedRowHeight}
-      recycleItems={false}
       onEndReached={loadOlderItems}
       ListFooterComponent={isComplete ? null : <LoadingView />}
-      style={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   heading: { paddingBottom: 4 },
   gridRow: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },
 });

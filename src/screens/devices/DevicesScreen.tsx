@@ -7,13 +7,13 @@ import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { SectionNote } from '@/components/layout/SectionHeading';
 import { confirmDeviceRemoval, DeviceRow } from '@/components/people/DeviceRow';
 import { invalidateEndpoints, useEndpointQuery } from '@/state/queries/endpoint-queries';
-import { runWriteOrToast } from '@/state/queries/writes';
+import { callEndpointOrToast } from '@/state/queries/writes';
 import { getClient } from '@/state/session/session-state';
 import { HistorySection } from './HistorySection';
 
 async function confirmAndRemoveDevice(device: LinkedDevice): Promise<void> {
   if (!(await confirmDeviceRemoval(device))) return;
-  await runWriteOrToast(({ rest }) => rest.callEndpoint(removeDeviceEndpoint, { deviceId: device.id }));
+  await callEndpointOrToast(removeDeviceEndpoint, { deviceId: device.id });
   await invalidateEndpoints(listDevicesEndpoint);
 }
 

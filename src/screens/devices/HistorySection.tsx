@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { ListRow } from '@/components/layout/ListRow';
 import { SectionHeading, SectionNote } from '@/components/layout/SectionHeading';
+import { SafetyNumberGrid } from '@/components/people/SafetyNumberGrid';
 import { Button } from '@/components/primitives/Button';
 import { Spinner } from '@/components/primitives/Spinner';
 import { SIZES } from '@/constants/layout';
@@ -16,7 +17,6 @@ import { coarseNow$ } from '@/state/connection';
 import { runWriteOrToast } from '@/state/queries/writes';
 import { DismissibleBanner } from '../backup/DismissibleBanner';
 import { HistoryTaskBanner } from '../backup/HistoryTaskBanner';
-import { SafetyNumberGrid } from '../chat-info/SafetyNumber';
 
 function PendingRequest({
   deviceName,

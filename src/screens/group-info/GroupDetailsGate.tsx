@@ -2,6 +2,7 @@ import type { GroupConversation } from '@protocol/conversations';
 import { getGroupDetailsEndpoint, GROUP_ERRORS, type GroupDetails } from '@protocol/groups';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
+import { navigateToChat } from '@/components/layout/navigation';
 import { QueryView } from '@/components/layout/QueryView';
 import { StatusView } from '@/components/layout/StatusView';
 import { useGroupConversation } from '@/state/groups/use-group-conversation';
@@ -28,6 +29,12 @@ export function GroupDetailsGate({ groupId, isPermitted, children }: GroupDetail
   );
   if (!conversation?.isMember) return <NotMemberView />;
   if (isPermitted && !isPermitted(conversation))
-    return <StatusView icon={Lock} title={GROUP_ERRORS.adminOnly.message} />;
+    return (
+      <StatusView
+        icon={Lock}
+        title={GROUP_ERRORS.adminOnly.message}
+        action={{ label: 'Open chat', onPress: () => navigateToChat(groupId) }}
+      />
+    );
   return <QueryView query={query}>{(details) => children(conversation, details)}</QueryView>;
 }

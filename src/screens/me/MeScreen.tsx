@@ -1,8 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 import { getBackupEndpoint } from '@protocol/backups';
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Images from 'lucide-react-native/icons/images';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
@@ -14,13 +13,12 @@ import Shield from 'lucide-react-native/icons/shield';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { RadioGroup, type RadioOption } from '@/components/forms/RadioGroup';
-import { ListRow, type ListRowProps } from '@/components/layout/ListRow';
+import { ListRow } from '@/components/layout/ListRow';
+import { NavigationRow } from '@/components/layout/NavigationRow';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { SectionHeading } from '@/components/layout/SectionHeading';
-import { navigateToProfile } from '@/components/people/profile-navigation';
 import { ProfileSummary } from '@/components/people/ProfileSummary';
 import { Button } from '@/components/primitives/Button';
-import { Icon, type IconGlyph } from '@/components/primitives/Icon';
 import { account$ } from '@/state/account';
 import { useEndpointQuery } from '@/state/queries/endpoint-queries';
 import { getClient } from '@/state/session/session-state';
@@ -28,39 +26,11 @@ import { setThemePreference, themePreference$, type ThemePreference } from '@/st
 import { confirmAndDeleteAccount } from './delete-account-flow';
 import { confirmAndSignOut } from './sign-out-flow';
 
-interface Entry {
-  title: string;
-  icon: IconGlyph;
-  href: Href;
-}
-
-const CONTENT_ENTRIES: Entry[] = [
-  { title: 'Albums', icon: Images, href: '/albums' },
-  { title: 'Vault', icon: LockKeyhole, href: '/vault' },
-];
-
-const SETTINGS_ENTRIES: Entry[] = [
-  { title: 'Privacy', icon: Shield, href: '/settings/privacy' },
-  { title: 'Backup', icon: CloudUpload, href: '/settings/backup' },
-  { title: 'Devices', icon: MonitorSmartphone, href: '/settings/devices' },
-  { title: 'Notifications', icon: Bell, href: '/settings/notifications' },
-];
-
 const THEME_OPTIONS: RadioOption<ThemePreference>[] = [
   { value: 'device', label: 'Device' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ];
-
-function EntryRow(props: Pick<ListRowProps, 'title' | 'icon' | 'onPress'>): ReactNode {
-  return <ListRow {...props} trailing={<Icon glyph={ChevronRight} size={18} color="secondaryText" />} />;
-}
-
-function EntryList({ entries }: { entries: Entry[] }): ReactNode {
-  return entries.map(({ title, icon, href }) => (
-    <EntryRow key={title} title={title} icon={icon} onPress={() => router.push(href)} />
-  ));
-}
 
 export function MeScreen(): ReactNode {
   const profile = useValue(() => account$.get()?.profile);
@@ -79,10 +49,14 @@ export function MeScreen(): ReactNode {
       }
     >
       {profile && <ProfileSummary profile={profile} />}
-      <EntryRow title="My posts" icon={Newspaper} onPress={() => navigateToProfile(getClient().userId)} />
-      <EntryList entries={CONTENT_ENTRIES} />
+      <NavigationRow icon={Newspaper} title="My posts" href={`/user/${getClient().userId}`} />
+      <NavigationRow icon={Images} title="Albums" href="/albums" />
+      <NavigationRow icon={LockKeyhole} title="Vault" href="/vault" />
       <SectionHeading>Settings</SectionHeading>
-      <EntryList entries={SETTINGS_ENTRIES} />
+      <NavigationRow icon={Shield} title="Privacy" href="/settings/privacy" />
+      <NavigationRow icon={CloudUpload} title="Backup" href="/settings/backup" />
+      <NavigationRow icon={MonitorSmartphone} title="Devices" href="/settings/devices" />
+      <NavigationRow icon={Bell} title="Notifications" href="/settings/notifications" />
       <RadioGroup
         label="Theme"
         options={THEME_OPTIONS}

@@ -55,15 +55,17 @@ export function NotificationBanner({ notification }: { notification: AppNotifica
           <View style={styles.iconFrame}>
             <Icon glyph={Bell} size={20} color="onAccent" />
           </View>
-          <Text variant="small" numberOfLines={3} style={styles.text}>
-            <Text variant="smallStrong">
+          <View style={styles.texts}>
+            <Text variant="smallStrong" numberOfLines={1}>
               {notification.title}
               <Text variant="small" color="secondaryText">
                 {' · now'}
               </Text>
             </Text>
-            {`\n${notification.body}`}
-          </Text>
+            <Text variant="small" numberOfLines={2}>
+              {notification.body}
+            </Text>
+          </View>
         </Touchable>
         <IconButton label="Dismiss notification" icon={X} color="secondaryText" onPress={dismissBanner} />
       </View>
@@ -91,6 +93,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 8, borderRadius: 8 },
   iconFrame: { ...LEAF_CORNERS, padding: 10, backgroundColor: theme.colors.accent },
-  text: { flex: 1 },
+  texts: { flex: 1 },
   offer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 }));

@@ -70,7 +70,7 @@ export function ProfileForm({ initialValues, onSaved }: ProfileFormProps): React
         control={control}
         name="handle"
         label="Handle"
-        hint={`People find you by it. ${LIMITS.handleMinLength} to ${LIMITS.handleMaxLength} characters: a–z, 0–9 and underscore.`}
+        hint={`People find you by it. ${LIMITS.handleMinLength} to ${LIMITS.handleMaxLength} letters (a to z), digits or underscores.`}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"

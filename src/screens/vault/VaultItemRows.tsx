@@ -1,6 +1,5 @@
 import { useValue } from '@legendapp/state/react';
 import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -9,10 +8,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ListRow } from '@/components/layout/ListRow';
 import { saveAttachment } from '@/components/media/export-flows';
 import { FileCard } from '@/components/media/FileCard';
-import { getPressAnchor } from '@/components/popups/menu-trigger';
-import { showMenu } from '@/components/popups/show-menu';
+import { MenuButton } from '@/components/popups/MenuButton';
 import { Icon } from '@/components/primitives/Icon';
-import { IconButton } from '@/components/primitives/IconButton';
 import { SIZES } from '@/constants/layout';
 import { formatListTime } from '@/lib/text/time-labels';
 import { truncateText } from '@/lib/text/truncate-text';
@@ -36,14 +33,7 @@ function ItemMenuButton({
     { label: 'Save to device', icon: Download, onSelect: onExport },
     { label: 'Delete', icon: Trash, isDestructive: true, onSelect: () => confirmAndDeleteItem(item) },
   ];
-  return (
-    <IconButton
-      label={label}
-      icon={Ellipsis}
-      color="secondaryText"
-      onPress={(event) => showMenu({ label, anchor: getPressAnchor(event), actions })}
-    />
-  );
+  return <MenuButton label={label} actions={actions} />;
 }
 
 export function NoteRow({ note }: { note: VaultNote }): ReactNode {
@@ -59,7 +49,7 @@ export function NoteRow({ note }: { note: VaultNote }): ReactNode {
       title={firstLine}
       subtitle={formatListTime(note.createdAt, now)}
       onPress={() => editNote(note)}
-      actions={<ItemMenuButton label="Note actions" item={note} onExport={() => exportNote(note)} />}
+      actions={<ItemMenuButton label="Note options" item={note} onExport={() => exportNote(note)} />}
     />
   );
 }
@@ -70,7 +60,7 @@ export function FileRow({ item }: { item: VaultAttachment }): ReactNode {
       <View style={styles.fileCard}>
         <FileCard attachment={item.attachment} surface="page" />
       </View>
-      <ItemMenuButton label="File actions" item={item} onExport={() => saveAttachment(item.attachment)} />
+      <ItemMenuButton label="File options" item={item} onExport={() => saveAttachment(item.attachment)} />
     </View>
   );
 }

@@ -22,7 +22,7 @@ export async function runWriteOrToast(write: (client: Client) => Promise<unknown
   }
 }
 
-/** `runWriteOrToast` for a single request. The server invalidates the affected queries. */
+/** `runWriteOrToast` for a single request. */
 export function callEndpointOrToast<Input extends z.ZodType>(
   endpoint: Endpoint<Input>,
   input: z.input<Input>,
