@@ -28,5 +28,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: 16,
     backgroundColor: theme.colors.highlight,
   },
-  digits: { width: '25%', letterSpacing: 1 },
+  digits: { width: '25%' },
 }));

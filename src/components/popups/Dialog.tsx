@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from '../layout/keyboard-views';
 import { Button, type ButtonProps } from '../primitives/Button';
 import { Text } from '../primitives/Text';
 import { Backdrop } from './Backdrop';
+import { useDismissHandler } from './dismiss-handler';
 
 interface DialogProps {
   title: string;
@@ -24,6 +25,7 @@ export function Dialog({
   dismissLabel = 'Cancel',
   onDismiss,
 }: DialogProps): ReactNode {
+  useDismissHandler(onDismiss);
   return (
     <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
       <View style={styles.viewport}>
@@ -36,12 +38,12 @@ export function Dialog({
               </Text>
               {message !== undefined && <Text color="secondaryText">{message}</Text>}
               {children}
-              <View style={styles.buttons}>
-                <Button label={dismissLabel} variant="leaf" onPress={() => onDismiss()} />
-                {confirmButton && <Button {...confirmButton} />}
-              </View>
             </View>
           </ScrollView>
+          <View style={styles.buttons}>
+            <Button label={dismissLabel} variant="leaf" onPress={() => onDismiss()} />
+            {confirmButton && <Button {...confirmButton} />}
+          </View>
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -59,6 +61,13 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.hairline,
     backgroundColor: theme.colors.popup,
   },
-  content: { gap: 12, padding: SIZES.gutter },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, marginTop: 8 },
+  content: { gap: 12, padding: SIZES.gutter, paddingBottom: 8 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 8,
+    padding: SIZES.gutter,
+    paddingTop: 12,
+  },
 }));

@@ -1,9 +1,10 @@
 import { useValue } from '@legendapp/state/react';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { addHistoryNavigationListener } from '@/platform/history-navigation';
 import { dismissAllPopups, openPopups$ } from '@/state/popups';
+import { DismissHandlerContext } from './dismiss-handler';
 import { ModalLayer } from './ModalLayer';
 import { ToastHost } from './ToastHost';
 
@@ -11,6 +12,7 @@ import { ToastHost } from './ToastHost';
 export function PopupHost({ children }: { children: ReactNode }): ReactNode {
   const popups = useValue(openPopups$);
   const topPopup = popups.at(-1);
+  const dismissHandlerRef = useRef<() => void>(null);
   useEffect(() => addHistoryNavigationListener(dismissAllPopups), []);
 
   return (
@@ -23,10 +25,15 @@ export function PopupHost({ children }: { children: ReactNode }): ReactNode {
         {children}
       </View>
       {topPopup ? (
-        <ModalLayer label={topPopup.label} onRequestClose={topPopup.dismiss}>
+        <ModalLayer
+          label={topPopup.label}
+          onRequestClose={() => (dismissHandlerRef.current ?? topPopup.dismiss)()}
+        >
           {popups.map(({ id, element }) => (
             <View key={id} style={id === topPopup.id ? styles.visibleLayer : styles.hiddenLayer}>
-              {element}
+              <DismissHandlerContext value={id === topPopup.id ? dismissHandlerRef : null}>
+                {element}
+              </DismissHandlerContext>
             </View>
           ))}
           <ToastHost />

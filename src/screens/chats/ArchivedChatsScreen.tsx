@@ -16,7 +16,7 @@ export function ArchivedChatsScreen(): ReactNode {
         <StatusView
           icon={Archive}
           title="No archived chats"
-          description="Swipe a chat to put it here."
+          description="Chats that you archive wait here, out of your main list."
           action={{ label: 'Go to Chats', onPress: () => navigateBack('/') }}
         />
       )}

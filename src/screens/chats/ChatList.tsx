@@ -1,9 +1,7 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { SIZES } from '@/constants/layout';
 import { ChatRow } from './ChatRow';
-
-const LIST_STYLE = { flex: 1 };
 
 interface ChatListProps {
   conversationIds: string[];
@@ -14,17 +12,13 @@ interface ChatListProps {
 /** The list gets ids only; each row observes its own chat. */
 export function ChatList({ conversationIds, selectedId, header }: ChatListProps): ReactNode {
   return (
-    <LegendList
+    <VirtualList
       data={conversationIds}
       extraData={selectedId}
       keyExtractor={(id) => id}
       renderItem={({ item: id }) => <ChatRow conversationId={id} isSelected={id === selectedId} />}
       estimatedItemSize={SIZES.chatRow}
-      recycleItems={false}
       ListHeaderComponent={header}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      style={LIST_STYLE}
     />
   );
 }

@@ -9,6 +9,7 @@ import { queryClient } from '@/state/queries/query-client';
 import { sessionStatus$ } from '@/state/session/session-state';
 import { InputProviders } from './InputProviders';
 import { NavigationTheme } from './NavigationTheme';
+import { StartupGate } from './StartupGate';
 import { useAppFonts } from './use-app-fonts';
 
 export function RootLayout(): ReactNode {
@@ -23,7 +24,13 @@ export function RootLayout(): ReactNode {
       <NavigationTheme>
         <QueryClientProvider client={queryClient}>
           <PopupHost>
-            <View style={styles.page}>{areFontsReady && <Slot />}</View>
+            <View style={styles.page}>
+              {areFontsReady && (
+                <StartupGate>
+                  <Slot />
+                </StartupGate>
+              )}
+            </View>
           </PopupHost>
         </QueryClientProvider>
       </NavigationTheme>

@@ -6,7 +6,7 @@ import { hasSignedIn$, sessionStatus$ } from '@/state/session/session-state';
 import type * as SignedInScreens from './signed-in-screens';
 
 let screens: typeof SignedInScreens | undefined;
-const areScreensLoaded$ = observable(false);
+export const areScreensLoaded$ = observable(false);
 
 // Loads while the local store opens.
 when(hasSignedIn$)

@@ -5,7 +5,7 @@ import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native-unistyles';
 import { z } from 'zod';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { confirmAction } from '@/components/popups/confirm-action';
+import { confirmDiscard } from '@/components/forms/use-discard-confirmation';
 import { Dialog } from '@/components/popups/Dialog';
 import type { VaultNote } from '@/lib/vault/vault-items';
 import { isAppFocused$ } from '@/state/app-focus';
@@ -19,15 +19,6 @@ interface NoteDialogProps {
   title: string;
   note: VaultNote;
   onClose(): void;
-}
-
-function confirmDiscard(): Promise<boolean> {
-  return confirmAction({
-    title: 'Discard your changes?',
-    message: 'What you typed will be lost.',
-    confirmLabel: 'Discard',
-    isDestructive: true,
-  });
 }
 
 function NoteDialog({ title, note, onClose }: NoteDialogProps): ReactNode {
