@@ -37,7 +37,6 @@ export function EmojiCategoryTabs({
     <View style={styles.bar}>
       <ScrollView
         horizontal
-        showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CENTERED_CONTENT_STYLE}
       >

@@ -1,5 +1,6 @@
 import { observable, when } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
+import { SIGN_IN_RETURN_PATH } from '@protocol/auth';
 import { usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LoadingView } from '@/components/layout/StatusView';
@@ -22,7 +23,7 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   const hasStarted = useValue(hasStarted$);
   const status = useValue(sessionStatus$);
   // The sign-in pop-up never starts a session, because the window that opened it holds the store's lock.
-  const [isSignInPopup] = useState(usePathname() === '/sign-in-return');
+  const [isSignInPopup] = useState(usePathname() === `/${SIGN_IN_RETURN_PATH}`);
 
   if (hasStarted || isSignInPopup) return children;
   return status === 'openElsewhere' || status === 'startupFailed' ? (
