@@ -11,7 +11,7 @@ import {
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/transaction';
 import { getUserRoom } from '../infrastructure/realtime';
-import { lockUsers } from '../users/profiles';
+import { lockOwnAccount } from '../users/profiles';
 import { deleteAlbumItem, insertAlbumItem, listAlbumItems } from './album-items';
 import {
   addWrappedKeys,
@@ -29,7 +29,7 @@ export function registerAlbums({ rest, database, hooks, runTransaction }: Server
     write: (transaction: Transaction) => Promise<void>,
   ): Promise<Record<string, never>> {
     return runTransaction(async (transaction) => {
-      await lockUsers(transaction.database, [ownerId]);
+      await lockOwnAccount(transaction.database, ownerId);
       await write(transaction);
       transaction.afterCommit((realtime) =>
         realtime.invalidateQueries(getUserRoom(ownerId), [listAlbumsEndpoint, listAlbumItemsEndpoint]),

@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
 import { getUserRoom } from '../infrastructure/realtime';
-import { lockUsers } from '../users/profiles';
+import { lockOwnAccount } from '../users/profiles';
 import { addArchiveBlobs, deleteArchives } from './history-archives';
 
 export async function loadBackup(database: Database, userId: string): Promise<Backup | null> {
@@ -24,7 +24,7 @@ export async function commitBackup(
   { archiveId, envelope, partBlobIds, replacedArchiveId }: z.output<typeof commitBackupEndpoint.input>,
 ): Promise<void> {
   const { database, now } = transaction;
-  await lockUsers(database, [userId]);
+  await lockOwnAccount(database, userId);
   const currentArchiveId = (await loadBackup(database, userId))?.archiveId ?? null;
   if (currentArchiveId === archiveId) return;
   if (currentArchiveId !== replacedArchiveId) throw new ApiError(BACKUP_ERRORS.backupChanged);

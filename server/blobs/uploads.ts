@@ -10,7 +10,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/transaction';
 import { parseInput } from '../infrastructure/request-errors';
-import { lockUsers } from '../users/profiles';
+import { lockOwnAccount } from '../users/profiles';
 
 export const QUOTA_WINDOW_MS = 30 * DAY_MS;
 
@@ -32,7 +32,7 @@ async function reserveBlob(
   quotaBytes: number,
 ): Promise<void> {
   if (blob.byteCount > MAX_BLOB_BYTES) throw new ApiError(BLOB_ERRORS.blobTooLarge);
-  await lockUsers(database, [blob.ownerId]);
+  await lockOwnAccount(database, blob.ownerId);
   const { usedBytes } = await database
     .selectFrom('uploadUsage')
     .select(sql<number>`coalesce(sum(byte_count), 0)::bigint`.as('usedBytes'))

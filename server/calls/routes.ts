@@ -16,7 +16,7 @@ import type { ServerContext } from '../context';
 import { requireMembership } from '../conversations/rosters';
 import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
-import { lockUsers } from '../users/profiles';
+import { lockOwnAccount } from '../users/profiles';
 import { registerCallHistory } from './call-history';
 import {
   findBusyCallIds,
@@ -32,7 +32,7 @@ import { startCall } from './start-call';
 
 async function acceptCall(transaction: Transaction, callId: string, caller: Caller): Promise<Call> {
   const { database } = transaction;
-  await lockUsers(database, [caller.userId]);
+  await lockOwnAccount(database, caller.userId);
   const call = await lockOngoingCall(database, callId);
   if (!call) throw new ApiError(CALL_ERRORS.callEnded);
   await requireMembership(database, call.conversationId, caller.userId);

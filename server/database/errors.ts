@@ -1,11 +1,16 @@
 import { DatabaseError } from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
+const DEADLOCK_DETECTED = '40P01';
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {
   return (
     error instanceof DatabaseError && error.code === UNIQUE_VIOLATION && error.constraint === constraintName
   );
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof DatabaseError && error.code === DEADLOCK_DETECTED;
 }
 
 // SQLSTATE classes 08 (connection exception) and 57P (shutdown), then Node's socket errors.

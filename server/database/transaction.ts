@@ -1,5 +1,6 @@
 import type { Clock } from '@protocol/clock';
 import type { Realtime } from '../infrastructure/realtime';
+import { isDeadlock } from './errors';
 import type { Database } from './schema';
 
 export interface Transaction {
@@ -10,6 +11,7 @@ export interface Transaction {
   afterCommit(callback: (realtime: Realtime) => void): void;
 }
 
+/** `body` runs a second time after a deadlock. */
 export type RunTransaction = <Result>(body: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
 
 export function createTransactionRunner(
@@ -17,7 +19,7 @@ export function createTransactionRunner(
   clock: Clock,
   realtime: Realtime,
 ): RunTransaction {
-  return async (body) => {
+  const attemptTransaction: RunTransaction = async (body) => {
     const callbacks: ((realtime: Realtime) => void)[] = [];
     const result = await database.transaction().execute((connection) =>
       body({
@@ -29,4 +31,11 @@ export function createTransactionRunner(
     for (const callback of callbacks) callback(realtime);
     return result;
   };
+
+  // Receipts are written in bulk without conversation locks, so no lock order rules out every deadlock.
+  return (body) =>
+    attemptTransaction(body).catch((error: unknown) => {
+      if (!isDeadlock(error)) throw error;
+      return attemptTransaction(body);
+    });
 }

@@ -12,8 +12,15 @@ interface SendCheck {
   now: number;
 }
 
-function checkPermission({ facts }: SendCheck): ErrorBody | null {
+/** A message can be deleted for everyone even when the peer can no longer be written to. */
+function isFirstDeletion({ request, target }: SendCheck): boolean {
+  return request.header.kind === 'delete' && target?.isDeleted === false;
+}
+
+function checkPermission(check: SendCheck): ErrorBody | null {
+  const { facts } = check;
   if (facts.role === null) return CONVERSATION_ERRORS.notMember;
+  if (isFirstDeletion(check)) return null;
   return facts.direct && !facts.direct.acceptsMessages ? ERRORS.messagesRefused : null;
 }
 
@@ -30,13 +37,16 @@ function checkTarget({ request: { header, caller }, facts, target, now }: SendCh
   return ageMs > LIMITS.deleteForEveryoneWindowMs ? ENTRY_ERRORS.deleteWindowExpired : null;
 }
 
-function checkRecipients({ request: { ciphertext, rosterVersion }, facts }: SendCheck): ErrorBody | null {
+function checkRecipients(check: SendCheck): ErrorBody | null {
+  const { ciphertext, rosterVersion } = check.request;
+  const { facts } = check;
   if (rosterVersion !== facts.rosterVersion) return ENTRY_ERRORS.staleRoster;
   if (typeof ciphertext === 'string') return facts.direct ? ERRORS.invalidInput : null;
   if (!facts.direct) return ERRORS.invalidInput;
   const { peerDeviceIds, otherOwnDeviceIds } = facts.direct;
   const unaddressedIds = new Set([...peerDeviceIds, ...otherOwnDeviceIds]);
   if (!ciphertext.every(({ deviceId }) => unaddressedIds.delete(deviceId))) return ERRORS.invalidInput;
+  if (isFirstDeletion(check)) return null;
   // The sender may skip a device whose prekey bundle does not verify, but not all of the peer's devices.
   return peerDeviceIds.every((deviceId) => unaddressedIds.has(deviceId))
     ? ENTRY_ERRORS.recipientHasNoDevice

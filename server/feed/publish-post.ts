@@ -4,7 +4,7 @@ import { FEED_ERRORS, FEED_LIMITS, type PostInput } from '@protocol/feed';
 import { listContentBlobIds } from '@protocol/message-content';
 import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
-import { lockUsers } from '../users/profiles';
+import { lockOwnAccount } from '../users/profiles';
 import { invalidateFeeds } from './invalidation';
 import { attachPostMedia } from './post-media';
 
@@ -45,7 +45,7 @@ export async function publishPost(
   const { database, now } = transaction;
   const groupId = audience.type === 'group' ? audience.groupId : null;
   const post = { id, kind, authorId, audience: audience.type, groupId, text, media };
-  await lockUsers(database, [authorId]);
+  await lockOwnAccount(database, authorId);
   if (groupId) await lockGroupMembership(database, groupId, authorId);
 
   const existing = await database

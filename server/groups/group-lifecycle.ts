@@ -10,7 +10,7 @@ import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
 import { appendNotice } from '../delivery/notices';
 import { getGroupRoom } from '../infrastructure/realtime';
-import { lockUsers } from '../users/profiles';
+import { lockOwnAccount } from '../users/profiles';
 import { addToDirectory, removeFromDirectory } from './directory';
 import { findMemberRole, lockGroupAsAdmin, type GroupAction } from './group-access';
 import { cancelHistoryRequests } from './history-requests';
@@ -33,7 +33,7 @@ export async function createGroup(
   { groupId, actorId, inviteeIds, ...settings }: NewGroup & GroupAction,
 ): Promise<string[]> {
   const { database, now } = transaction;
-  await lockUsers(database, [actorId]);
+  await lockOwnAccount(database, actorId);
   const { numInsertedOrUpdatedRows } = await database
     .insertInto('conversations')
     .values({ id: groupId, kind: 'group', createdAt: now })

@@ -5,6 +5,7 @@ import { addGroupMember, removeGroupMembers } from '../conversations/group-membe
 import type { Transaction } from '../database/transaction';
 import { appendNotice } from '../delivery/notices';
 import { getUserRoom } from '../infrastructure/realtime';
+import { lockOwnAccount } from '../users/profiles';
 import { refreshLiveliness } from './directory';
 import {
   findMemberRole,
@@ -48,7 +49,8 @@ export async function endMembership(
 }
 
 export async function joinGroup(transaction: Transaction, { groupId, actorId }: GroupAction): Promise<void> {
-  const group = await lockGroup(transaction.database, groupId, actorId);
+  await lockOwnAccount(transaction.database, actorId);
+  const group = await lockGroup(transaction.database, groupId);
   if (await findMemberRole(transaction.database, groupId, actorId)) return;
   if (group.type !== 'public') throw new ApiError(GROUP_ERRORS.inviteOnly);
   await admitMember(transaction, groupId, actorId);

@@ -1,3 +1,4 @@
+import { ApiError, ERRORS } from '@protocol/errors';
 import type { Account, Profile } from '@protocol/users';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/schema';
@@ -51,6 +52,16 @@ export async function lockUsers(database: Database, userIds: string[]): Promise<
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
+}
+
+/** `lockUsers` for a caller who adds data. It refuses a request that the deletion of the account has overtaken. */
+export async function lockOwnAccount(database: Database, userId: string): Promise<void> {
+  await database
+    .selectFrom('users')
+    .select('id')
+    .where((where) => where.and({ id: userId, deletedAt: null }))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new ApiError(ERRORS.deviceRevoked));
 }
 
 /** Makes the next sync resend these profiles, after a change in who may see them. */

@@ -16,7 +16,7 @@ import { listAudienceRooms } from '../conversations/audience';
 import { isUniqueViolation } from '../database/errors';
 import type { Transaction } from '../database/transaction';
 import { buildIsProfileVisible } from '../privacy/relationships';
-import { buildProfileJson, loadAccount } from './profiles';
+import { buildProfileJson, loadAccount, lockOwnAccount } from './profiles';
 
 const MAX_SEARCH_RESULTS = 20;
 
@@ -25,6 +25,7 @@ async function saveProfile(
   userId: string,
   input: ProfileInput,
 ): Promise<Profile> {
+  await lockOwnAccount(database, userId);
   const { avatar } = await database
     .updateTable('users')
     .set(input)

@@ -1,14 +1,18 @@
 import { existsSync } from 'node:fs';
 import { text as readText } from 'node:stream/consumers';
 import { deleteAccountEndpoint } from '@protocol/accounts';
+import { ringCallRequest } from '@protocol/calls';
 import { ERRORS } from '@protocol/errors';
-import { getAccountEndpoint } from '@protocol/users';
+import { getAccountEndpoint, saveProfileEndpoint } from '@protocol/users';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { deleteAccount as deleteAccountRows } from '../../server/accounts/delete-account';
 import { deleteUnreferencedBlobs } from '../../server/blobs/garbage-collection';
 import { createFileAttachment, getBlobPath, sendAttachments } from '../support/test-attachments';
 import type { TestDevice } from '../support/test-device';
 import { createTestGroup } from '../support/test-groups';
 import { backUpDevice, createTestAlbum } from '../support/test-history';
+import { waitUntil } from '../support/wait-until';
 import { test } from './fixtures';
 
 function deleteAccount({ client }: TestDevice) {
@@ -93,4 +97,36 @@ test('signing in again makes a new account, which can take the same handle', asy
 }) => {
   await deleteAccount(alice);
   expect((await createDevice(alice)).userId).not.toBe(alice.userId);
+});
+
+test('a profile update that the deletion overtakes is refused', async ({ server, alice }) => {
+  const { database, hooks, runTransaction } = server.context;
+  const lockWaitQuery = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  alice.client.socket.disconnect();
+  let profileUpdate: Promise<unknown>;
+  await runTransaction(async (transaction) => {
+    await deleteAccountRows(transaction, hooks, alice.userId);
+    profileUpdate = alice.client.rest.callEndpoint(saveProfileEndpoint, alice.identity);
+    await waitUntil(
+      async () => (await lockWaitQuery.execute(database)).rows.length > 0,
+      'the update to wait for its lock',
+    );
+  });
+  await expect(profileUpdate).rejects.toMatchObject(ERRORS.deviceRevoked);
+});
+
+test('a group that had no other member keeps no name', async ({ server, alice }) => {
+  await createTestGroup(alice, [], { type: 'private', name: 'Therapy notes' });
+  await deleteAccount(alice);
+  expect(await server.dumpDatabase()).not.toContain('Therapy notes');
+});
+
+test('a call is deleted with its second account', async ({ server, alice, bob, chatId }) => {
+  const call = await alice.client.socket.sendRequest(ringCallRequest, {
+    conversationId: chatId,
+    media: 'audio',
+  });
+  await deleteAccount(alice);
+  await deleteAccount(bob);
+  expect(await server.dumpDatabase()).not.toContain(call.id);
 });

@@ -1,9 +1,12 @@
+import { signOutEndpoint } from '@protocol/auth';
 import { claimPrekeyBundlesEndpoint } from '@protocol/devices';
 import { ERRORS } from '@protocol/errors';
 import { updatePrivacySettingsEndpoint } from '@protocol/privacy';
 import { expect } from 'vitest';
 import { setUserBlocked } from '@/lib/conversations/conversation-actions';
+import { deleteMessagesForEveryone } from '@/lib/messages/message-actions';
 import type { TestDevice } from '../support/test-device';
+import { deliverOutbox } from '../support/test-history';
 import { test } from './fixtures';
 
 async function sendAndGetFailure(sender: TestDevice, chatId: string) {
@@ -65,4 +68,24 @@ test('policy "nobody" refuses a prekey claim, as a block does', async ({ alice, 
       deviceIds: [bob.deviceId],
     }),
   ).rejects.toMatchObject(ERRORS.messagesRefused);
+});
+
+test('a message can be deleted for everyone after a block', async ({ alice, bob, chatId }) => {
+  const messageId = await alice.sendText(chatId, 'my address');
+  await setUserBlocked(alice.client, bob.userId, true);
+  await deleteMessagesForEveryone(alice.client, [messageId]);
+  await deliverOutbox(alice, bob);
+  expect(await bob.listTexts(chatId)).toEqual(['<deleted>']);
+});
+
+test('a message can be deleted for everyone after its recipient has signed out', async ({
+  alice,
+  bob,
+  chatId,
+}) => {
+  const messageId = await alice.sendText(chatId, 'my address');
+  await bob.client.rest.callEndpoint(signOutEndpoint, {});
+  await deleteMessagesForEveryone(alice.client, [messageId]);
+  await alice.waitForEmptyOutbox();
+  expect(await alice.listTexts(chatId)).toEqual(['<deleted>']);
 });

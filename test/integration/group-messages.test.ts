@@ -292,3 +292,15 @@ test('ciphertext is pruned only after every entitled device has stored it', asyn
   expect(await bob.listTexts(groupId)).toEqual(['delivered', 'undelivered']);
   await waitForPruning(undeliveredId);
 });
+
+test('a deletion made while a member was away applies when they rejoin', async ({ alice, bob }) => {
+  const groupId = await createTestGroup(alice, [bob]);
+  const messageId = await alice.sendText(groupId, 'code 4471');
+  await waitForTexts(bob, groupId, ['code 4471']);
+  await leaveGroup(bob.client, groupId);
+  await changeMessage(alice.client, messageId, { kind: 'delete' });
+  await alice.waitForEmptyOutbox();
+
+  await joinGroup(bob.client, groupId);
+  await waitForTexts(bob, groupId, ['<deleted>']);
+});

@@ -118,3 +118,14 @@ test('signing out closes the socket of that device', async ({ alice }) => {
   await alice.client.rest.callEndpoint(signOutEndpoint, {});
   expect(await refusal).toMatchObject({ code: ERRORS.deviceRevoked.code });
 });
+
+test('deleting a chat keeps a message that had not arrived yet', async ({ alice, bob, chatId }) => {
+  await bob.sendText(chatId, 'seen');
+  await alice.synchronize();
+  alice.network.holdRequests();
+  const clearing = clearConversation(alice.client, chatId);
+  await bob.sendText(chatId, 'unseen');
+  alice.network.goOnline();
+  await clearing;
+  expect(await alice.listTexts(chatId)).toEqual(['unseen']);
+});

@@ -215,3 +215,19 @@ test("the tombstones of other people's chats are not revealed", async ({ createD
     [],
   );
 });
+
+test('deleting a restored chat also deletes the later messages on other devices', async ({
+  createDevice,
+  alice,
+  chatId,
+}) => {
+  await alice.sendText(chatId, 'in the backup');
+  await backUpDevice(alice);
+  await alice.sendText(chatId, 'after the backup');
+  const laptop = await createDevice(alice);
+  await restoreDevice(laptop);
+
+  await clearConversation(laptop.client, chatId);
+  await alice.synchronize();
+  expect(await alice.listTexts(chatId)).toEqual([]);
+});

@@ -5,11 +5,10 @@ import {
   listAlbumsEndpoint,
   renameAlbumEndpoint,
 } from '@protocol/albums';
-import { ENTRY_ERRORS, missingBlobsDetailsSchema } from '@protocol/entries';
-import { matchesError } from '@protocol/errors';
 import { listContentBlobIds, type Attachment } from '@protocol/message-content';
 import type { Client } from '../client/client';
 import { generateId, generateSymmetricKey } from '../e2ee/sodium';
+import { sendWithBlobs } from '../outbox/blob-uploader';
 import { sealAlbumItem, sealAlbumName, unsealAlbum, wrapAlbumKey, type AlbumAccess } from './album-cipher';
 import { ensureAlbumKeyring, loadAlbumKeyring } from './album-keyring';
 
@@ -37,14 +36,9 @@ export async function addAlbumItem(
   attachment: Attachment,
 ): Promise<void> {
   const input = { albumId: album.id, ...sealAlbumItem(album, attachment) };
-  await blobs.uploadBlobs(listContentBlobIds({ attachments: [attachment] }));
-  try {
-    await rest.callEndpoint(addAlbumItemEndpoint, input);
-  } catch (error) {
-    if (!matchesError(error, ENTRY_ERRORS.blobsMissing)) throw error;
-    await blobs.uploadBlobsAgain(missingBlobsDetailsSchema.parse(error.details).blobIds);
-    await rest.callEndpoint(addAlbumItemEndpoint, input);
-  }
+  await sendWithBlobs(blobs, listContentBlobIds({ attachments: [attachment] }), () =>
+    rest.callEndpoint(addAlbumItemEndpoint, input),
+  );
 }
 
 /** After a keyring merge, makes the albums of either keyring readable on the devices that hold only the other. */

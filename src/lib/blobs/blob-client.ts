@@ -6,7 +6,7 @@ import type { EventChannel, Unsubscribe } from '../async/event-channel';
 import type { ClientCore } from '../client/client-core';
 import { computeBlobDigest } from '../e2ee/blob-cipher';
 import { generateId } from '../e2ee/sodium';
-import type { BlobUploader } from '../outbox/entry-sender';
+import type { BlobUploader } from '../outbox/blob-uploader';
 import type { ByteSource, FileStore } from '../storage/file-store';
 import { BlobCleanup, type BlobHolder } from './blob-cleanup';
 import { downloadFile } from './download-file';

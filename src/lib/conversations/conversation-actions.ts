@@ -6,7 +6,7 @@ import {
 import { setBlockedEndpoint } from '@protocol/privacy';
 import type { DeliveryEngine } from '../delivery/delivery-engine';
 import { deleteMessagesForMe } from '../messages/message-actions';
-import { queryMessages } from '../messages/message-queries';
+import { loadMessagesFrom, queryMessages } from '../messages/message-queries';
 import { getSeqOfSortKey, getSortKeyOfSeq, PENDING_SORT_KEY_BASE } from '../storage/stored-message';
 import { conversations } from './stored-conversations';
 
@@ -29,14 +29,22 @@ export async function updateConversation(
   await engine.inbox.refreshState();
 }
 
+/** The end of the conversation, which can be on other devices only, short of messages that were still on their way. */
+async function findClearedSeq(engine: DeliveryEngine, conversationId: string): Promise<number> {
+  const { store, inbox } = engine;
+  const lastSortKey = await store.runTransaction((transaction) => transaction.getLastSortKey(conversationId));
+  const lastSeenSeq = getSeqOfSortKey(lastSortKey ?? 0);
+  await inbox.synchronize();
+
+  const [firstUnseen] = await loadMessagesFrom(engine, conversationId, getSortKeyOfSeq(lastSeenSeq + 1), 1);
+  if (firstUnseen?.seq) return firstUnseen.seq - 1;
+  const conversation = await store.getRecord(conversations, conversationId);
+  return Math.max(lastSeenSeq, conversation?.lastSeq ?? 0);
+}
+
 /** Deletes the chat's messages from all of the user's devices. */
 export async function clearConversation(engine: DeliveryEngine, conversationId: string): Promise<void> {
-  const clearedSeq = await engine.store.runTransaction(async (transaction) => {
-    const conversation = await transaction.getRecord(conversations, conversationId);
-    const lastStoredSeq = getSeqOfSortKey((await transaction.getLastSortKey(conversationId)) ?? 0);
-    // Entries that are still on their way to this device have not been seen, so they are kept.
-    return lastStoredSeq > 0 ? lastStoredSeq : (conversation?.lastSeq ?? 0);
-  });
+  const clearedSeq = await findClearedSeq(engine, conversationId);
   await updateConversation(engine, conversationId, { clearedSeq });
 
   // Failed and pending messages have no sequence number for `clearedSeq` to cover.

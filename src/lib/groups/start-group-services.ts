@@ -4,6 +4,7 @@ import { historyKeysControl } from './history-control';
 import { pruneHistoryKeys, saveHistoryKey } from './history-keys';
 import { pollHistoryOffers } from './history-offers';
 import { receiveHistories, untriedHistoryKeys } from './history-receiver';
+import { applyMissedDeletions } from './missed-deletions';
 
 /** Makes the device hand recent history to newcomers of public groups, and receive it as a newcomer. */
 export function startGroupServices(engine: DeliveryEngine): void {
@@ -11,6 +12,7 @@ export function startGroupServices(engine: DeliveryEngine): void {
     await engine.store.runTransaction(pruneHistoryKeys);
     await receiveHistories(engine);
     await pollHistoryOffers(engine);
+    await applyMissedDeletions(engine);
   });
 
   engine.groupReceiver.addDecryptionListener(saveHistoryKey);

@@ -4,6 +4,7 @@ import type { EntryPayload } from '@protocol/message-content';
 import type { ClientCore } from '../client/client-core';
 import { getUnreadBoundarySeq } from '../conversations/conversation-status';
 import { conversations } from '../conversations/stored-conversations';
+import { uncheckedJoinSeqs } from '../groups/missed-deletions';
 import { enqueuePendingChanges } from '../outbox/outbox-items';
 import { defineCollection, getRecordKey } from '../storage/collection';
 import type { StoreTransaction } from '../storage/store-transaction';
@@ -186,8 +187,10 @@ export async function applyNoticeEntry(
   });
 
   if (conversation.kind !== 'group' || notice.type !== 'group') return;
-  if (notice.action === 'joined' && seq === conversation.joinedSeq + 1)
+  if (notice.action === 'joined' && seq === conversation.joinedSeq + 1) {
     transaction.putRecord(receivedJoinSeqs, conversationId, seq);
+    transaction.putRecord(uncheckedJoinSeqs, conversationId, seq);
+  }
   if (notice.action === 'messagesRemoved' && notice.subjectId) {
     for (const message of await transaction.listMessagesOfSender(conversationId, notice.subjectId)) {
       if (message.body.type !== 'notice' && message.seq !== null && message.seq < seq)

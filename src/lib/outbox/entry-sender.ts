@@ -1,7 +1,6 @@
 import { CONVERSATION_ERRORS, rosterSchema, type Conversation } from '@protocol/conversations';
 import {
   ENTRY_ERRORS,
-  missingBlobsDetailsSchema,
   sendMessageRequest,
   setReactionRequest,
   type SendEntryInput,
@@ -15,17 +14,10 @@ import { conversations } from '../conversations/stored-conversations';
 import { encodePlaintext } from '../e2ee/plaintext';
 import type { GroupEncryptor } from '../keys/group-encryptor';
 import type { PairwiseCipher } from '../keys/pairwise-cipher';
+import { sendWithBlobs, type BlobUploader } from './blob-uploader';
 import type { OutgoingEntry } from './outbox-items';
 
 const MAX_IMMEDIATE_RETRIES = 8;
-
-/** Both methods reject with `ERRORS.offline` to keep the entry pending, and with a refusal to fail it. */
-export interface BlobUploader {
-  /** Uploads those of `blobIds` that were made on this device and are not on the server yet. */
-  uploadBlobs(blobIds: string[], signal?: AbortSignal): Promise<void>;
-  /** Uploads the local copies of blobs that the server reported missing. */
-  uploadBlobsAgain(blobIds: string[], signal?: AbortSignal): Promise<void>;
-}
 
 /** Encrypts one entry for the current roster and transmits it. */
 export class EntrySender {
@@ -36,18 +28,13 @@ export class EntrySender {
     private readonly blobUploader: BlobUploader,
   ) {}
 
-  async sendEntry(entry: OutgoingEntry, signal: AbortSignal): Promise<SendReceipt> {
-    if (entry.header.blobIds.length > 0) await this.blobUploader.uploadBlobs(entry.header.blobIds, signal);
-    try {
-      return await this.sendToCurrentRoster(entry, signal);
-    } catch (error) {
-      if (!matchesError(error, ENTRY_ERRORS.blobsMissing)) throw error;
-      await this.blobUploader.uploadBlobsAgain(
-        missingBlobsDetailsSchema.parse(error.details).blobIds,
-        signal,
-      );
-      return this.sendToCurrentRoster(entry, signal);
-    }
+  sendEntry(entry: OutgoingEntry, signal: AbortSignal): Promise<SendReceipt> {
+    return sendWithBlobs(
+      this.blobUploader,
+      entry.header.blobIds,
+      () => this.sendToCurrentRoster(entry, signal),
+      signal,
+    );
   }
 
   private async sendToCurrentRoster(entry: OutgoingEntry, signal: AbortSignal): Promise<SendReceipt> {
