@@ -1,10 +1,14 @@
+import { ApiError } from '@protocol/errors';
+import { MEDIA_ERRORS } from '@protocol/media';
 import type { Attachment, MessageContent } from '@protocol/message-content';
 import pLimit, { type LimitFunction } from 'p-limit';
+import type { Client } from '@/lib/client/client';
 import { generateId } from '@/lib/e2ee/sodium';
 import type { PickedFile } from '@/lib/media/picked-file';
 import type { PhotoQuality } from '@/lib/media/prepare-photo';
 import { storeAttachment } from '@/lib/media/prepared-attachment';
 import { sendMessage } from '@/lib/messages/message-actions';
+import { retainTextUntilQueued } from '@/lib/messages/unqueued-texts';
 import { getClient } from '../session/session-state';
 import { showToast } from '../toast';
 import { prepareFile } from './create-attachment';
@@ -18,9 +22,6 @@ import {
   updateTrayItem,
   type TrayItem,
 } from './tray-store';
-import { ApiError } from '@protocol/errors';
-import { MEDIA_ERRORS } from '@protocol/media';
-import type { Client } from '@/lib/client/client';
 
 export { useHasTrayItems } from './tray-store';
 
@@ -110,9 +111,11 @@ async function sendItems(
   return sendMessage(client, conversationId, { ...content, attachments });
 }
 
-/** Queues `content` with the tray's attachments, if any, and resolves to the message id. A failure keeps the tray. */
-export async function sendWithTray(conversationId: string, content: MessageContent): Promise<string> {
-  const client = getClient();
+async function queueWithTray(
+  client: Client,
+  conversationId: string,
+  content: MessageContent,
+): Promise<string> {
   const itemIds = listUnsentTrayItems(conversationId).map(({ id }) => id);
   if (itemIds.length === 0)
     return enqueueTask(conversationId, () => sendMessage(client, conversationId, content));
@@ -128,4 +131,12 @@ export async function sendWithTray(conversationId: string, content: MessageConte
     for (const itemId of itemIds) updateTrayItem(itemId, { sendProgress: undefined });
     throw error;
   }
+}
+
+/** Queues `content` with the tray's attachments, if any, and resolves to the message id. A failure keeps the tray. */
+export function sendWithTray(conversationId: string, content: MessageContent): Promise<string> {
+  const client = getClient();
+  return retainTextUntilQueued(client, { conversationId, text: content.text }, () =>
+    queueWithTray(client, conversationId, content),
+  );
 }
