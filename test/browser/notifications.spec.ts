@@ -84,5 +84,5 @@ test('message text stays hidden after a reload once it is turned off', async ({
   await auditScreen(alice.page, 'notification-settings');
   await alice.page.reload();
   await bob.sendText(await bob.openChatWith(alice), 'secret');
-  await expect(getBanner(alice.page).getByRole('link')).toHaveText('Bob · now New message');
+  await expect(getBanner(alice.page).getByRole('link')).toHaveAccessibleName('Bob · now New message');
 });

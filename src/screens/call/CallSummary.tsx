@@ -31,7 +31,7 @@ function getCallNote({ call, conversation }: CallSummaryProps): string | null {
   if (call.exposesAddress && (call.phase === 'incoming' || call.phase === 'ringing')) {
     if (conversation.kind === 'group') return GROUP_ADDRESS_WARNING;
     const condition = call.phase === 'incoming' ? 'If you accept' : 'If they answer';
-    return `${title} isn't one of your contacts. ${condition}, they will see your network address.`;
+    return `This person isn't one of your contacts. ${condition}, they will see your network address.`;
   }
   return call.peers[0]?.isMuted ? `${title} is muted` : null;
 }
