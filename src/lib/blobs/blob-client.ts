@@ -41,6 +41,8 @@ export class BlobClient implements BlobUploader {
   private readonly writes: WriteBatcher;
   private readonly cleanup: BlobCleanup;
   private readonly mountedStores = new Set<MountedBlobStore>();
+  /** Blobs of which the server cannot have a part yet. */
+  private readonly unattemptedBlobIds = new Set<string>();
   private readonly limitChunkDownloads = pLimit(MAX_CONCURRENT_CHUNK_DOWNLOADS);
 
   constructor(private readonly core: ClientCore) {
@@ -57,6 +59,7 @@ export class BlobClient implements BlobUploader {
     return this.transfers.runExclusively(blobId, async () => {
       const pointer = await writeEncryptedFile(this.core.files, source, options, blobId);
       await this.saveLocalBlob(blobId, { ...pointer, needsUpload: true });
+      this.unattemptedBlobIds.add(blobId);
       return pointer;
     });
   }
@@ -150,7 +153,8 @@ export class BlobClient implements BlobUploader {
     const local = await store.getRecord(localBlobs, blobId);
     const ciphertext = await files.openFile(blobId);
     if (!local || !ciphertext) throw new ApiError(BLOB_ERRORS.blobUnavailable);
-    await uploadFile(rest.http, blobId, ciphertext, options);
+    const isFirstAttempt = this.unattemptedBlobIds.delete(blobId);
+    await uploadFile(rest.http, blobId, ciphertext, { ...options, isFirstAttempt });
     await this.saveLocalBlob(blobId, { ...local, needsUpload: false });
   }
 

@@ -17,26 +17,23 @@ function toExactBuffer(bytes: Uint8Array): ArrayBufferLike {
   return bytes.byteLength === bytes.buffer.byteLength ? bytes.buffer : new Uint8Array(bytes).buffer;
 }
 
-async function resumeOrCreateUpload(
-  http: AxiosInstance,
-  blobId: string,
-  byteCount: number,
-  signal?: AbortSignal,
-): Promise<number> {
+/** Null when the server has no such upload. */
+async function fetchUploadOffset(http: AxiosInstance, blobId: string, signal?: AbortSignal): Promise<number | null> {
   const status = await http.head(`${BLOBS_PATH}/${blobId}`, {
     headers: TUS_HEADERS,
     signal,
     validateStatus: (code) => code === 200 || MISSING_UPLOAD_STATUSES.includes(code),
   });
-  if (status.status === 200) return Number(status.headers['upload-offset']);
+  return status.status === 200 ? Number(status.headers['upload-offset']) : null;
+}
 
+async function createUpload(http: AxiosInstance, blobId: string, byteCount: number, signal?: AbortSignal): Promise<void> {
   const headers = {
     ...TUS_HEADERS,
     'upload-length': byteCount,
     'upload-metadata': `blobId ${toBase64(utf8fromString(blobId))}`,
   };
   await http.post(BLOBS_PATH, undefined, { headers: { ...headers, 'content-type': false }, signal });
-  return 0;
 }
 
 /** Uploads whatever part of `ciphertext` the server does not have yet. */
@@ -44,9 +41,11 @@ export async function uploadFile(
   http: AxiosInstance,
   blobId: string,
   ciphertext: ByteSource,
-  { signal, onProgress }: TransferOptions,
+  { isFirstAttempt, signal, onProgress }: TransferOptions & { isFirstAttempt: boolean },
 ): Promise<void> {
-  let offset = await resumeOrCreateUpload(http, blobId, ciphertext.size, signal);
+  const resumedOffset = isFirstAttempt ? null : await fetchUploadOffset(http, blobId, signal);
+  if (resumedOffset === null) await createUpload(http, blobId, ciphertext.size, signal);
+  let offset = resumedOffset ?? 0;
   while (offset < ciphertext.size) {
     const chunkOffset = offset;
     onProgress?.(offset / ciphertext.size);
