@@ -14,13 +14,12 @@ import { combineCleanups } from './session/store-binding';
 export const chats$ = observable<Record<string, ChatSummary>>({});
 
 /** Unread messages outside muted and archived chats. */
-export const unreadTotal$ = observable(() =>
-  Object.values(chats$.get())
-    .filter(
-      ({ conversation }) => !conversation.isArchived && !isConversationMuted(conversation, coarseNow$.get()),
-    )
-    .reduce((total, { unreadCount }) => total + unreadCount, 0),
-);
+export const unreadTotal$ = observable(() => {
+  const now = coarseNow$.get();
+  return Object.values(chats$.get())
+    .filter(({ conversation }) => !conversation.isArchived && !isConversationMuted(conversation, now))
+    .reduce((total, { unreadCount }) => total + unreadCount, 0);
+});
 
 function indexSummaries(summaries: ChatSummary[]): Record<string, ChatSummary> {
   return Object.fromEntries(summaries.map((summary) => [summary.conversation.id, summary]));

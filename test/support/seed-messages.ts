@@ -8,6 +8,7 @@ import type { MessageContent } from '@protocol/message-content';
 import { conversations } from '@/lib/conversations/stored-conversations';
 import { loadSodium } from '@/lib/e2ee/sodium';
 import { LocalStore } from '@/lib/storage/local-store';
+import { migrateLocalDatabase } from '@/lib/storage/migrations';
 import { SealedTables } from '@/lib/storage/sealed-tables';
 import { Sealer } from '@/lib/storage/sealer';
 import { getSortKeyOfSeq } from '@/lib/storage/stored-message';
@@ -125,7 +126,9 @@ export async function editBrowserStore<Result>(
   );
   await writeFile(databasePath, originalBase64, 'base64');
 
-  const tables = new SealedTables(openNodeDatabase(databasePath), new Sealer(await readStoreKey(page)));
+  const database = openNodeDatabase(databasePath);
+  await migrateLocalDatabase(database);
+  const tables = new SealedTables(database, new Sealer(await readStoreKey(page)));
   const store = new LocalStore(tables, () => undefined);
   const result = await editStore(store);
   await store.close();

@@ -13,6 +13,43 @@ export interface ChatSummary {
   unreadCount: number;
 }
 
+/** By conversation id. */
+async function loadLastMessages(core: ClientCore, conversationIds: string[]): Promise<Map<string, Message>> {
+  const lastMessages = await queryMessages(
+    core,
+    `rowid in (
+      select (select rowid from messages where conversation_id = chat.value and category <> 'notice' order by sort_key desc limit 1)
+      from json_each(?) chat)`,
+    [JSON.stringify(conversationIds)],
+  );
+  return new Map(lastMessages.map((message) => [message.conversationId, message]));
+}
+
+/** By conversation id. A chat whose last message has been read is left out of the query. */
+async function countUnreadMessages(
+  { store, userId }: ClientCore,
+  chats: Omit<ChatSummary, 'unreadCount'>[],
+): Promise<Map<string, number>> {
+  const boundaries = chats.flatMap(({ conversation, lastMessage }) => {
+    const boundarySortKey = getSortKeyOfSeq(getUnreadBoundarySeq(conversation));
+    return lastMessage && lastMessage.sortKey > boundarySortKey ? [[conversation.id, boundarySortKey]] : [];
+  });
+  if (boundaries.length === 0) return new Map();
+
+  const account = await store.getRecord(accountStates, SINGLETON_ID);
+  const rows = await store.tables.queryRows<{ id: string; count: number }>(
+    `select chat.key as id, count(*) as count
+     from json_each(?) chat cross join messages on conversation_id = chat.key and sort_key > chat.value
+     where category = 'message' and sender_id not in (select value from json_each(?))
+     group by chat.key`,
+    [
+      JSON.stringify(Object.fromEntries(boundaries)),
+      JSON.stringify([userId, ...(account?.blockedUserIds ?? [])]),
+    ],
+  );
+  return new Map(rows.map(({ id, count }) => [id, count]));
+}
+
 /** Summaries are derived on demand and never stored, so they cannot disagree with the messages. */
 export async function loadChatSummaries(
   core: ClientCore,
@@ -22,33 +59,11 @@ export async function loadChatSummaries(
   const records = await (conversationIds
     ? store.getRecords(conversations, conversationIds)
     : store.listRecords(conversations));
-  const account = await store.getRecord(accountStates, SINGLETON_ID);
-  const unreadBoundaries = JSON.stringify(
-    Object.fromEntries(
-      [...records].map(([id, conversation]) => [id, getSortKeyOfSeq(getUnreadBoundarySeq(conversation))]),
-    ),
-  );
-
-  const lastMessages = await queryMessages(
-    core,
-    `rowid in (
-      select (select rowid from messages where conversation_id = chat.key and category <> 'notice' order by sort_key desc limit 1)
-      from json_each(?) chat)`,
-    [unreadBoundaries],
-  );
-  const unreadCounts = await store.tables.queryRows<{ id: string; count: number }>(
-    `select chat.key as id, count(*) as count
-     from json_each(?) chat cross join messages on conversation_id = chat.key and sort_key > chat.value
-     where category = 'message' and sender_id not in (select value from json_each(?))
-     group by chat.key`,
-    [unreadBoundaries, JSON.stringify([core.userId, ...(account?.blockedUserIds ?? [])])],
-  );
-
-  const lastMessageById = new Map(lastMessages.map((message) => [message.conversationId, message]));
-  const unreadCountById = new Map(unreadCounts.map(({ id, count }) => [id, count]));
-  return [...records].map(([id, conversation]) => ({
+  const lastMessages = await loadLastMessages(core, [...records.keys()]);
+  const chats = [...records].map(([id, conversation]) => ({
     conversation,
-    lastMessage: lastMessageById.get(id) ?? null,
-    unreadCount: unreadCountById.get(id) ?? 0,
+    lastMessage: lastMessages.get(id) ?? null,
   }));
+  const unreadCounts = await countUnreadMessages(core, chats);
+  return chats.map((chat) => ({ ...chat, unreadCount: unreadCounts.get(chat.conversation.id) ?? 0 }));
 }

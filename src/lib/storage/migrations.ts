@@ -40,9 +40,17 @@ const MIGRATIONS = [
   `,
 ];
 
+const CONNECTION_SETTINGS = `
+  -- Deleted text and used keys must survive neither in free pages nor in a journal.
+  pragma secure_delete = on;
+  pragma journal_mode = truncate;
+  -- This is the only connection. Otherwise every statement reopens the journal, which costs a browser an fsync.
+  pragma locking_mode = exclusive;
+  -- In KiB. Ids are random, so a batch of messages touches pages all over the indexes.
+  pragma cache_size = -16384`;
+
 export async function migrateLocalDatabase(database: SqlDatabase): Promise<void> {
-  // Deleted text and used keys must survive neither in free pages nor in a journal.
-  await database.executeScript('pragma secure_delete = on; pragma journal_mode = truncate');
+  await database.executeScript(CONNECTION_SETTINGS);
   const [row] = await database.executeQuery<{ user_version: number }>('pragma user_version', []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
