@@ -2,6 +2,7 @@ import { splitIntoChunks } from '@protocol/collections';
 import type { Entry } from '@protocol/entries';
 import { LIMITS } from '@protocol/limits';
 import { fetchLogRequest } from '@protocol/streams';
+import { runInSlices } from '../async/run-in-slices';
 import type { ClientCore } from '../client/client-core';
 import { conversations } from '../conversations/stored-conversations';
 import type { Receipts } from '../delivery/receipts';
@@ -9,7 +10,7 @@ import { applyNoticeEntry, prefetchEntryState } from '../messages/apply-entry';
 import type { GroupEntryReceiver } from './group-entry-receiver';
 import { isolateItemFailure } from './isolate-item-failure';
 import { getStoredSeq, logCursors, raiseLogCursor } from './log-cursors';
-import { ITEMS_PER_TRANSACTION, type MailboxReader } from './mailbox-reader';
+import { ITEMS_PER_SLICE, ITEMS_PER_TRANSACTION, type MailboxReader } from './mailbox-reader';
 
 /** Stores group logs in sequence order, committing each cursor together with its entries. */
 export class LogReader {
@@ -75,14 +76,14 @@ export class LogReader {
           transaction,
           chunk.filter((entry) => entry.kind !== 'notice'),
         );
-        for (const entry of chunk) {
+        await runInSlices(chunk, ITEMS_PER_SLICE, async (entry) => {
           const handling =
             entry.kind === 'notice'
               ? applyNoticeEntry(transaction, entry)
               : this.receiver.receiveEntry(transaction, entry);
           await isolateItemFailure(this.core, handling);
           await raiseLogCursor(transaction, groupId, 'storedSeq', entry.seq);
-        }
+        });
       });
       this.receipts.reportDelivered([], chunk);
     }

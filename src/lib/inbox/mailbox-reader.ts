@@ -4,6 +4,7 @@ import { LIMITS } from '@protocol/limits';
 import { entryPayloadSchema } from '@protocol/message-content';
 import { emptySchema } from '@protocol/primitives';
 import { fetchMailboxRequest, type MailboxRow } from '@protocol/streams';
+import { runInSlices } from '../async/run-in-slices';
 import type { ClientCore } from '../client/client-core';
 import { recordSeenDevices } from '../conversations/rosters';
 import { conversations } from '../conversations/stored-conversations';
@@ -19,8 +20,10 @@ import type { StoreTransaction } from '../storage/store-transaction';
 import type { DirectRepair } from './direct-repair';
 import { isolateItemFailure } from './isolate-item-failure';
 
-/** Bounds how long one transaction keeps the JavaScript thread. */
-export const ITEMS_PER_TRANSACTION = 250;
+/** A commit rewrites most index pages whatever its size, but other writers wait for the whole transaction. */
+export const ITEMS_PER_TRANSACTION = LIMITS.streamPageRows;
+/** Bounds how long decryption keeps the JavaScript thread. */
+export const ITEMS_PER_SLICE = 100;
 
 /** By `getReceivedItemId`. A repeat must be dropped before decryption, where it would look like a broken session. */
 const receivedItems = defineCollection<true>('receivedItems');
@@ -66,7 +69,9 @@ export class MailboxReader {
           entries,
           items.map((item) => getRecordKey(receivedItems, getReceivedItemId(item))),
         );
-        for (const item of items) await isolateItemFailure(this.core, this.receiveItem(transaction, item));
+        await runInSlices(items, ITEMS_PER_SLICE, (item) =>
+          isolateItemFailure(this.core, this.receiveItem(transaction, item)),
+        );
       });
       const watermarks = items.flatMap((item) => (item.kind === 'control' ? [] : [item]));
       this.receipts.reportDelivered(

@@ -1,9 +1,8 @@
-import { splitIntoChunks } from '@protocol/collections';
 import { claimPrekeyBundlesEndpoint, type PrekeyBundle, type PublicDevice } from '@protocol/devices';
 import type { AddressedEnvelope, ControlHeader, EntryHeader, Sender } from '@protocol/entries';
 import { MINUTE_MS } from '@protocol/limits';
 import pLimit from 'p-limit';
-import { yieldToEventLoop } from '../async/timers';
+import { runInSlices } from '../async/run-in-slices';
 import type { ClientCore } from '../client/client-core';
 import { encodePairwiseAssociatedData } from '../e2ee/associated-data';
 import { CryptoError } from '../e2ee/crypto-error';
@@ -36,17 +35,6 @@ interface DeviceSessions {
 
 /** By remote device id. */
 export const deviceSessions = defineCollection<DeviceSessions>('deviceSessions');
-
-async function runInSlices<Item>(
-  items: Item[],
-  sliceSize: number,
-  processItem: (item: Item) => Promise<void>,
-): Promise<void> {
-  for (const [index, slice] of splitIntoChunks(items, sliceSize).entries()) {
-    if (index > 0) await yieldToEventLoop();
-    for (const item of slice) await processItem(item);
-  }
-}
 
 /** One device with an invalid bundle or a changed identity must not stop the message to everyone else. */
 async function skipInvalidDevice(processDevice: () => void | Promise<void>): Promise<void> {

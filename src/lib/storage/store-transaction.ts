@@ -7,6 +7,7 @@ import { PENDING_SORT_KEY_BASE, type Message } from './stored-message';
 export class StoreTransaction implements RecordReader {
   readonly changes = new StoreChanges();
   readonly commitCallbacks: (() => void)[] = [];
+  private readonly loadedRecords = new Map<string, unknown>();
   private readonly loadedMessages = new Map<string, Message | undefined>();
 
   constructor(private readonly tables: SealedTables) {}
@@ -17,26 +18,19 @@ export class StoreTransaction implements RecordReader {
 
   /** Loads in two queries what a batch would otherwise read row by row. */
   async prefetchRows(recordKeys: string[], messageIds: string[]): Promise<void> {
-    await this.tables.readRecords(recordKeys);
-    const unloadedIds = messageIds.filter((id) => !this.loadedMessages.has(id));
-    if (unloadedIds.length === 0) return;
-    const messages = await this.tables.queryMessages('id in (select value from json_each(?))', [
-      JSON.stringify(unloadedIds),
-    ]);
-    for (const id of unloadedIds) this.loadedMessages.set(id, undefined);
-    for (const message of messages) this.loadedMessages.set(message.id, message);
+    await this.loadRecords(recordKeys);
+    await this.loadMessages(messageIds);
   }
 
   async getRecord<Value>(collection: Collection<Value>, id: string): Promise<Value | undefined> {
-    return (await this.getRecords(collection, [id])).get(id);
+    const key = getRecordKey(collection, id);
+    if (!this.loadedRecords.has(key)) await this.loadRecords([key]);
+    return this.loadedRecords.get(key) as Value | undefined;
   }
 
   async getRecords<Value>(collection: Collection<Value>, ids: string[]): Promise<Map<string, Value>> {
-    const written = this.changes.records;
-    const keys = ids.map((id) => getRecordKey(collection, id));
-    const values = await this.tables.readRecords(keys.filter((key) => !written.has(key)));
-    for (const key of keys) if (written.has(key)) values.set(key, written.get(key));
-    return pickRecords(collection, ids, values);
+    await this.loadRecords(ids.map((id) => getRecordKey(collection, id)));
+    return pickRecords(collection, ids, this.loadedRecords);
   }
 
   async listRecords<Value>(collection: Collection<Value>, idPrefix = ''): Promise<Map<string, Value>> {
@@ -46,15 +40,15 @@ export class StoreTransaction implements RecordReader {
   }
 
   putRecord<Value>(collection: Collection<Value>, id: string, value: NoInfer<Value>): void {
-    this.changes.records.set(getRecordKey(collection, id), value);
+    this.writeRecord(getRecordKey(collection, id), value);
   }
 
   deleteRecord(collection: Collection<unknown>, id: string): void {
-    this.changes.records.set(getRecordKey(collection, id), undefined);
+    this.writeRecord(getRecordKey(collection, id), undefined);
   }
 
   async getMessage(id: string): Promise<Message | undefined> {
-    await this.prefetchRows([], [id]);
+    await this.loadMessages([id]);
     return this.loadedMessages.get(id);
   }
 
@@ -95,6 +89,27 @@ export class StoreTransaction implements RecordReader {
   /** Takes effect at commit, after the transaction's other writes. */
   removeMessagesBefore(conversationId: string, sortKey: number): void {
     this.changes.clearedBeforeSortKey.set(conversationId, sortKey);
+  }
+
+  private writeRecord(key: string, value: unknown): void {
+    this.loadedRecords.set(key, value);
+    this.changes.records.set(key, value);
+  }
+
+  private async loadRecords(keys: string[]): Promise<void> {
+    const values = await this.tables.readRecords(keys.filter((key) => !this.loadedRecords.has(key)));
+    // A record that was written during the read keeps its new value.
+    for (const [key, value] of values) if (!this.loadedRecords.has(key)) this.loadedRecords.set(key, value);
+  }
+
+  private async loadMessages(ids: string[]): Promise<void> {
+    const unloadedIds = ids.filter((id) => !this.loadedMessages.has(id));
+    if (unloadedIds.length === 0) return;
+    const messages = await this.tables.queryMessages('id in (select value from json_each(?))', [
+      JSON.stringify(unloadedIds),
+    ]);
+    for (const id of unloadedIds) this.loadedMessages.set(id, undefined);
+    for (const message of messages) this.loadedMessages.set(message.id, message);
   }
 
   private listLoadedMessages(conversationId: string): Message[] {
