@@ -2,11 +2,13 @@ import { splitIntoChunks } from '@protocol/collections';
 import type { Entry } from '@protocol/entries';
 import { LIMITS } from '@protocol/limits';
 import { fetchLogRequest } from '@protocol/streams';
+import type { z } from 'zod';
 import { runInSlices } from '../async/run-in-slices';
 import type { ClientCore } from '../client/client-core';
 import { conversations } from '../conversations/stored-conversations';
 import type { Receipts } from '../delivery/receipts';
 import { applyNoticeEntry, prefetchEntryState } from '../messages/apply-entry';
+import { drainPages } from './drain-pages';
 import type { GroupEntryReceiver } from './group-entry-receiver';
 import { isolateItemFailure } from './isolate-item-failure';
 import { getStoredSeq, logCursors, raiseLogCursor } from './log-cursors';
@@ -46,24 +48,28 @@ export class LogReader {
     else await this.drainLog(groupId);
   }
 
-  private async drainLog(groupId: string): Promise<void> {
-    for (;;) {
-      const input = { conversationId: groupId, afterSeq: await getStoredSeq(this.core.store, groupId) };
-      const { entries, throughSeq, hasMore } = await this.core.socket.sendRequest(
-        fetchLogRequest,
-        input,
-        LIMITS.streamPageBytes,
-      );
-      await this.storeEntries(
-        groupId,
-        entries.filter(({ conversationId }) => conversationId === groupId),
-      );
-      // Passes over the ranges that this device may not read.
-      await this.core.store.runTransaction((transaction) =>
-        raiseLogCursor(transaction, groupId, 'storedSeq', throughSeq),
-      );
-      if (!hasMore) return;
-    }
+  private drainLog(groupId: string): Promise<void> {
+    const { socket, store } = this.core;
+    return drainPages<z.output<typeof fetchLogRequest.output>>({
+      fetchPage: async (previousPage) => {
+        const afterSeq = previousPage?.throughSeq ?? (await getStoredSeq(store, groupId));
+        return socket.sendRequest(
+          fetchLogRequest,
+          { conversationId: groupId, afterSeq },
+          LIMITS.streamPageBytes,
+        );
+      },
+      storePage: async ({ entries, throughSeq }) => {
+        await this.storeEntries(
+          groupId,
+          entries.filter(({ conversationId }) => conversationId === groupId),
+        );
+        // Passes over the ranges that this device may not read.
+        await store.runTransaction((transaction) =>
+          raiseLogCursor(transaction, groupId, 'storedSeq', throughSeq),
+        );
+      },
+    });
   }
 
   private async storeEntries(groupId: string, entries: Entry[]): Promise<void> {

@@ -4,6 +4,7 @@ import { LIMITS } from '@protocol/limits';
 import { entryPayloadSchema } from '@protocol/message-content';
 import { emptySchema } from '@protocol/primitives';
 import { fetchMailboxRequest, type MailboxRow } from '@protocol/streams';
+import type { z } from 'zod';
 import { runInSlices } from '../async/run-in-slices';
 import type { ClientCore } from '../client/client-core';
 import { recordSeenDevices } from '../conversations/rosters';
@@ -18,6 +19,7 @@ import { enqueueControl } from '../outbox/outbox-items';
 import { defineCollection, getRecordKey } from '../storage/collection';
 import type { StoreTransaction } from '../storage/store-transaction';
 import type { DirectRepair } from './direct-repair';
+import { drainPages } from './drain-pages';
 import { isolateItemFailure } from './isolate-item-failure';
 
 /** A commit rewrites most index pages whatever its size, but other writers wait for the whole transaction. */
@@ -44,18 +46,14 @@ export class MailboxReader {
     private readonly ensureConversations: (conversationIds: string[]) => Promise<void>,
   ) {}
 
-  async drainMailbox(): Promise<void> {
-    let afterRowId = 0;
-    for (;;) {
-      const { rows, hasMore } = await this.core.socket.sendRequest(
-        fetchMailboxRequest,
-        { afterRowId },
-        LIMITS.streamPageBytes,
-      );
-      await this.storeRows(rows);
-      afterRowId = rows.at(-1)?.rowId ?? afterRowId;
-      if (!hasMore) return;
-    }
+  drainMailbox(): Promise<void> {
+    return drainPages<z.output<typeof fetchMailboxRequest.output>>({
+      fetchPage: (previousPage) => {
+        const afterRowId = previousPage?.rows.at(-1)?.rowId ?? 0;
+        return this.core.socket.sendRequest(fetchMailboxRequest, { afterRowId }, LIMITS.streamPageBytes);
+      },
+      storePage: ({ rows }) => this.storeRows(rows),
+    });
   }
 
   async storeRows(rows: MailboxRow[]): Promise<void> {

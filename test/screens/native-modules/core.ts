@@ -36,7 +36,13 @@ jest.mock('expo-sqlite', () => {
       const database = databases.get(name);
       return {
         execAsync: async (sql) => database.exec(sql),
-        getAllAsync: async (sql, parameters) => database.all(sql, parameters),
+        prepareAsync: async (sql) => {
+          const statement = database.prepare(sql);
+          return {
+            executeAsync: async (parameters) => ({ getAllAsync: async () => statement.all(parameters) }),
+            finalizeAsync: async () => statement.finalize(),
+          };
+        },
         closeAsync: async () => undefined,
       };
     },

@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { yieldToEventLoop } from '../async/timers';
+import { drainPages } from './drain-pages';
+
+interface Page {
+  index: number;
+  hasMore: boolean;
+}
+
+function createStream({ failingIndex }: { failingIndex?: number } = {}) {
+  const events: string[] = [];
+  return {
+    events,
+    async fetchPage(previousPage: Page | null) {
+      const index = previousPage ? previousPage.index + 1 : 0;
+      if (index === failingIndex) throw new Error('offline');
+      events.push(`fetched ${index}`);
+      return { index, hasMore: index < 2 };
+    },
+    async storePage({ index }: Page) {
+      await yieldToEventLoop();
+      events.push(`stored ${index}`);
+    },
+  };
+}
+
+test('fetching stays one page ahead of storing', async () => {
+  const stream = createStream();
+  await drainPages(stream);
+  expect(stream.events).toEqual(['fetched 0', 'fetched 1', 'stored 0', 'fetched 2', 'stored 1', 'stored 2']);
+});
+
+test('a failed fetch rejects only after the page before it is stored', async () => {
+  const stream = createStream({ failingIndex: 1 });
+  await expect(drainPages(stream)).rejects.toThrow('offline');
+  expect(stream.events).toEqual(['fetched 0', 'stored 0']);
+});
