@@ -1,7 +1,8 @@
 const path = require('node:path');
 
 const APP_ID = process.env.APP_ID ?? 'app.fernline';
-const GOOGLE_IOS_CLIENT_ID = process.env.GOOGLE_IOS_CLIENT_ID;
+// Google's plugin requires an id, and `pod install` requires the plugin, even for a build without Google sign-in.
+const GOOGLE_IOS_CLIENT_ID = process.env.GOOGLE_IOS_CLIENT_ID ?? 'unset.apps.googleusercontent.com';
 const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL;
 const LINK_HOSTS = SERVER_URL ? [new URL(SERVER_URL).hostname] : [];
 
@@ -9,6 +10,21 @@ const cameraPermission = 'Fernline uses the camera for photos, videos and video 
 const microphonePermission = 'Fernline uses the microphone for voice notes, videos and calls.';
 const photosPermission = 'Fernline uses your photos so that you can send and save them.';
 const faceIDPermission = 'Fernline uses Face ID to unlock your vault.';
+
+const localNetworkPermission =
+  'Fernline uses the local network to connect calls with people on the same Wi-Fi.';
+
+// Libraries declare these for features that the app does not use.
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_CONTACTS',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
 
 /** @param {import('expo/config').ConfigContext} context */
 module.exports = function createAppConfig({ projectRoot }) {
@@ -27,6 +43,7 @@ module.exports = function createAppConfig({ projectRoot }) {
       bundleIdentifier: APP_ID,
       supportsTablet: true,
       usesAppleSignIn: true,
+      infoPlist: { NSLocalNetworkUsageDescription: localNetworkPermission },
       associatedDomains: LINK_HOSTS.map((host) => `applinks:${host}`),
     },
     android: {
@@ -38,9 +55,10 @@ module.exports = function createAppConfig({ projectRoot }) {
         category: ['BROWSABLE', 'DEFAULT'],
         data: ['/group/', '/invite/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
       })),
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.WRITE_CONTACTS'],
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
       adaptiveIcon: {
         foregroundImage: resolvePath('assets/images/adaptive-icon.png'),
+        monochromeImage: resolvePath('assets/images/monochrome-icon.png'),
         backgroundColor: '#06281B',
       },
     },
@@ -80,18 +98,17 @@ module.exports = function createAppConfig({ projectRoot }) {
       ['expo-local-authentication', { faceIDPermission }],
       ['expo-secure-store', { faceIDPermission }],
       ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
-      'expo-notifications',
-      require('./adapters/calls/with-system-calls'),
+      require('./adapters/config-plugins/without-push-entitlement'),
+      ['expo-notifications', { icon: resolvePath('assets/images/notification-icon.png'), color: '#007A4D' }],
+      require('./adapters/config-plugins/with-backup-exclusion'),
+      require('./adapters/config-plugins/with-left-to-right-layout'),
+      require('./adapters/config-plugins/with-system-calls'),
       'expo-sqlite',
       'react-native-libsodium',
-      ...(GOOGLE_IOS_CLIENT_ID
-        ? [
-            [
-              'react-native-nitro-google-signin',
-              { iosUrlScheme: GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.') },
-            ],
-          ]
-        : []),
+      [
+        'react-native-nitro-google-signin',
+        { iosUrlScheme: GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.') },
+      ],
     ],
   };
 };

@@ -21,7 +21,6 @@ const TRANSFORMED_PACKAGES = [
   'htmlparser2',
   'dom',
   'entities',
-  'mediabunny',
 ];
 
 function createProject(platform) {

@@ -31,6 +31,8 @@ const CALLKEEP_OPTIONS = {
       channelId: 'ongoing-call',
       channelName: 'Ongoing call',
       notificationTitle: 'Fernline call',
+      // The mipmap resource that prebuild generates from `adaptiveIcon.monochromeImage`.
+      notificationIcon: 'ic_launcher_monochrome',
     },
   },
 };

@@ -1,5 +1,7 @@
 import { observablePrimitive } from '@legendapp/state';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { hasTouchScreen } from '@/platform/input-devices';
 
 interface OpenPopup {
   id: number;
@@ -20,6 +22,8 @@ export function showPopup<Result>(
   label: string,
   renderPopup: (close: ClosePopup<Result>) => ReactNode,
 ): Promise<Result | null> {
+  // On phones a pop-up takes no focus, so the field beneath it would keep the keyboard.
+  if (hasTouchScreen()) Keyboard.dismiss();
   return new Promise((resolve) => {
     const id = ++lastPopupId;
     const close: ClosePopup<Result> = (result) => {

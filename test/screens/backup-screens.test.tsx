@@ -1,5 +1,7 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 import { MeasuredView } from '@/components/layout/MeasuredView';
 import { importApprovedHistory, requestHistory } from '@/lib/backup/request-history';
 import { createTestAlbum, listAlbumTitles, TEST_PASSPHRASE } from '../support/test-history';
@@ -42,6 +44,13 @@ test('a note is added to the vault', async () => {
   const measuredView = await waitFor(() => screen.UNSAFE_getByType(MeasuredView));
   fireEvent(measuredView.children[0], 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
   expect(await screen.findByText('Locker 12')).toBeOnTheScreen();
+});
+
+test('the unlocked vault is hidden from the app switcher', async () => {
+  const hideScreen = Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync;
+  jest.mocked(hideScreen).mockClear();
+  await renderUnlockedVault();
+  await waitFor(() => expect(hideScreen).toHaveBeenCalled());
 });
 
 test('biometrics unlock the vault', async () => {

@@ -5,6 +5,8 @@ import { act } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
 import { MeasuredView } from '@/components/layout/MeasuredView';
 import { localBlobs } from '@/lib/blobs/local-blobs';
 import { getClient } from '@/state/session/session-state';
@@ -146,3 +148,14 @@ test('Chat media shows each of its sections', async () => {
   await pressControl('Links', 'tab');
   expect(await screen.findByText('No links yet')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'ios') {
+  test('a video does not take the audio session from a call', async () => {
+    await receiveAttachment(createVideo);
+    await pressControl('Audio call');
+    await screen.findByRole('button', { name: 'Hang up' });
+    act(() => router.back());
+    await pressControl('Play video');
+    expect(await findAfterLayout(() => screen.getByText('Finish your call first.'))).toBeOnTheScreen();
+  });
+}

@@ -1,5 +1,5 @@
 import '@/state/theme';
-import { afterEach, expect } from '@jest/globals';
+import { afterEach, expect, jest } from '@jest/globals';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { ExpoRoot, router } from 'expo-router';
@@ -22,14 +22,18 @@ let deviceFactory = createDeviceFactory(server);
 configure({ asyncUtilTimeout: 30_000 });
 
 // Compiling the routes inside a test would count against its timeout.
-const routeContext = getMockContext(ROUTE_DIRECTORY);
+export const routeContext = getMockContext(ROUTE_DIRECTORY);
 for (const routeFile of routeContext.keys()) routeContext(routeFile);
+
+const consoleProblems = [];
+for (const level of ['error', 'warn'] as const)
+  jest.spyOn(console, level).mockImplementation((...values) => void consoleProblems.push(values));
 
 afterEach(async () => {
   await act(signOutOffline);
   const reportedErrors = await deviceFactory.closeDevices();
   deviceFactory = createDeviceFactory(server);
-  expect(reportedErrors).toEqual([]);
+  expect([...reportedErrors, ...consoleProblems.splice(0)]).toEqual([]);
 });
 
 /** The real client in Node, as the other party. */

@@ -1,12 +1,16 @@
 import { buffer } from 'node:stream/consumers';
 import { expect, jest, test } from '@jest/globals';
-import { createAudioPlayer, requestRecordingPermissionsAsync } from 'expo-audio';
+import {
+  createAudioPlayer,
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+} from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { containsFixtureLatitude, readFixture } from '../support/media-fixtures';
 import {
   createDevice,
@@ -44,6 +48,7 @@ function mockImageCodec() {
   };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
   jest.spyOn(Image, 'generateThumbhashAsync').mockResolvedValue(OPAQUE_THUMBHASH);
+  jest.spyOn(Image, 'clearDiskCache').mockClear().mockResolvedValue(true);
 }
 
 /** Opens a chat with Bob. The result waits for the attachment that Bob receives. */
@@ -108,6 +113,13 @@ test("removing a tray item deletes the picker's copy", async () => {
   expect(file.exists).toBe(false);
 });
 
+test('preparing a photo leaves no copy in the image cache', async () => {
+  await openChat();
+  await attachFromLibrary('photos/order-2.jpg', 'IMG_4.jpg');
+  await screen.findByLabelText('Describe IMG_4.jpg');
+  expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
 test('a geotagged file can be sent unchanged', async () => {
   const receiveAttachment = await openChat();
   const original = readFixture('geotagged/photo.jpg');
@@ -148,3 +160,14 @@ test('playing a voice note opens its decrypted file', async () => {
   await waitFor(() => expect(createAudioPlayer).toHaveBeenCalled());
   expect(await new File(jest.mocked(createAudioPlayer).mock.lastCall[0]).text()).toBe('sound');
 });
+
+if (Platform.OS === 'android') {
+  test('a granted microphone permission is not requested again', async () => {
+    await openChat();
+    jest.mocked(getRecordingPermissionsAsync).mockResolvedValueOnce({ granted: true });
+    jest.mocked(requestRecordingPermissionsAsync).mockClear();
+    await pressControl('Record voice note');
+    await screen.findByText('Recording');
+    expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
+  });
+}

@@ -10,6 +10,7 @@ import { SIZES } from '@/constants/layout';
 import type { PreparedAttachment } from '@/lib/media/prepared-attachment';
 import { formatByteSize } from '@/lib/text/quantity-labels';
 import { updateTrayItem, type TrayItem } from '@/state/attachments/tray-store';
+import { useIsVideoBlocked } from '@/state/calls/use-is-video-blocked';
 import { showPopup, type ClosePopup } from '@/state/popups';
 import { FormTextField } from '../forms/FormTextField';
 import { confirmAction } from '../popups/confirm-action';
@@ -37,6 +38,7 @@ interface ReviewDialogProps {
 
 function ReviewDialog({ title, item, close }: ReviewDialogProps): ReactNode {
   const { file, prepared, preview } = item;
+  const isVideoBlocked = useIsVideoBlocked();
   const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(descriptionFormSchema),
     defaultValues: { description: item.description },
@@ -63,7 +65,7 @@ function ReviewDialog({ title, item, close }: ReviewDialogProps): ReactNode {
     >
       {preview && (
         <View style={styles.preview}>
-          {prepared?.kind === 'video' ? (
+          {prepared?.kind === 'video' && !isVideoBlocked ? (
             <VideoPreview uri={file.uri} />
           ) : (
             <Image

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { LEAF_CORNERS } from '@/constants/layout';
 import { Text } from '../primitives/Text';
 import { TextInput, type TextInputProps } from '../primitives/TextInput';
+import { useErrorAnnouncement } from './use-error-announcement';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -14,6 +15,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({ label, hint, error, style, ...props }: TextFieldProps): ReactNode {
   const descriptionId = useId();
   const description = error ?? hint;
+  useErrorAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="smallStrong" aria-hidden>

@@ -1,5 +1,4 @@
 import { ENTRY_ERRORS } from '@protocol/entries';
-import { Keyboard } from 'react-native';
 import { loadForwardItems, type ForwardSource } from '@/lib/forwarding/forward-messages';
 import { showPopup } from '@/state/popups';
 import { getClient } from '@/state/session/session-state';
@@ -13,7 +12,6 @@ export async function openForwardPicker(sources: ForwardSource[]): Promise<boole
     showToast(ENTRY_ERRORS.targetNotFound.message);
     return false;
   }
-  Keyboard.dismiss();
   const wasForwarded = await showPopup<true>('Forward to', (close) => (
     <ForwardPicker sources={sources} contents={items.map(({ content }) => content)} close={close} />
   ));

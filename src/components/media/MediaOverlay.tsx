@@ -27,13 +27,13 @@ export function PlayMark(): ReactNode {
 }
 
 /** Says why a photo or video is not shown, with the next step. */
-export function MediaNotice({ text, action }: { text: string; action: ButtonProps }): ReactNode {
+export function MediaNotice({ text, action }: { text: string; action?: ButtonProps }): ReactNode {
   return (
     <View style={styles.notice}>
       <Text role="status" color="white" isCentered>
         {text}
       </Text>
-      <Button {...action} />
+      {action && <Button {...action} />}
     </View>
   );
 }

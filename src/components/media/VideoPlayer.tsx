@@ -1,3 +1,4 @@
+import { MEDIA_ERRORS } from '@protocol/media';
 import type { Attachment } from '@protocol/message-content';
 import Download from 'lucide-react-native/icons/download';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -7,6 +8,7 @@ import type { VideoSurfaceProps } from '@/platform/video/video-surface-props';
 import { claimPlayback } from '@/state/blobs/exclusive-playback';
 import { useDownloadStatus } from '@/state/blobs/transfers';
 import { useMediaUri } from '@/state/blobs/use-media-uri';
+import { useIsVideoBlocked } from '@/state/calls/use-is-video-blocked';
 import { getClient } from '@/state/session/session-state';
 import { describeError } from '@/state/toast';
 import { Spinner } from '../primitives/Spinner';
@@ -36,6 +38,7 @@ export function VideoPlayer({
   const [isRequested, setIsRequested] = useState(startsPlaying);
   const [playback, setPlayback] = useState<'loading' | 'started' | 'interrupted' | 'unsupported'>('loading');
   const status = useDownloadStatus(blob);
+  const isBlockedByCall = useIsVideoBlocked();
   const video = useMediaUri(isRequested && status.phase === 'local' ? attachment : null);
 
   useEffect(() => {
@@ -47,6 +50,7 @@ export function VideoPlayer({
   );
 
   function renderControl(): ReactNode {
+    if (isBlockedByCall) return <MediaNotice text={MEDIA_ERRORS.callInProgress.message} />;
     if (playback === 'unsupported') {
       const action = { label: 'Save', icon: Download, onPress: () => saveAttachment(attachment) };
       return (
@@ -86,7 +90,7 @@ export function VideoPlayer({
       {(playback === 'loading' || playback === 'unsupported') && (
         <AttachmentImage attachment={attachment} contentFit="contain" />
       )}
-      {video.data !== undefined && playback !== 'unsupported' && (
+      {video.data !== undefined && playback !== 'unsupported' && !isBlockedByCall && (
         <VideoSurface
           {...playbackCallbacks}
           uri={video.data}

@@ -16,7 +16,8 @@ export function ModalLayer({ label, children, onRequestClose }: ModalLayerProps)
   return (
     <View
       role="dialog"
-      aria-modal
+      // A View ignores `aria-modal`, which would leave the screen beneath reachable with VoiceOver.
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={onRequestClose}
       style={styles.layer}

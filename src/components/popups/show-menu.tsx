@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { showPopup, type ClosePopup } from '@/state/popups';
 import { showErrorToast } from '@/state/toast';
 import { ListRow } from '../layout/ListRow';
@@ -24,7 +24,6 @@ interface MenuOptions {
 
 /** Resolves once the chosen action has run. A failure of the action is shown as a toast. */
 export async function showMenu({ label, anchor, actions, renderHeader }: MenuOptions): Promise<void> {
-  Keyboard.dismiss();
   const selection = await showPopup<Pick<MenuAction, 'onSelect'>>(label, (close) => (
     <Popover anchor={anchor} onDismiss={() => close(null)}>
       {renderHeader?.(close)}

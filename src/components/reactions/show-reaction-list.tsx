@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
 import { getReactionOfUser, groupReactions, setReaction } from '@/lib/reactions/reactions';
@@ -41,7 +40,6 @@ export async function showReactionList(message: Message, anchor: Anchor): Promis
     .flatMap(({ emoji, userIds }) => userIds.map((userId) => ({ userId, emoji })))
     .filter(({ userId }) => userId !== client.userId);
 
-  Keyboard.dismiss();
   const selectedUserId = await showPopup<string>('Reactions', (close) => (
     <Popover anchor={anchor} onDismiss={() => close(null)}>
       <Text headingLevel={2} variant="section" color="accentText" style={styles.heading}>

@@ -3,13 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SIZES } from '@/constants/layout';
 import type { Size } from '@/lib/attachments/media-layout';
 import { IconButton } from '../primitives/IconButton';
 import { useKeyHandlers } from './desktop-input';
+import { PageFrame } from './PageFrame';
 import type { PageStep, ViewerItem } from './viewer-item';
 import { ViewerPage } from './ViewerPage';
 
@@ -79,35 +80,33 @@ export function ViewerPager<Item extends ViewerItem>({
       } else if (isVertical) scheduleOnRN(onDismiss);
       else scheduleOnRN(turnPage, distance > 0 ? -1 : 1);
     });
-  const stripStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: -position.get() * pageStride }, { translateY: pullDistance.get() }],
-  }));
   useKeyHandlers(isZoomed ? {} : { ArrowLeft: () => turnPage(-1), ArrowRight: () => turnPage(1) });
 
   return (
     <>
       <GestureDetector gesture={swipe}>
         <View collapsable={false} style={FILL_STYLE}>
-          <Animated.View style={[FILL_STYLE, stripStyle]}>
-            {pages.map(
-              (item, index) =>
-                item && (
-                  <View
-                    key={item.key}
-                    aria-hidden={item !== current}
-                    style={{ position: 'absolute', left: (pageNumber + index - 1) * pageStride, ...size }}
-                  >
-                    <ViewerPage
-                      item={item}
-                      isCurrent={item === current}
-                      startsPlaying={startsPlaying}
-                      isZoomed={isZoomed}
-                      onZoomedChange={setIsZoomed}
-                    />
-                  </View>
-                ),
-            )}
-          </Animated.View>
+          {pages.map(
+            (item, index) =>
+              item && (
+                <PageFrame
+                  key={item.key}
+                  pageNumber={pageNumber + index - 1}
+                  pageStride={pageStride}
+                  position={position}
+                  pullDistance={pullDistance}
+                  isCurrent={item === current}
+                >
+                  <ViewerPage
+                    item={item}
+                    isCurrent={item === current}
+                    startsPlaying={startsPlaying}
+                    isZoomed={isZoomed}
+                    onZoomedChange={setIsZoomed}
+                  />
+                </PageFrame>
+              ),
+          )}
         </View>
       </GestureDetector>
       {previous && (

@@ -1,6 +1,5 @@
 import type { Attachment } from '@protocol/message-content';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { showPopup } from '@/state/popups';
 import type { MenuAction } from '../popups/show-menu';
 import { MediaViewer } from './MediaViewer';
@@ -37,7 +36,6 @@ function AttachmentListViewer({
 
 /** Resolves when the viewer closes. */
 export async function showViewerPopup(renderViewer: (closeViewer: () => void) => ReactNode): Promise<void> {
-  Keyboard.dismiss();
   await showPopup('Photos and videos', (close) => renderViewer(() => close(null)));
 }
 

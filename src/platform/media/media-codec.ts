@@ -35,6 +35,15 @@ async function withEncodedFile<Result>(
   return readFile(file).finally(() => file.delete());
 }
 
+function computeThumbhash(image: ImageRef): Promise<string> {
+  return withEncodedFile(
+    image,
+    { size: getThumbhashInputSize(image), mimeType: 'image/png', jpegQuality: 1 },
+    // Android loads the file through Glide, which keeps a plaintext copy in its disk cache.
+    (file) => Image.generateThumbhashAsync(file.uri).finally(() => Image.clearDiskCache()),
+  );
+}
+
 async function decodeImage(source: string | VideoThumbnail): Promise<DecodedImage> {
   const image = await renderAndRelease(ImageManipulator.manipulate(source));
   return {
@@ -42,12 +51,7 @@ async function decodeImage(source: string | VideoThumbnail): Promise<DecodedImag
     height: image.height,
     encodePixels: (options) =>
       withEncodedFile(image, options, async (file) => createMemoryByteSource(await file.bytes())),
-    computeThumbhash: () =>
-      withEncodedFile(
-        image,
-        { size: getThumbhashInputSize(image), mimeType: 'image/png', jpegQuality: 1 },
-        (file) => Image.generateThumbhashAsync(file.uri),
-      ),
+    computeThumbhash: () => computeThumbhash(image),
     release: () => image.release(),
   };
 }

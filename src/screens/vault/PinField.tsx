@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Platform, View, type KeyboardTypeOptions } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { useErrorAnnouncement } from '@/components/forms/use-error-announcement';
 import { Spinner } from '@/components/primitives/Spinner';
 import { Text } from '@/components/primitives/Text';
 
@@ -25,6 +26,8 @@ export function PinField({ label, error, isDisabled = false, onSubmit }: PinFiel
   const { theme, rt } = useUnistyles();
   const inputRef = useRef<OtpInputRef>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
+  // While the field is disabled, `error` is a countdown that changes every second.
+  useErrorAnnouncement(isDisabled || isSubmitting ? null : error);
 
   async function submitPin(pin: string): Promise<void> {
     if (isSubmitting) return;

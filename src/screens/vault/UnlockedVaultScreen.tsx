@@ -15,6 +15,7 @@ import { getPressAnchor } from '@/components/popups/menu-trigger';
 import { showMenu } from '@/components/popups/show-menu';
 import { Button } from '@/components/primitives/Button';
 import { IconButton } from '@/components/primitives/IconButton';
+import { hideFromAppSwitcher } from '@/platform/app-switcher';
 import { dismissAllPopups } from '@/state/popups';
 import { createEmptyNote, importFiles, type VaultImportMode } from '@/state/vault/vault-actions';
 import { lockVault, vaultItems$ } from '@/state/vault/vault-state';
@@ -30,6 +31,8 @@ export function UnlockedVaultScreen(): ReactNode {
 
   // The viewer and the note editor hold vault content, so they close when the vault locks.
   useEffect(() => dismissAllPopups, []);
+  // The app switcher's snapshot would outlast the lock.
+  useEffect(() => hideFromAppSwitcher(), []);
 
   async function importFromPicker(picker: Picker, mode: VaultImportMode): Promise<void> {
     await importFiles(await pickFiles(picker), mode, setImportedFraction).finally(() =>

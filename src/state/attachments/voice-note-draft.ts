@@ -3,7 +3,12 @@ import { ApiError } from '@protocol/errors';
 import { LIMITS, MINUTE_MS } from '@protocol/limits';
 import { MEDIA_ERRORS } from '@protocol/media';
 import type { Attachment } from '@protocol/message-content';
-import { requestRecordingPermissionsAsync, setAudioModeAsync, type AudioRecorder } from 'expo-audio';
+import {
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  type AudioRecorder,
+} from 'expo-audio';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import type { Unsubscribe } from '@/lib/async/event-channel';
@@ -22,6 +27,12 @@ const MIN_DURATION_MS = 500;
 /** `stopped` keeps a recording until the user sends or discards it. */
 export type VoiceNotePhase = 'idle' | 'recording' | 'stopped' | 'sending';
 
+/** On Android, even a request for a granted permission pauses the activity, which cancels a press in progress. */
+async function ensureMicrophonePermission(): Promise<boolean> {
+  if (Platform.OS === 'android' && (await getRecordingPermissionsAsync()).granted) return true;
+  return (await requestRecordingPermissionsAsync()).granted;
+}
+
 /** One voice note at a time, from recording to sending. Calls take effect in the order in which they are made. */
 export class VoiceNoteDraft {
   readonly phase$ = observable<VoiceNotePhase>('idle');
@@ -37,7 +48,7 @@ export class VoiceNoteDraft {
     return this.enqueueTask(async () => {
       if (this.phase$.peek() !== 'idle') return 'started';
       if (isCallOpen(call$.peek())) throw new ApiError(MEDIA_ERRORS.callInProgress);
-      if (!(await requestRecordingPermissionsAsync()).granted) return 'permissionDenied';
+      if (!(await ensureMicrophonePermission())) return 'permissionDenied';
       try {
         await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
         await this.recorder.prepareToRecordAsync();

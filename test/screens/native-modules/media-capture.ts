@@ -41,6 +41,7 @@ jest.mock('expo-audio', () => {
     useAudioRecorderState: () => recorder.getStatus(),
     useAudioPlayer: () => hookPlayer,
     createAudioPlayer: jest.fn(createPlayer),
+    getRecordingPermissionsAsync: jest.fn(async () => ({ granted: false })),
     requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
     setAudioModeAsync: jest.fn(async () => undefined),
   };
