@@ -50,6 +50,8 @@ function createProject(platform) {
       'react-native-gesture-handler/jestSetup',
       ...readdirSync(NATIVE_MODULE_DIRECTORY).map((fileName) => join(NATIVE_MODULE_DIRECTORY, fileName)),
     ],
+    // Unistyles must be configured before the first style sheet is imported.
+    setupFilesAfterEnv: ['<rootDir>/src/state/theme.ts'],
   };
 }
 

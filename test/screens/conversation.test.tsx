@@ -9,6 +9,7 @@ import {
   findListText,
   fireEvent,
   pressControl,
+  pressListText,
   renderSignedInApp,
   screen,
   waitFor,
@@ -19,7 +20,7 @@ async function openChatWithMessage(text: string) {
   const bob = await createDevice('Bob');
   const chatId = await bob.openChatWith(await renderSignedInApp());
   const messageId = await bob.sendText(chatId, text);
-  fireEvent.press(await findListText(text));
+  await pressListText(text);
   await screen.findByLabelText('Message');
   await findListText('1 new message');
   return { bob, chatId, messageId };

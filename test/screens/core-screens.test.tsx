@@ -8,6 +8,7 @@ import {
   findListText,
   fireEvent,
   pressControl,
+  pressListText,
   renderApp,
   renderSignedInApp,
   screen,
@@ -47,7 +48,7 @@ test('a message written in a new chat is delivered', async () => {
 test('Chat info shows the safety number', async () => {
   const bob = await createDevice('Bob');
   await bob.sendText(await bob.openChatWith(await renderSignedInApp()), 'hi');
-  fireEvent.press(await findListText('Bob'));
+  await pressListText('Bob');
   await pressControl('Chat info');
   expect(await screen.findAllByText(/^\d{5}$/)).toHaveLength(12);
 });

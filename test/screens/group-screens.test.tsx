@@ -9,6 +9,7 @@ import {
   fireEvent,
   navigateTo,
   pressControl,
+  pressListText,
   renderSignedInApp,
   screen,
 } from './phone-app';
@@ -22,7 +23,7 @@ test('joining from Discover shows the history', async () => {
   await pressControl('Groups', 'tab');
   await pressControl('Discover', 'tab');
   fireEvent.changeText(await screen.findByLabelText('Search public groups'), name);
-  fireEvent.press(await findListText(name));
+  await pressListText(name);
   await screen.findByText('Who can read you');
   await pressControl('Join');
 

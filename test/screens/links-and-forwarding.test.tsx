@@ -10,6 +10,7 @@ import {
   fireEvent,
   navigateTo,
   pressControl,
+  pressListText,
   renderSignedInApp,
   screen,
   waitFor,
@@ -42,7 +43,7 @@ async function openChatWithMessage(text: string) {
   const alice = await renderSignedInApp();
   const chatId = await bob.openChatWith(alice);
   const messageId = await bob.sendText(chatId, text);
-  fireEvent.press(await findListText('Bob'));
+  await pressListText('Bob');
   await screen.findByLabelText('Message');
   return { alice, bob, chatId, messageId };
 }
@@ -89,7 +90,7 @@ test('the emoji picker sets a reaction', async () => {
   await openMessageMenu(/^I quit/);
   await pressControl('More reactions');
   fireEvent.changeText(await screen.findByLabelText('Search emoji'), 'fox');
-  fireEvent.press(await findListText('🦊'));
+  await pressListText('🦊');
   await waitFor(async () =>
     expect(getReactionOfUser(await bob.getMessage(messageId), alice.userId)).toBe('🦊'),
   );

@@ -24,6 +24,7 @@ import {
   fireEvent,
   navigateTo,
   pressControl,
+  pressListText,
   renderSignedInApp,
   screen,
   waitFor,
@@ -44,7 +45,7 @@ async function receiveAttachment(createAttachment: (device: TestDevice) => Promi
   const noor = await createDevice('Noor');
   const chatId = await noor.openChatWith(await renderSignedInApp());
   await sendAttachments(noor, chatId, [await createAttachment(noor)], 'look');
-  fireEvent.press(await findListText('Noor'));
+  await pressListText('Noor');
   await screen.findByLabelText('Message');
   await findListText(/^look/);
   // The list ignores touches until its initial scroll has ended.
@@ -117,7 +118,8 @@ test('a file is saved under its name in the chosen directory, beside an earlier 
   await pressControl('Save');
 
   await screen.findByText('Saved');
-  expect(new File(directory, '見積書 #3 100% & more (2).txt').textSync()).toBe('content');
+  const savedFile = directory.list().find(({ name }) => name === '見積書 #3 100% & more (2).txt');
+  expect(savedFile.textSync()).toBe('content');
 });
 
 test('a tap downloads a file, and a second tap shares it', async () => {

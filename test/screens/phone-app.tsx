@@ -1,4 +1,3 @@
-import '@/state/theme';
 import { afterEach, expect, jest } from '@jest/globals';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
@@ -21,9 +20,10 @@ let deviceFactory = createDeviceFactory(server);
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// Compiling the routes inside a test would count against its timeout.
+// Compiling the routes and screens inside a test would count against its timeout.
 export const routeContext = getMockContext(ROUTE_DIRECTORY);
 for (const routeFile of routeContext.keys()) routeContext(routeFile);
+jest.requireActual('@/screens/root/signed-in-screens');
 
 const consoleProblems = [];
 for (const level of ['error', 'warn'] as const)
@@ -87,6 +87,17 @@ export function findListText(text: string | RegExp) {
     for (const scrollView of screen.UNSAFE_queryAllByType(ScrollView))
       fireEvent(scrollView, 'layout', { nativeEvent: { layout: SCREEN_LAYOUT } });
     return screen.getByText(text);
+  });
+}
+
+/** Waits until the row accepts touches, which it does not while its list is being positioned. */
+export async function pressListText(text: string | RegExp) {
+  await waitFor(async () => {
+    await findListText(text);
+    const element = screen.getByText(text);
+    for (let ancestor = element.parent; ancestor; ancestor = ancestor.parent)
+      expect(ancestor.props.pointerEvents).not.toBe('none');
+    fireEvent.press(element);
   });
 }
 

@@ -14,9 +14,9 @@ import { Linking, Platform } from 'react-native';
 import { containsFixtureLatitude, readFixture } from '../support/media-fixtures';
 import {
   createDevice,
-  findListText,
   fireEvent,
   pressControl,
+  pressListText,
   renderSignedInApp,
   screen,
   waitFor,
@@ -56,7 +56,7 @@ async function openChat() {
   const bob = await createDevice('Bob');
   const chatId = await bob.openChatWith(await renderSignedInApp());
   await bob.sendText(chatId, 'hi');
-  fireEvent.press(await findListText('Bob'));
+  await pressListText('Bob');
   return async function receiveAttachment() {
     await waitFor(async () => expect(await bob.listTexts(chatId)).toHaveLength(2));
     const [attachment] = (await bob.listMessages(chatId)).at(-1).body.content.attachments;

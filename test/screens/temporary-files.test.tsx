@@ -1,6 +1,9 @@
-import { expect, test } from '@jest/globals';
+import { beforeAll, expect, test } from '@jest/globals';
 import { File, Paths } from 'expo-file-system';
+import { loadSodium } from '@/lib/e2ee/sodium';
 import { deleteAllTemporaryFiles, writeTemporaryFile } from '@/platform/files/temporary-files';
+
+beforeAll(loadSodium);
 
 async function* generateChunks() {
   yield Uint8Array.of(1);
