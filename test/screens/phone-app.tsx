@@ -1,3 +1,4 @@
+import './timer-cleanup';
 import { afterEach, expect, jest } from '@jest/globals';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
