@@ -7,7 +7,7 @@ import { Server, type Socket } from 'socket.io';
 import type { ServerServices } from '../services';
 import type { SocketServer } from './socket-router';
 
-export const MAX_BUFFERED_BYTES = 4 * LIMITS.socketFrameBytes;
+const MAX_BUFFERED_BYTES = 4 * LIMITS.socketFrameBytes;
 
 type Connection = Socket['conn'];
 
