@@ -1,7 +1,10 @@
 import type { Unsubscribe } from '@/lib/async/event-channel';
 
-/** `listener` runs on the browser's Back and Forward. */
+/** `listener` runs on the browser's Back and Forward. `popstate` would also fire when the app itself goes back. */
 export function addHistoryNavigationListener(listener: () => void): Unsubscribe {
-  window.addEventListener('popstate', listener);
-  return () => window.removeEventListener('popstate', listener);
+  function handleNavigation({ navigationType, userInitiated }: NavigateEvent): void {
+    if (navigationType === 'traverse' && userInitiated) listener();
+  }
+  window.navigation?.addEventListener('navigate', handleNavigation);
+  return () => window.navigation?.removeEventListener('navigate', handleNavigation);
 }
