@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { createRef, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { addHistoryNavigationListener } from '@/platform/history-navigation';
@@ -8,11 +8,18 @@ import { DismissHandlerContext } from './dismiss-handler';
 import { ModalLayer } from './ModalLayer';
 import { ToastHost } from './ToastHost';
 
+const dismissHandlerRef = createRef<() => void>();
+
+// Outside the component: a closure would keep the last pop-up's content, such as a vault photo, in memory.
+function dismissTopPopup(): void {
+  const dismiss = dismissHandlerRef.current ?? openPopups$.peek().at(-1)?.dismiss;
+  dismiss?.();
+}
+
 /** Draws pop-ups and toasts above `children`. Of several open pop-ups, only the top one shows. */
 export function PopupHost({ children }: { children: ReactNode }): ReactNode {
   const popups = useValue(openPopups$);
   const topPopup = popups.at(-1);
-  const dismissHandlerRef = useRef<() => void>(null);
   useEffect(() => addHistoryNavigationListener(dismissAllPopups), []);
 
   return (
@@ -25,10 +32,7 @@ export function PopupHost({ children }: { children: ReactNode }): ReactNode {
         {children}
       </View>
       {topPopup ? (
-        <ModalLayer
-          label={topPopup.label}
-          onRequestClose={() => (dismissHandlerRef.current ?? topPopup.dismiss)()}
-        >
+        <ModalLayer label={topPopup.label} onRequestClose={dismissTopPopup}>
           {popups.map(({ id, element }) => (
             <View key={id} style={id === topPopup.id ? styles.visibleLayer : styles.hiddenLayer}>
               <DismissHandlerContext value={id === topPopup.id ? dismissHandlerRef : null}>
