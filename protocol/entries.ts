@@ -94,6 +94,7 @@ export const ENTRY_ERRORS = defineErrors({
   targetNotFound: [404, 'That message is no longer there.'],
   notAuthor: [403, 'You can only change your own messages.'],
   editWindowExpired: [403, 'Messages can be edited for one hour after sending.'],
+  editAfterJoin: [403, 'Someone has joined since you sent this, and an edit would show it to them.'],
   deleteWindowExpired: [403, 'Messages can be deleted for everyone for one hour after sending.'],
 });
 export const missingBlobsDetailsSchema = z.object({ blobIds: z.array(idSchema) });

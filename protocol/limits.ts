@@ -41,6 +41,7 @@ export const DEFAULT_RATE_LIMITS = {
   request: { points: 6000, durationMs: MINUTE_MS },
   send: { points: 1200, durationMs: MINUTE_MS },
   control: { points: 2400, durationMs: MINUTE_MS },
+  controlBytes: { points: 256 * MIB, durationMs: HOUR_MS },
   join: { points: 100, durationMs: HOUR_MS },
   invite: { points: 1000, durationMs: HOUR_MS },
   relationship: { points: 1000, durationMs: HOUR_MS },

@@ -51,6 +51,7 @@ export async function addGroupMember(
     joinedAt: now,
     joinedSeq: lastSeq,
     leftSeq: null,
+    formerGroup: null,
     deliveredSeq: lastSeq,
     readSeq: lastSeq,
   };
@@ -83,7 +84,11 @@ export async function removeGroupMembers(
   const { lastSeq } = await changeRoster(database, groupId, -userIds.length);
   await database
     .updateTable('conversationMembers')
-    .set({ leftSeq: lastSeq, role: 'member' })
+    .set({
+      leftSeq: lastSeq,
+      role: 'member',
+      formerGroup: sql`(select jsonb_build_object('name', name, 'memberCount', member_count) from groups where id = ${groupId})`,
+    })
     .where('conversationId', '=', groupId)
     .where('userId', 'in', userIds)
     .execute();

@@ -91,6 +91,8 @@ export interface DatabaseSchema {
     joinedSeq: Generated<number>;
     /** The last sequence number that a former member may read. Null for a current member. */
     leftSeq: number | null;
+    /** The group as a former member last saw it. */
+    formerGroup: { name: string; memberCount: number } | null;
     /** False hides an empty direct conversation from the person who did not start it. */
     hasOpened: Generated<boolean>;
     pinnedAt: Date | null;

@@ -23,7 +23,13 @@ async function resolveConversationScope(
   return [userId, peerId];
 }
 
-export function registerControls({ sockets, database, controlScopes, runTransaction }: ServerContext): void {
+export function registerControls({
+  sockets,
+  database,
+  controlScopes,
+  rateLimiter,
+  runTransaction,
+}: ServerContext): void {
   controlScopes.set('self', async ({ userId }) => [userId]);
   controlScopes.set('direct', (caller, header) => resolveConversationScope(database, caller, header));
   controlScopes.set('group', (caller, header) => resolveConversationScope(database, caller, header));
@@ -31,6 +37,8 @@ export function registerControls({ sockets, database, controlScopes, runTransact
   sockets.addHandler(
     sendControlRequest,
     async ({ header, envelopes }, caller) => {
+      const byteCount = envelopes.reduce((total, { envelope }) => total + envelope.length, 0);
+      await rateLimiter.consumePoints('controlBytes', caller.userId, byteCount);
       const resolveScope = controlScopes.get(header.scope);
       if (!resolveScope) throw new ApiError(ERRORS.forbidden);
       const userIds = await resolveScope(caller, header);

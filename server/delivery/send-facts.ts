@@ -35,6 +35,8 @@ export interface SendFacts {
     /** The sender's linked devices, without the sending one. */
     otherOwnDeviceIds: string[];
   } | null;
+  /** For a change in a group without shared history: some current member lacks the entries up to here. */
+  latestJoinedSeq: number | null;
   /** The stored entries with the request's `id` or `targetId`. */
   storedEntries: StoredEntry[] | null;
 }
@@ -56,6 +58,10 @@ export async function loadSendFacts(database: Database, requests: SendRequest[])
         'otherOwnDeviceIds', array(
           select id from devices where user_id = request.user_id and revoked_at is null and id <> request.device_id)
       ) end as direct,
+      case when request.target_id is not null then (
+        select max(joined_seq) from groups join conversation_members on conversation_id = groups.id and left_seq is null
+        where groups.id = request.conversation_id and not shares_history
+      ) end as latest_joined_seq,
       (select json_agg(json_build_object(
           'id', id, 'conversationId', conversation_id, 'seq', seq, 'kind', kind, 'senderId', sender_id,
           'senderDeviceId', sender_device_id, 'sentAt', (extract(epoch from sent_at) * 1000)::bigint, 'isDeleted', is_deleted))

@@ -33,8 +33,11 @@ function checkTarget({ request: { header, caller }, facts, target, now }: SendCh
   if (target.senderId !== caller.userId) return ENTRY_ERRORS.notAuthor;
 
   const ageMs = now - target.sentAt;
-  if (header.kind === 'edit') return ageMs > LIMITS.editWindowMs ? ENTRY_ERRORS.editWindowExpired : null;
-  return ageMs > LIMITS.deleteForEveryoneWindowMs ? ENTRY_ERRORS.deleteWindowExpired : null;
+  if (header.kind === 'delete')
+    return ageMs > LIMITS.deleteForEveryoneWindowMs ? ENTRY_ERRORS.deleteWindowExpired : null;
+  if (ageMs > LIMITS.editWindowMs) return ENTRY_ERRORS.editWindowExpired;
+  // An edit carries the whole text, and every current member can decrypt it.
+  return target.seq <= (facts.latestJoinedSeq ?? 0) ? ENTRY_ERRORS.editAfterJoin : null;
 }
 
 function checkRecipients(check: SendCheck): ErrorBody | null {

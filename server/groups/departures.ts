@@ -83,5 +83,10 @@ export async function removeUserFromGroups(
     .execute();
   await database.deleteFrom('groupJoinRequests').where('userId', '=', userId).execute();
   await database.deleteFrom('groupBans').where('userId', '=', userId).execute();
+  await database
+    .updateTable('conversationMembers')
+    .set({ formerGroup: null })
+    .where('userId', '=', userId)
+    .execute();
   await eraseOrphanedGroupNames(transaction, userId);
 }

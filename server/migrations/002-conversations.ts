@@ -39,6 +39,7 @@ export const conversationsMigration = defineSqlMigration(`
     joined_at timestamptz not null,
     joined_seq integer not null default 0,
     left_seq integer,
+    former_group jsonb,
     has_opened boolean not null default true,
     pinned_at timestamptz,
     is_archived boolean not null default false,

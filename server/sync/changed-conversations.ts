@@ -48,9 +48,11 @@ export async function loadChangedConversations(
       coalesce(others.read_seq, 0) as others_read_seq,
       case conversations.kind
         when 'direct' then json_build_object('kind', 'direct', 'peer', ${buildProfileJson('peer', userId)})
-        else json_build_object('kind', 'group', 'group', json_build_object(
-          'name', groups.name, 'type', groups.type, 'avatar', groups.avatar, 'memberCount', groups.member_count,
-          'sharesHistory', groups.shares_history, 'isDeleted', groups.deleted_at is not null))
+        else json_build_object('kind', 'group', 'group', jsonb_build_object(
+          'name', groups.name, 'type', groups.type, 'memberCount', groups.member_count,
+          'avatar', case when member.left_seq is null then groups.avatar end,
+          'sharesHistory', groups.shares_history, 'isDeleted', groups.deleted_at is not null
+        ) || coalesce(case when groups.deleted_at is null then former_group else former_group - 'memberCount' end, '{}'))
       end as subject,
       case when conversations.kind = 'direct' then ${buildRosterJson()} end as roster
     from conversation_members member
