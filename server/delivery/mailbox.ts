@@ -11,16 +11,19 @@ export interface MailboxWrite {
   item: MailboxItem;
 }
 
-/** An INSERT that returns the new ids, which ascend in the order of `writes`. */
+export function serializeMailboxWrites(writes: MailboxWrite[]): string {
+  return JSON.stringify(writes.map(({ deviceId, item }) => ({ deviceId, itemId: item.id, item })));
+}
+
+/** An INSERT of the output of `serializeMailboxWrites`. It returns the new ids, which ascend in that order. */
 export function buildMailboxInsert(
-  writes: MailboxWrite[],
+  records: RawBuilder<unknown>,
   condition: RawBuilder<unknown>,
 ): RawBuilder<{ id: number }> {
-  const records = writes.map(({ deviceId, item }) => ({ deviceId, itemId: item.id, item }));
   return sql`
     insert into mailbox (device_id, item_id, byte_count, item)
     select "deviceId", "itemId", octet_length(item::text), item
-    from json_to_recordset(${JSON.stringify(records)}) as record ("deviceId" uuid, "itemId" uuid, item json)
+    from json_to_recordset(${records}) as record ("deviceId" uuid, "itemId" uuid, item json)
     where ${condition}
     returning id`;
 }
@@ -35,7 +38,8 @@ export function announceMailboxWrites(
 }
 
 export async function writeMailboxRows(transaction: Transaction, writes: MailboxWrite[]): Promise<void> {
-  const { rows } = await buildMailboxInsert(writes, sql`true`).execute(transaction.database);
+  const records = sql.val(serializeMailboxWrites(writes));
+  const { rows } = await buildMailboxInsert(records, sql`true`).execute(transaction.database);
   announceMailboxWrites(
     transaction,
     writes,

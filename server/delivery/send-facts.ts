@@ -2,6 +2,7 @@ import type { MemberRole } from '@protocol/conversations';
 import type { Entry, SendEntryInput } from '@protocol/entries';
 import { sql } from 'kysely';
 import type { Caller } from '../auth/sessions';
+import { defineStatement } from '../database/compiled-statement';
 import type { Database } from '../database/schema';
 import { buildAcceptsContact } from '../privacy/relationships';
 
@@ -41,9 +42,7 @@ export interface SendFacts {
   storedEntries: StoredEntry[] | null;
 }
 
-/** Returns the facts of each request, in order, from one statement. */
-export async function loadSendFacts(database: Database, requests: SendRequest[]): Promise<SendFacts[]> {
-  const { rows } = await sql<SendFacts>`
+const selectFacts = defineStatement(sql<SendFacts>`
     select
       (select role from conversation_members
         where conversation_id = request.conversation_id and user_id = request.user_id and left_seq is null
@@ -67,16 +66,25 @@ export async function loadSendFacts(database: Database, requests: SendRequest[])
           'senderDeviceId', sender_device_id, 'sentAt', (extract(epoch from sent_at) * 1000)::bigint, 'isDeleted', is_deleted))
         from entries where id in (request.entry_id, request.target_id)) as stored_entries
     from unnest(
-      ${requests.map(({ header }) => header.conversationId)}::uuid[],
-      ${requests.map(({ caller }) => caller.userId)}::uuid[],
-      ${requests.map(({ caller }) => caller.deviceId)}::uuid[],
-      ${requests.map(({ header }) => header.id)}::uuid[],
-      ${requests.map(({ header }) => header.targetId)}::uuid[]
+      $1::uuid[],
+      $2::uuid[],
+      $3::uuid[],
+      $4::uuid[],
+      $5::uuid[]
     ) with ordinality as request (conversation_id, user_id, device_id, entry_id, target_id, index)
     left join lateral (
       select last_seq, roster_version, case when low_user_id = request.user_id then high_user_id else low_user_id end as peer_id
       from conversations where id = request.conversation_id limit 1
     ) conversation on true
-    order by request.index`.execute(database);
-  return rows;
+    order by request.index`);
+
+/** Returns the facts of each request, in order, from one statement. */
+export function loadSendFacts(database: Database, requests: SendRequest[]): Promise<SendFacts[]> {
+  return selectFacts(database, [
+    requests.map(({ header }) => header.conversationId),
+    requests.map(({ caller }) => caller.userId),
+    requests.map(({ caller }) => caller.deviceId),
+    requests.map(({ header }) => header.id),
+    requests.map(({ header }) => header.targetId),
+  ]);
 }

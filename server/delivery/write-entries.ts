@@ -1,9 +1,15 @@
 import { groupBy } from '@protocol/collections';
 import type { Entry } from '@protocol/entries';
 import { sql } from 'kysely';
+import { defineStatement } from '../database/compiled-statement';
 import type { Transaction } from '../database/transaction';
 import { announceLogEntries } from './announcements';
-import { announceMailboxWrites, buildMailboxInsert, type MailboxWrite } from './mailbox';
+import {
+  announceMailboxWrites,
+  buildMailboxInsert,
+  serializeMailboxWrites,
+  type MailboxWrite,
+} from './mailbox';
 
 export interface EntryWrite {
   entry: Entry;
@@ -14,6 +20,30 @@ export interface EntryWrite {
 }
 
 export class ConcurrentWriteError extends Error {}
+
+const IS_UNCHANGED = sql`(select bool_and(is_unchanged) from locked)`;
+
+const insertEntries = defineStatement(sql<{ rowIds: number[] }>`
+    with locked as materialized (
+      select batch.*, last_seq + 1 = "firstSeq" and roster_version = "rosterVersion" as is_unchanged
+      from json_to_recordset($1) as batch (
+        id uuid, "rosterVersion" integer, "firstSeq" integer, "lastSeq" integer, "hasMessage" boolean)
+      join conversations using (id)
+      order by id for no key update of conversations
+    ), advanced as (
+      update conversations
+      set last_seq = "lastSeq", last_message_at = case when "hasMessage" then $4 else last_message_at end
+      from locked where conversations.id = locked.id and ${IS_UNCHANGED}
+    ), new_entries as (
+      insert into entries (id, conversation_id, seq, kind, sender_id, sender_device_id, target_id, blob_ids, sent_at, envelope, notice)
+      select id, "conversationId", seq, kind, "senderId", "senderDeviceId", "targetId", coalesce("blobIds", '{}'),
+        $4, envelope, notice
+      from json_to_recordset($2) as entry (
+        id uuid, "conversationId" uuid, seq integer, kind text, "senderId" uuid, "senderDeviceId" uuid,
+        "targetId" uuid, "blobIds" uuid[], envelope text, notice jsonb)
+      where ${IS_UNCHANGED}
+    ), new_rows as (${buildMailboxInsert(sql`$3`, IS_UNCHANGED)})
+    select to_json(array(select id from new_rows order by id)) as row_ids where ${IS_UNCHANGED}`);
 
 function summarizeConversations(writes: EntryWrite[]): object[] {
   return [...groupBy(writes, ({ entry }) => entry.conversationId)].map(([id, group]) => ({
@@ -33,30 +63,12 @@ function summarizeConversations(writes: EntryWrite[]): object[] {
 export async function writeEntries(transaction: Transaction, writes: EntryWrite[]): Promise<void> {
   const { database, now } = transaction;
   const mailboxWrites = writes.flatMap((write) => write.mailboxWrites ?? []);
-  const isUnchanged = sql`(select bool_and(is_unchanged) from locked)`;
-  const { rows } = await sql<{ rowIds: number[] }>`
-    with locked as materialized (
-      select batch.*, last_seq + 1 = "firstSeq" and roster_version = "rosterVersion" as is_unchanged
-      from json_to_recordset(${JSON.stringify(summarizeConversations(writes))}) as batch (
-        id uuid, "rosterVersion" integer, "firstSeq" integer, "lastSeq" integer, "hasMessage" boolean)
-      join conversations using (id)
-      order by id for no key update of conversations
-    ), advanced as (
-      update conversations
-      set last_seq = "lastSeq", last_message_at = case when "hasMessage" then ${now} else last_message_at end
-      from locked where conversations.id = locked.id and ${isUnchanged}
-    ), new_entries as (
-      insert into entries (id, conversation_id, seq, kind, sender_id, sender_device_id, target_id, blob_ids, sent_at, envelope, notice)
-      select id, "conversationId", seq, kind, "senderId", "senderDeviceId", "targetId", coalesce("blobIds", '{}'),
-        ${now}, envelope, notice
-      from json_to_recordset(${JSON.stringify(writes.map(({ entry }) => entry))}) as entry (
-        id uuid, "conversationId" uuid, seq integer, kind text, "senderId" uuid, "senderDeviceId" uuid,
-        "targetId" uuid, "blobIds" uuid[], envelope text, notice jsonb)
-      where ${isUnchanged}
-    ), new_rows as (${buildMailboxInsert(mailboxWrites, isUnchanged)})
-    select to_json(array(select id from new_rows order by id)) as row_ids where ${isUnchanged}`.execute(
-    database,
-  );
+  const rows = await insertEntries(database, [
+    JSON.stringify(summarizeConversations(writes)),
+    JSON.stringify(writes.map(({ entry }) => entry)),
+    serializeMailboxWrites(mailboxWrites),
+    now,
+  ]);
   if (!rows[0]) throw new ConcurrentWriteError('a conversation changed between the read and the write');
 
   announceMailboxWrites(transaction, mailboxWrites, rows[0].rowIds);
