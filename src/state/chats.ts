@@ -1,4 +1,4 @@
-import { observable } from '@legendapp/state';
+import { observable, ObservableHint } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
 import type { Conversation } from '@protocol/conversations';
 import { coalesceCalls } from '@/lib/async/coalesce-calls';
@@ -10,7 +10,7 @@ import { accountStates, conversations } from '@/lib/conversations/stored-convers
 import { coarseNow$ } from './connection';
 import { combineCleanups } from './session/store-binding';
 
-/** By conversation id. */
+/** By conversation id. A summary is observed as a whole: a node per field would slow a start with many chats. */
 export const chats$ = observable<Record<string, ChatSummary>>({});
 
 /** Unread messages outside muted and archived chats. */
@@ -22,7 +22,9 @@ export const unreadTotal$ = observable(() => {
 });
 
 function indexSummaries(summaries: ChatSummary[]): Record<string, ChatSummary> {
-  return Object.fromEntries(summaries.map((summary) => [summary.conversation.id, summary]));
+  return Object.fromEntries(
+    summaries.map((summary) => [summary.conversation.id, ObservableHint.opaque(summary)]),
+  );
 }
 
 export async function bindChats(client: Client): Promise<Unsubscribe> {
@@ -58,5 +60,5 @@ export function useChatSummary(conversationId: string): ChatSummary | undefined 
 }
 
 export function useConversation(conversationId: string): Conversation | undefined {
-  return useValue(() => chats$[conversationId]?.conversation.get());
+  return useValue(() => chats$[conversationId]?.get()?.conversation);
 }

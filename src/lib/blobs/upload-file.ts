@@ -18,7 +18,11 @@ function toExactBuffer(bytes: Uint8Array): ArrayBufferLike {
 }
 
 /** Null when the server has no such upload. */
-async function fetchUploadOffset(http: AxiosInstance, blobId: string, signal?: AbortSignal): Promise<number | null> {
+async function fetchUploadOffset(
+  http: AxiosInstance,
+  blobId: string,
+  signal?: AbortSignal,
+): Promise<number | null> {
   const status = await http.head(`${BLOBS_PATH}/${blobId}`, {
     headers: TUS_HEADERS,
     signal,
@@ -27,7 +31,12 @@ async function fetchUploadOffset(http: AxiosInstance, blobId: string, signal?: A
   return status.status === 200 ? Number(status.headers['upload-offset']) : null;
 }
 
-async function createUpload(http: AxiosInstance, blobId: string, byteCount: number, signal?: AbortSignal): Promise<void> {
+async function createUpload(
+  http: AxiosInstance,
+  blobId: string,
+  byteCount: number,
+  signal?: AbortSignal,
+): Promise<void> {
   const headers = {
     ...TUS_HEADERS,
     'upload-length': byteCount,
@@ -49,7 +58,9 @@ export async function uploadFile(
   while (offset < ciphertext.size) {
     const chunkOffset = offset;
     onProgress?.(offset / ciphertext.size);
-    const body = toExactBuffer(await ciphertext.readBytes(offset, ENCRYPTED_CHUNK_BYTES));
+    const body =
+      ciphertext.blob?.slice(offset, offset + ENCRYPTED_CHUNK_BYTES) ??
+      toExactBuffer(await ciphertext.readBytes(offset, ENCRYPTED_CHUNK_BYTES));
     const response = await http.patch(`${BLOBS_PATH}/${blobId}`, body, {
       headers: { ...TUS_HEADERS, 'upload-offset': offset, 'content-type': 'application/offset+octet-stream' },
       timeout: CHUNK_TIMEOUT_MS,

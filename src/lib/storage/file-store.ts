@@ -3,6 +3,8 @@ export interface ByteSource {
   size: number;
   /** Returns fewer than `length` bytes only at the end of the source. */
   readBytes(offset: number, length: number): Promise<Uint8Array>;
+  /** The same bytes, in browsers, which upload a slice of it from disk without copying it into the page. */
+  blob?: Blob;
 }
 
 /** A flat directory of the device's ciphertext files. */

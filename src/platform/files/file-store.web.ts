@@ -32,7 +32,8 @@ export async function openFileStore(directoryName: string): Promise<FileStore> {
       const parts = Array.from({ length: await countParts(partDirectory) }, async (_value, index) =>
         (await partDirectory.getFileHandle(String(index))).getFile(),
       );
-      return createBlobByteSource(new Blob(await Promise.all(parts)));
+      const blob = new Blob(await Promise.all(parts));
+      return { ...createBlobByteSource(blob), blob };
     },
     async appendBytes(name, bytes) {
       const partDirectory = await directory.getDirectoryHandle(name, { create: true }).catch(throwWriteError);

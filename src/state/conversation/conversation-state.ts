@@ -38,7 +38,7 @@ export class ConversationState {
 
   /** Tracked when called inside a selector. */
   getConversation(): Conversation {
-    return chats$[this.conversationId]?.conversation.get() ?? this.initialConversation;
+    return chats$[this.conversationId]?.get()?.conversation ?? this.initialConversation;
   }
 
   /** Null when the user can write here. Tracked when called inside a selector. */
