@@ -62,7 +62,7 @@ export async function createServer(services: ServerServices): Promise<FernlineSe
         sleep(SHUTDOWN_GRACE_MS, null, { ref: false }),
       ]);
       http.server.closeAllConnections();
-      await context.sockets.waitForActiveRequests();
+      await Promise.all([context.sockets.tasks.waitForTasks(), context.rest.tasks.waitForTasks()]);
       await Promise.all([database.destroy(), deliveryDatabase.destroy()]);
     },
   };

@@ -1,5 +1,5 @@
 import type { Endpoint } from '@protocol/contract';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import {
   authenticateSession,
@@ -11,6 +11,7 @@ import {
 import type { Database } from '../database/schema';
 import type { RateLimiter } from './rate-limiter';
 import { parseInput } from './request-errors';
+import { TaskTracker } from './task-tracker';
 
 type Handler<Input extends z.ZodType, Output extends z.ZodType, Principal> = (
   input: z.output<Input>,
@@ -19,6 +20,8 @@ type Handler<Input extends z.ZodType, Output extends z.ZodType, Principal> = (
 
 /** Binds protocol endpoints to handlers, with authentication, rate limiting and input validation. */
 export class RestRouter {
+  readonly tasks = new TaskTracker();
+
   constructor(
     private readonly http: FastifyInstance,
     private readonly database: Database,
@@ -64,19 +67,20 @@ export class RestRouter {
     authenticate: (request: FastifyRequest) => Promise<Principal>,
   ): void {
     const hasBody = endpoint.method !== 'GET' && endpoint.method !== 'DELETE';
+    async function handleRequest(request: FastifyRequest, reply: FastifyReply): Promise<unknown> {
+      const principal = await authenticate(request);
+      const fields = hasBody ? (request.body ?? {}) : request.query;
+      const input =
+        typeof fields === 'object' && !Array.isArray(fields)
+          ? { ...fields, ...(request.params as object) }
+          : fields;
+      reply.header('cache-control', 'no-store');
+      return handler(parseInput(endpoint.input, input), principal);
+    }
     this.http.route({
       method: endpoint.method,
       url: endpoint.path,
-      handler: async (request, reply) => {
-        const principal = await authenticate(request);
-        const fields = hasBody ? (request.body ?? {}) : request.query;
-        const input =
-          typeof fields === 'object' && !Array.isArray(fields)
-            ? { ...fields, ...(request.params as object) }
-            : fields;
-        reply.header('cache-control', 'no-store');
-        return handler(parseInput(endpoint.input, input), principal);
-      },
+      handler: (request, reply) => this.tasks.trackTask(handleRequest(request, reply)),
     });
   }
 }

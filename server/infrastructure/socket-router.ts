@@ -10,6 +10,7 @@ import type { Database } from '../database/schema';
 import type { RateLimiter } from './rate-limiter';
 import { getDeviceRoom, getGroupRoom, getUserRoom } from './realtime';
 import { parseInput, toErrorBody } from './request-errors';
+import { TaskTracker } from './task-tracker';
 
 export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
 type DeviceSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
@@ -24,7 +25,7 @@ const TOO_MANY_REQUESTS: Acknowledgement = {
 /** Binds protocol socket requests to handlers, with authentication, rate limiting and input validation. */
 export class SocketRouter {
   private readonly handlers = new Map<string, (input: unknown, caller: Caller) => Promise<unknown>>();
-  private readonly activeRequests = new Set<Promise<unknown>>();
+  readonly tasks = new TaskTracker();
   private readonly disconnectListeners: ConnectionListener[] = [];
 
   constructor(
@@ -34,7 +35,7 @@ export class SocketRouter {
     private readonly logger: Logger,
   ) {
     io.use((socket, next) => {
-      this.authenticateSocket(socket).then(
+      this.tasks.trackTask(this.authenticateSocket(socket)).then(
         () => next(),
         (error: unknown) =>
           next(Object.assign(new Error('handshake refused'), { data: toErrorBody(error, logger) })),
@@ -59,10 +60,6 @@ export class SocketRouter {
     this.disconnectListeners.push(listener);
   }
 
-  async waitForActiveRequests(): Promise<void> {
-    await Promise.all(this.activeRequests);
-  }
-
   private async authenticateSocket(socket: DeviceSocket): Promise<void> {
     const auth = socketAuthSchema.safeParse(socket.handshake.auth);
     socket.data = requireLinkedDevice(await authenticateSession(this.database, auth.data?.token ?? null));
@@ -70,7 +67,7 @@ export class SocketRouter {
 
   private acceptSocket(socket: DeviceSocket): void {
     // Requests wait for the rooms, so a device that has synced cannot miss a later broadcast.
-    const roomsJoined = this.joinRooms(socket).catch((error: unknown) => {
+    const roomsJoined = this.tasks.trackTask(this.joinRooms(socket)).catch((error: unknown) => {
       this.logger.warn({ err: error }, 'joining socket rooms failed');
       socket.conn.close();
     });
@@ -81,10 +78,7 @@ export class SocketRouter {
       if (!socket.connected) return;
       if (concurrentCount >= MAX_CONCURRENT_REQUESTS) return acknowledge(TOO_MANY_REQUESTS);
       concurrentCount++;
-      const request = this.handleRequest(event, input, socket.data);
-      this.activeRequests.add(request);
-      acknowledge(await request);
-      this.activeRequests.delete(request);
+      acknowledge(await this.tasks.trackTask(this.handleRequest(event, input, socket.data)));
       concurrentCount--;
     });
     socket.on('disconnect', (reason) => {

@@ -45,6 +45,7 @@ export class World {
       for (const other of people) if (other !== person) await person.openChatWith(other);
     this.ownerId = people[0].userId;
     this.groupId = await createTestGroup(people[0], [people[1]], { sharesHistory: false });
+    await people[0].sendText(this.groupId, 'first');
   }
 
   async addDevice(owner: string | TestDevice) {

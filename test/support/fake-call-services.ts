@@ -71,7 +71,7 @@ export class FakeCallTransport implements CallTransport {
   }
 }
 
-export class FakeSystemCallUi implements SystemCallUi {
+class FakeSystemCallUi implements SystemCallUi {
   readonly hasSpeakerSwitch = true;
   readonly actions = new EventChannel<SystemCallAction>();
   call: SystemCall | null = null;

@@ -20,7 +20,7 @@ export async function saveFile(
 }
 
 /** Browsers have no photo library. */
-export const saveMediaFile = saveFile;
+export { saveFile as saveMediaFile };
 
 export function canShareFile({ fileName, mimeType }: TemporaryFileOptions): boolean {
   return (

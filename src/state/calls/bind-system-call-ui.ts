@@ -76,6 +76,6 @@ export function bindSystemCallUi(client: Client, systemUi: SystemCallUi): Unsubs
     systemUi.addActionListener(handleSystemAction),
     isSpeakerOn$.onChange(updateSystemCall),
     call$.onChange(updateSystemCall),
-    callPhase$.onChange(({ value: phase }) => client.runInBackground(handlePhaseChange(phase))),
+    callPhase$.onChange(() => client.runInBackground(handlePhaseChange(call$.peek()?.phase))),
   );
 }
