@@ -1,4 +1,5 @@
 import { observable } from '@legendapp/state';
+import { Appearance } from 'react-native';
 import { StyleSheet, UnistylesRuntime } from 'react-native-unistyles';
 import { BREAKPOINTS } from '@/constants/layout';
 import { THEMES } from '@/constants/theme';
@@ -27,19 +28,29 @@ function readThemePreference(): ThemePreference {
   return stored === 'light' || stored === 'dark' ? stored : 'device';
 }
 
-const initialPreference = readThemePreference();
-export const themePreference$ = observable<ThemePreference>(initialPreference);
+export const themePreference$ = observable<ThemePreference>(readThemePreference());
+
+function resolveThemeName(): keyof typeof THEMES {
+  const preference = themePreference$.peek();
+  if (preference !== 'device') return preference;
+  return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+function applyTheme(): void {
+  UnistylesRuntime.setTheme(resolveThemeName());
+}
 
 // Runs on import: Unistyles must be configured before the first style sheet is created.
 StyleSheet.configure({
   themes: THEMES,
   breakpoints: BREAKPOINTS,
-  settings: initialPreference === 'device' ? { adaptiveThemes: true } : { initialTheme: initialPreference },
+  settings: { initialTheme: resolveThemeName() },
 });
+// In Chromium, Unistyles' own adaptive mode misses a change that arrives during a render.
+Appearance.addChangeListener(applyTheme);
 
 export function setThemePreference(preference: ThemePreference): void {
   deviceStorage.set(STORAGE_KEY, preference);
   themePreference$.set(preference);
-  UnistylesRuntime.setAdaptiveThemes(preference === 'device');
-  if (preference !== 'device') UnistylesRuntime.setTheme(preference);
+  applyTheme();
 }
