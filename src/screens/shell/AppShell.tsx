@@ -56,5 +56,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     borderRightWidth: 1,
     borderColor: theme.colors.hairline,
   },
-  stack: { flex: 1 },
+  // For one frame after a window shrinks, the side panes are still there. At zero width a list would lose its position.
+  stack: { flex: 1, minWidth: 240 },
 }));

@@ -92,7 +92,6 @@ export function MessageList({ snapshot }: { snapshot: WindowSnapshot }): ReactNo
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={({ item }) => <TimelineRowView row={item} />}
-
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         alignItemsAtEnd
         {...initialScrollProps}
