@@ -1,6 +1,6 @@
 import type { Clock } from '@protocol/clock';
 import type { EntryHeader, Sender } from '@protocol/entries';
-import { isTransientError, type ErrorBody } from '@protocol/errors';
+import { ERRORS, isTransientError, matchesError, type ErrorBody } from '@protocol/errors';
 import { RestClient } from '../api/rest-client';
 import { SocketConnection } from '../api/socket-connection';
 import { EventChannel } from '../async/event-channel';
@@ -63,6 +63,8 @@ export interface ClientCore extends Pick<ClientOptions, 'userId' | 'files' | 'cl
   close(): Promise<void>;
 }
 
+const SESSION_ERRORS = [ERRORS.unauthorized, ERRORS.deviceRevoked, ERRORS.accountSuspended];
+
 const ownDevices = defineCollection<OwnDevice>('ownDevice');
 
 function loadOwnDevice(store: LocalStore, userId: string): Promise<OwnDevice> {
@@ -96,6 +98,8 @@ export async function openClientCore(options: ClientOptions): Promise<ClientCore
   const closeController = new AbortController();
 
   function reportError(error: unknown): void {
+    // The socket reports the end of a session, but a request may learn of it first.
+    if (SESSION_ERRORS.some((expected) => matchesError(error, expected))) return;
     // Work that was under way when the client closed fails on the closed database.
     if (!closeController.signal.aborted) options.reportError(error);
   }
