@@ -105,7 +105,11 @@ const styles = StyleSheet.create((theme, runtime) => ({
   // Clipped, because stacked combining marks would otherwise draw over other messages.
   container: { paddingHorizontal: TEXT_INSET, paddingVertical: 4, overflow: 'hidden' },
   // Overlaps the last line of the text, but still widens a bubble that is narrower than itself.
-  status: { alignSelf: 'flex-end', marginTop: -STATUS_HEIGHT * runtime.fontScale },
+  status: {
+    alignSelf: 'flex-end',
+    marginTop: -STATUS_HEIGHT * runtime.fontScale,
+    _web: { pointerEvents: 'none' },
+  },
   aboveStatus: { marginBottom: STATUS_HEIGHT * runtime.fontScale + 2 },
   placeholder: { fontSize: 14, fontStyle: 'italic' },
   largeEmoji: { fontSize: 40, lineHeight: 52, textAlign: 'center' },
