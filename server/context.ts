@@ -1,6 +1,7 @@
 import type { Clock } from '@protocol/clock';
 import type { ControlHeader, ControlScope } from '@protocol/entries';
 import type { FastifyInstance } from 'fastify';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Caller } from './auth/sessions';
 import type { Database } from './database/schema';
@@ -35,6 +36,8 @@ export interface ServerContext {
   database: Database;
   /** See `openDeliveryDatabase`. */
   deliveryDatabase: Database;
+  /** The pool under `deliveryDatabase`. */
+  deliveryPool: Pool;
   runTransaction: RunTransaction;
   rateLimiter: RateLimiter;
   realtime: Realtime;

@@ -25,7 +25,7 @@ export interface FernlineServer {
 export async function createServer(services: ServerServices): Promise<FernlineServer> {
   const { clock, logger } = services;
   const database = await openDatabase(services.databaseUrl, logger);
-  const deliveryDatabase = openDeliveryDatabase(services.databaseUrl, logger);
+  const { deliveryDatabase, deliveryPool } = openDeliveryDatabase(services.databaseUrl, logger);
   const http = await createHttpServer(services);
   const io = await createSocketServer(http, services);
   const realtime = new Realtime(io);
@@ -36,6 +36,7 @@ export async function createServer(services: ServerServices): Promise<FernlineSe
     logger,
     database,
     deliveryDatabase,
+    deliveryPool,
     runTransaction: createTransactionRunner(database, clock, realtime),
     rateLimiter,
     realtime,

@@ -57,6 +57,10 @@ export async function openDatabase(databaseUrl: string, logger: Logger): Promise
  * A second pool for delivery, whose statements are a fixed set of index lookups. It skips parsing and
  * planning, which cost more than executing them, and slow queries elsewhere cannot exhaust it.
  */
-export function openDeliveryDatabase(databaseUrl: string, logger: Logger): Database {
-  return createQueryBuilder(prepareAllStatements(createPool(databaseUrl, logger, LOOKUP_SETTINGS)));
+export function openDeliveryDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): { deliveryDatabase: Database; deliveryPool: Pool } {
+  const deliveryPool = createPool(databaseUrl, logger, LOOKUP_SETTINGS);
+  return { deliveryDatabase: createQueryBuilder(prepareAllStatements(deliveryPool)), deliveryPool };
 }

@@ -1,45 +1,26 @@
-import { ENTRY_ERRORS, type MemberEntry, type SendReceipt } from '@protocol/entries';
+import { ENTRY_ERRORS, type SendReceipt } from '@protocol/entries';
 import { ApiError } from '@protocol/errors';
 import { sql } from 'kysely';
 import { insertBlobReferences, lockReferableBlobs } from '../blobs/references';
 import { loadRoster } from '../conversations/rosters';
 import type { Transaction } from '../database/transaction';
+import { buildAcceptedSend, type AcceptedSend } from './accepted-send';
 import { announceEntryAgain } from './announcements';
 import { eraseMessages } from './erasure';
-import { loadSendFacts, type SendFacts, type SendRequest, type StoredEntry } from './send-facts';
+import type { SendFacts, SendRequest, StoredEntry } from './send-facts';
 import { findSendRefusal } from './send-rules';
-import { writeEntries, type EntryWrite } from './write-entries';
+import { writeEntries } from './write-entries';
 
-interface AcceptedSend {
-  request: SendRequest;
-  facts: SendFacts;
-  entry: MemberEntry;
-}
+export type SendResult = SendReceipt | ApiError;
 
-// Spelled out because object spread is many times slower, and this runs for every copy of every message.
-function buildEntry(
-  { header, caller }: SendRequest,
-  { seq, sentAt }: SendReceipt,
-  envelope: string | null,
-): MemberEntry {
-  const { id, conversationId, kind, targetId, blobIds } = header;
-  const { userId: senderId, deviceId: senderDeviceId } = caller;
-  return { id, conversationId, kind, targetId, blobIds, seq, sentAt, senderId, senderDeviceId, envelope };
-}
-
-function toEntryWrite({ entry, request }: AcceptedSend): EntryWrite {
-  const { ciphertext, rosterVersion } = request;
-  if (typeof ciphertext === 'string') return { entry, rosterVersion, mailboxWrites: null };
-  const mailboxWrites = ciphertext.map(({ deviceId, envelope }) => ({
-    deviceId,
-    item: buildEntry(request, entry, envelope),
-  }));
-  return { entry, rosterVersion, mailboxWrites };
+function toStoredEntry({ entry }: AcceptedSend): StoredEntry {
+  const { id, conversationId, seq, kind, senderId, senderDeviceId, sentAt } = entry;
+  return { id, conversationId, seq, kind, senderId, senderDeviceId, sentAt, isDeleted: false };
 }
 
 async function writeAcceptedSends(transaction: Transaction, sends: AcceptedSend[]): Promise<void> {
   const { database } = transaction;
-  await writeEntries(transaction, sends.map(toEntryWrite));
+  await writeEntries(transaction, sends);
 
   const references = sends.flatMap(({ entry }) =>
     entry.blobIds.map((blobId) => ({ holderId: entry.id, blobId })),
@@ -68,10 +49,10 @@ async function writeAcceptedSends(transaction: Transaction, sends: AcceptedSend[
 export async function commitSends(
   transaction: Transaction,
   requests: SendRequest[],
-): Promise<(SendReceipt | ApiError)[]> {
+  factsByIndex: SendFacts[],
+): Promise<SendResult[]> {
   const { database } = transaction;
   const now = transaction.now.getTime();
-  const factsByIndex = await loadSendFacts(database, requests);
   const referableBlobIds = await lockReferableBlobs(
     database,
     requests.flatMap(({ header }) => header.blobIds),
@@ -84,7 +65,7 @@ export async function commitSends(
   const lastSeqByConversation = new Map<string, number>();
   const acceptedSends: AcceptedSend[] = [];
 
-  async function decideSend(request: SendRequest, facts: SendFacts): Promise<SendReceipt | ApiError> {
+  async function decideSend(request: SendRequest, facts: SendFacts): Promise<SendResult> {
     const { id, conversationId, kind, targetId } = request.header;
     const original = entriesById.get(id);
     if (original) {
@@ -107,22 +88,18 @@ export async function commitSends(
     if (refusal) return new ApiError(refusal);
 
     const receipt = { seq: (lastSeqByConversation.get(conversationId) ?? facts.lastSeq) + 1, sentAt: now };
-    const entry = buildEntry(
-      request,
-      receipt,
-      typeof request.ciphertext === 'string' ? request.ciphertext : null,
-    );
+    const send = buildAcceptedSend(request, facts, receipt);
     lastSeqByConversation.set(conversationId, receipt.seq);
-    entriesById.set(id, { ...entry, isDeleted: false });
+    entriesById.set(id, toStoredEntry(send));
     if (target && kind === 'delete') target.isDeleted = true;
-    acceptedSends.push({ request, facts, entry });
+    acceptedSends.push(send);
     return receipt;
   }
 
-  const results: (SendReceipt | ApiError)[] = [];
+  const results: SendResult[] = [];
   for (const [index, request] of requests.entries()) {
     const facts = factsByIndex[index];
-    if (!facts) throw new Error(`loadSendFacts returned no row for request ${index}`);
+    if (!facts) throw new Error(`factsByIndex has no facts for request ${index}`);
     results.push(await decideSend(request, facts));
   }
   if (acceptedSends.length > 0) await writeAcceptedSends(transaction, acceptedSends);

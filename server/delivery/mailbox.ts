@@ -4,6 +4,7 @@ import type { MailboxRow } from '@protocol/streams';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
+import type { Realtime } from '../infrastructure/realtime';
 import { announceMailboxRows } from './announcements';
 
 export interface MailboxWrite {
@@ -28,23 +29,16 @@ export function buildMailboxInsert(
     returning id`;
 }
 
-export function announceMailboxWrites(
-  { afterCommit }: Transaction,
-  writes: MailboxWrite[],
-  rowIds: number[],
-): void {
+export function announceMailboxWrites(realtime: Realtime, writes: MailboxWrite[], rowIds: number[]): void {
   const rows = writes.map(({ deviceId, item }, index) => ({ deviceId, item, rowId: rowIds[index] ?? 0 }));
-  afterCommit((realtime) => announceMailboxRows(realtime, rows));
+  announceMailboxRows(realtime, rows);
 }
 
 export async function writeMailboxRows(transaction: Transaction, writes: MailboxWrite[]): Promise<void> {
   const records = sql.val(serializeMailboxWrites(writes));
   const { rows } = await buildMailboxInsert(records, sql`true`).execute(transaction.database);
-  announceMailboxWrites(
-    transaction,
-    writes,
-    rows.map(({ id }) => id),
-  );
+  const rowIds = rows.map(({ id }) => id);
+  transaction.afterCommit((realtime) => announceMailboxWrites(realtime, writes, rowIds));
 }
 
 /** A page ends with the row that reaches the byte cap, so it always holds at least one row. */

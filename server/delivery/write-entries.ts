@@ -3,6 +3,7 @@ import type { Entry } from '@protocol/entries';
 import { sql } from 'kysely';
 import { defineStatement } from '../database/compiled-statement';
 import type { Transaction } from '../database/transaction';
+import type { Realtime } from '../infrastructure/realtime';
 import { announceLogEntries } from './announcements';
 import {
   announceMailboxWrites,
@@ -55,6 +56,19 @@ function summarizeConversations(writes: EntryWrite[]): object[] {
   }));
 }
 
+export function listMailboxWrites(writes: EntryWrite[]): MailboxWrite[] {
+  const mailboxWrites: MailboxWrite[] = [];
+  for (const write of writes) if (write.mailboxWrites) mailboxWrites.push(...write.mailboxWrites);
+  return mailboxWrites;
+}
+
+/** `rowIds` are the ids of the writes' mailbox rows, in order. */
+export function announceEntryWrites(realtime: Realtime, writes: EntryWrite[], rowIds: number[]): void {
+  announceMailboxWrites(realtime, listMailboxWrites(writes), rowIds);
+  const logEntries = writes.filter((write) => write.mailboxWrites === null).map(({ entry }) => entry);
+  announceLogEntries(realtime, logEntries);
+}
+
 /**
  * Stores entries that already have their sequence numbers, in one statement, and announces them after commit.
  * The statement locks the conversations. If one has gained an entry or changed its roster since it was read,
@@ -62,16 +76,12 @@ function summarizeConversations(writes: EntryWrite[]): object[] {
  */
 export async function writeEntries(transaction: Transaction, writes: EntryWrite[]): Promise<void> {
   const { database, now } = transaction;
-  const mailboxWrites = writes.flatMap((write) => write.mailboxWrites ?? []);
-  const rows = await insertEntries(database, [
+  const [row] = await insertEntries(database, [
     JSON.stringify(summarizeConversations(writes)),
     JSON.stringify(writes.map(({ entry }) => entry)),
-    serializeMailboxWrites(mailboxWrites),
+    serializeMailboxWrites(listMailboxWrites(writes)),
     now,
   ]);
-  if (!rows[0]) throw new ConcurrentWriteError('a conversation changed between the read and the write');
-
-  announceMailboxWrites(transaction, mailboxWrites, rows[0].rowIds);
-  const logEntries = writes.filter((write) => write.mailboxWrites === null).map(({ entry }) => entry);
-  transaction.afterCommit((realtime) => announceLogEntries(realtime, logEntries));
+  if (!row) throw new ConcurrentWriteError('a conversation changed between the read and the write');
+  transaction.afterCommit((realtime) => announceEntryWrites(realtime, writes, row.rowIds));
 }

@@ -4,7 +4,7 @@ import { ApiError, ERRORS } from '@protocol/errors';
 import { SECOND_MS, type RateLimitName } from '@protocol/limits';
 import type { Logger } from 'pino';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { authenticateSession, requireLinkedDevice, type Caller } from '../auth/sessions';
 import type { Database } from '../database/schema';
 import type { RateLimiter } from './rate-limiter';
@@ -49,9 +49,10 @@ export class SocketRouter {
     handler: (input: z.output<Input>, caller: Caller) => Promise<z.output<Output>>,
     rateLimitName: RateLimitName = 'request',
   ): void {
+    const inputSchema = z.compile(request.input);
     this.handlers.set(request.event, async (input, caller) => {
       await this.rateLimiter.consumePoints(rateLimitName, caller.userId);
-      return handler(parseInput(request.input, input), caller);
+      return handler(parseInput(inputSchema, input), caller);
     });
   }
 

@@ -2,19 +2,23 @@ import { randomUUID } from 'node:crypto';
 import { entryPayloadSchema } from '@protocol/message-content';
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
-import { buildControl } from '@/lib/delivery/controls';
+import { buildControl, type ControlDefinition } from '@/lib/delivery/controls';
 import { outboxItems } from '@/lib/outbox/outbox-items';
+import { connectCall } from '../support/call-client';
 import { createInputArbitrary, hostileValueArbitrary } from '../support/schema-arbitraries';
 import { createTestGroup } from '../support/test-groups';
-import { test } from './fixtures';
+import { test } from './call-fixtures';
 
 const SAMPLING = { seed: Number(process.env.FUZZ_SEED ?? 1), numRuns: 40 };
 
 const libraryExports = Object.values(
   import.meta.glob(['../../src/lib/**/*.ts', '!**/*.test.ts'], { eager: true }),
 ).flatMap(Object.values);
-// Scope "call" needs a running call, and is covered with the calls.
-const CONTROLS = libraryExports.filter((value) => value?.scope && value.schema && value.scope !== 'call');
+const CONTROLS = libraryExports.filter((value) => value?.scope && value.schema);
+
+function sampleControlData(control: ControlDefinition, knownIds: string[]) {
+  return fc.sample(fc.oneof(createInputArbitrary(control.schema, knownIds), hostileValueArbitrary), SAMPLING);
+}
 
 test.for(['direct', 'group'])(
   'malformed entries from a peer do not block a %s conversation',
@@ -50,7 +54,7 @@ test.for(['direct', 'group'])(
   },
 );
 
-test.for(CONTROLS)(
+test.for(CONTROLS.filter(({ scope }) => scope !== 'call'))(
   'malformed $type controls do not block the mailbox',
   async (control, { createDevice, alice, bob, chatId }) => {
     const sender = control.scope === 'self' ? await createDevice(bob) : alice;
@@ -59,14 +63,25 @@ test.for(CONTROLS)(
       conversationId: control.scope === 'self' ? undefined : conversationId,
       deviceIds: [bob.deviceId],
     };
-    const dataArbitrary = fc.oneof(
-      createInputArbitrary(control.schema, [await bob.sendText(conversationId, 'hi')]),
-      hostileValueArbitrary,
-    );
 
-    for (const data of fc.sample(dataArbitrary, SAMPLING))
+    for (const data of sampleControlData(control, [await bob.sendText(conversationId, 'hi')]))
       await sender.client.controls.sendControl(buildControl(control, data, address));
     await alice.sendText(chatId, 'afterwards');
     await expect.poll(() => bob.listTexts(chatId)).toContain('afterwards');
+  },
+);
+
+test.for(CONTROLS.filter(({ scope }) => scope === 'call'))(
+  'malformed $type controls neither end the call nor block the mailbox',
+  async (control, { callerApp, calleeApp, alice, bob, chatId }) => {
+    await connectCall(chatId, callerApp, calleeApp);
+    const { callId } = callerApp.state;
+    const address = { conversationId: chatId, callId, deviceIds: [bob.deviceId] };
+
+    for (const data of sampleControlData(control, [callId]))
+      await alice.client.controls.sendControl(buildControl(control, data, address));
+    await alice.sendText(chatId, 'afterwards');
+    await expect.poll(() => bob.listTexts(chatId)).toContain('afterwards');
+    expect(calleeApp.state.phase).toBe('active');
   },
 );
