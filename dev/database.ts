@@ -34,11 +34,13 @@ async function runAsAdministrator(operation: (client: Client) => Promise<unknown
   }
 }
 
-export function ensureDatabaseExists(name: string): Promise<void> {
+export function ensureDatabaseExists(name: string, templateName = 'template0'): Promise<void> {
   return runAsAdministrator(async (client) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [name]);
     if (rowCount === 0)
-      await client.query(`create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+      await client.query(
+        `create database ${escapeIdentifier(name)} template ${escapeIdentifier(templateName)} encoding 'UTF8'`,
+      );
   });
 }
 
@@ -47,10 +49,10 @@ export interface TemporaryDatabase {
   drop(): Promise<void>;
 }
 
-/** An empty database on the development server, for a test or a benchmark. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** A database on the development server, for a test or a benchmark: empty, or a copy of the idle `template`. */
+export async function createTemporaryDatabase(template?: TemporaryDatabase): Promise<TemporaryDatabase> {
   const name = `fernline_test_${randomBytes(8).toString('hex')}`;
-  await ensureDatabaseExists(name);
+  await ensureDatabaseExists(name, template && getDatabaseName(template.url));
   return {
     url: replaceDatabaseName(getDevDatabaseUrl(), name),
     drop: () =>

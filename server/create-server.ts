@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from './context';
 import { openDatabase, openDeliveryDatabase } from './database/open-database';
+import { recoverFromRestore } from './database/restore-recovery';
 import { createTransactionRunner } from './database/transaction';
 import { createHttpServer } from './infrastructure/http-server';
 import { JobRunner } from './infrastructure/job-runner';
@@ -10,6 +11,7 @@ import { Realtime } from './infrastructure/realtime';
 import { RestRouter } from './infrastructure/rest-router';
 import { SocketRouter } from './infrastructure/socket-router';
 import { createSocketServer } from './infrastructure/socket-server';
+import { TaskTracker } from './infrastructure/task-tracker';
 import { MODULES } from './modules';
 import type { ServerServices } from './services';
 
@@ -25,8 +27,10 @@ export interface FernlineServer {
 export async function createServer(services: ServerServices): Promise<FernlineServer> {
   const { clock, logger } = services;
   const database = await openDatabase(services.databaseUrl, logger);
+  await recoverFromRestore(database, logger);
   const { deliveryDatabase, deliveryPool } = openDeliveryDatabase(services.databaseUrl, logger);
-  const http = await createHttpServer(services);
+  const tasks = new TaskTracker();
+  const http = await createHttpServer(services, tasks);
   const io = await createSocketServer(http, services);
   const realtime = new Realtime(io);
   const rateLimiter = new RateLimiter(services.rateLimits);
@@ -41,7 +45,7 @@ export async function createServer(services: ServerServices): Promise<FernlineSe
     rateLimiter,
     realtime,
     rest: new RestRouter(http, database, rateLimiter),
-    sockets: new SocketRouter(io, deliveryDatabase, rateLimiter, logger),
+    sockets: new SocketRouter(io, deliveryDatabase, rateLimiter, tasks, logger),
     jobs: new JobRunner(clock, logger),
     controlScopes: new Map(),
     hooks: { accountDeletion: [], groupDeletion: [], canReadPostMedia: async () => false },
@@ -63,7 +67,7 @@ export async function createServer(services: ServerServices): Promise<FernlineSe
         sleep(SHUTDOWN_GRACE_MS, null, { ref: false }),
       ]);
       http.server.closeAllConnections();
-      await Promise.all([context.sockets.tasks.waitForTasks(), context.rest.tasks.waitForTasks()]);
+      await tasks.waitForTasks();
       await Promise.all([database.destroy(), deliveryDatabase.destroy()]);
     },
   };

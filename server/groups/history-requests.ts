@@ -1,5 +1,5 @@
 import type { HistoryOffer, HistoryPage, LogRange } from '@protocol/group-history';
-import { SECOND_MS } from '@protocol/limits';
+import { MINUTE_MS, SECOND_MS } from '@protocol/limits';
 import { sql } from 'kysely';
 import type { Caller } from '../auth/sessions';
 import type { Database } from '../database/schema';
@@ -9,6 +9,8 @@ import { buildHistoryAfterSeq, buildHistoryEntries } from './history-window';
 
 const OFFERS_PER_ROUND = 3;
 const OFFER_ROUND_INTERVAL_MS = 10 * SECOND_MS;
+const OFFER_TIMEOUT_MS = MINUTE_MS;
+const MAX_OFFERS_PER_DEVICE = 3;
 
 /** Whether the `group_history_requests` row named `request` still covers an entry. */
 export const REQUEST_HAS_ENTRIES = sql<boolean>`exists ${buildHistoryEntries(sql.ref('request.groupId'), sql.ref('request.throughSeq'))}`;
@@ -41,7 +43,10 @@ export async function cancelHistoryRequests(
     .execute();
 }
 
-/** Offers each request at most once to the caller's device, and only if that device holds its latest entry. */
+/**
+ * Offers a request to the caller's device only if that device holds its latest entry. The response can be lost,
+ * so an offer is repeated when it has timed out and no control from that device is waiting for the newcomer.
+ */
 export async function claimHistoryOffers(
   database: Database,
   { userId, deviceId }: Caller,
@@ -57,12 +62,19 @@ export async function claimHistoryOffers(
       where member.user_id = ${userId} and member.left_seq is null
         and request.through_seq > held."afterSeq" and request.through_seq <= held."throughSeq"
         and request.next_offer_at <= ${new Date(now)}
-        and request.device_id <> ${deviceId} and ${deviceId} <> all(request.offered_device_ids)
+        and request.device_id <> ${deviceId}
+        and (${deviceId} <> all(request.offered_device_ids) or (
+          not request.is_answered and request.last_offered_at <= ${new Date(now - OFFER_TIMEOUT_MS)}
+          and cardinality(array_positions(request.offered_device_ids, ${deviceId})) < ${MAX_OFFERS_PER_DEVICE}
+          and not exists (
+            select from mailbox where mailbox.device_id = request.device_id
+              and item ->> 'senderDeviceId' = ${deviceId} and item ->> 'conversationId' = request.group_id::text)))
       order by request.group_id, request.device_id
       for no key update of request
     )
     update group_history_requests request
     set offered_device_ids = offered_device_ids || ${deviceId}::uuid,
+      last_offered_at = ${new Date(now)},
       next_offer_at = case
         when (cardinality(offered_device_ids) + 1) % ${OFFERS_PER_ROUND} = 0 then ${new Date(now + OFFER_ROUND_INTERVAL_MS)}
         else next_offer_at

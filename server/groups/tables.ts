@@ -36,6 +36,7 @@ declare module '../database/schema' {
       isAnswered: Generated<boolean>;
       offeredDeviceIds: Generated<string[]>;
       nextOfferAt: Date;
+      lastOfferedAt: Date | null;
     };
   }
 }

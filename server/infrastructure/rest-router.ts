@@ -11,7 +11,6 @@ import {
 import type { Database } from '../database/schema';
 import type { RateLimiter } from './rate-limiter';
 import { parseInput } from './request-errors';
-import { TaskTracker } from './task-tracker';
 
 type Handler<Input extends z.ZodType, Output extends z.ZodType, Principal> = (
   input: z.output<Input>,
@@ -20,8 +19,6 @@ type Handler<Input extends z.ZodType, Output extends z.ZodType, Principal> = (
 
 /** Binds protocol endpoints to handlers, with authentication, rate limiting and input validation. */
 export class RestRouter {
-  readonly tasks = new TaskTracker();
-
   constructor(
     private readonly http: FastifyInstance,
     private readonly database: Database,
@@ -77,10 +74,6 @@ export class RestRouter {
       reply.header('cache-control', 'no-store');
       return handler(parseInput(endpoint.input, input), principal);
     }
-    this.http.route({
-      method: endpoint.method,
-      url: endpoint.path,
-      handler: (request, reply) => this.tasks.trackTask(handleRequest(request, reply)),
-    });
+    this.http.route({ method: endpoint.method, url: endpoint.path, handler: handleRequest });
   }
 }

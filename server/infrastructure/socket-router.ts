@@ -10,7 +10,7 @@ import type { Database } from '../database/schema';
 import type { RateLimiter } from './rate-limiter';
 import { getDeviceRoom, getGroupRoom, getUserRoom } from './realtime';
 import { parseInput, toErrorBody } from './request-errors';
-import { TaskTracker } from './task-tracker';
+import type { TaskTracker } from './task-tracker';
 
 export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
 type DeviceSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
@@ -25,13 +25,13 @@ const TOO_MANY_REQUESTS: Acknowledgement = {
 /** Binds protocol socket requests to handlers, with authentication, rate limiting and input validation. */
 export class SocketRouter {
   private readonly handlers = new Map<string, (input: unknown, caller: Caller) => Promise<unknown>>();
-  readonly tasks = new TaskTracker();
   private readonly disconnectListeners: ConnectionListener[] = [];
 
   constructor(
     io: SocketServer,
     private readonly database: Database,
     private readonly rateLimiter: RateLimiter,
+    private readonly tasks: TaskTracker,
     private readonly logger: Logger,
   ) {
     io.use((socket, next) => {

@@ -2,13 +2,11 @@
 export class TaskTracker {
   private readonly tasks = new Set<Promise<unknown>>();
 
-  async trackTask<Result>(task: Promise<Result>): Promise<Result> {
+  trackTask<Result>(task: Promise<Result>): Promise<Result> {
+    const removeTask = (): void => void this.tasks.delete(task);
     this.tasks.add(task);
-    try {
-      return await task;
-    } finally {
-      this.tasks.delete(task);
-    }
+    task.then(removeTask, removeTask);
+    return task;
   }
 
   async waitForTasks(): Promise<void> {

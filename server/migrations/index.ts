@@ -6,6 +6,7 @@ import { groupsMigration } from './004-groups';
 import { callsMigration } from './005-calls';
 import { feedMigration } from './006-feed';
 import { albumsAndBackupsMigration } from './007-albums-and-backups';
+import { recoveryMigration } from './008-recovery';
 
 /** A released migration never changes. Alter the schema by appending a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '005-calls': callsMigration,
   '006-feed': feedMigration,
   '007-albums-and-backups': albumsAndBackupsMigration,
+  '008-recovery': recoveryMigration,
 };

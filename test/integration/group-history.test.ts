@@ -13,6 +13,7 @@ import { historyKeys } from '@/lib/groups/history-keys';
 import { awaitedHistories } from '@/lib/groups/history-offers';
 import { changeMessage, sendMessage } from '@/lib/messages/message-actions';
 import { SINGLETON_ID } from '@/lib/storage/collection';
+import { claimHistoryOffers } from '../../server/groups/history-requests';
 import { pruneGroupLogs } from '../../server/groups/log-pruning';
 import type { TestDevice } from '../support/test-device';
 import {
@@ -273,6 +274,22 @@ test('a request is offered to three devices at a time, once each, and only to me
   expect(await listOfferedNames()).toEqual(['Ivo', 'Mei', 'Noor']);
   await server.clock.advanceBy(10_000);
   expect(await listOfferedNames()).toEqual(['Kenji']);
+});
+
+test('an offer whose response was lost is repeated', async ({ server, alice, bob }) => {
+  const groupId = await createTestGroup(alice);
+  await alice.sendText(groupId, 'earlier');
+  await alice.synchronize();
+  alice.goOffline();
+  await joinGroup(bob.client, groupId);
+  const heldRanges = [{ groupId, afterSeq: 0, throughSeq: 100 }];
+  expect(
+    await claimHistoryOffers(server.context.database, alice, heldRanges, server.clock.now()),
+  ).toHaveLength(1);
+
+  await server.clock.advanceBy(60_000);
+  await alice.goOnline();
+  await waitForTexts(bob, groupId, ['earlier']);
 });
 
 test('a wrong key shows nothing, and does not stop a later honest hand-over', async ({

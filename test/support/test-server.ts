@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DEFAULT_RATE_LIMITS, MINUTE_MS } from '@protocol/limits';
 import { sql } from 'kysely';
-import { createTemporaryDatabase } from '../../dev/database';
+import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/database';
 import { createDevServerServices } from '../../dev/server-services';
 import { createServer, type FernlineServer } from '../../server/create-server';
 import { createLogger } from '../../server/infrastructure/logger';
@@ -18,7 +18,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real server on a temporary database, with test logins and a clock that tests can advance. */
 export async function startTestServer(overrides: Partial<ServerServices> = {}) {
-  const database = await createTemporaryDatabase();
+  let database = await createTemporaryDatabase();
   const directory = await mkdtemp(join(tmpdir(), 'fernline-test-'));
   const clock = new TestClock();
   const logLines: string[] = [];
@@ -41,6 +41,14 @@ export async function startTestServer(overrides: Partial<ServerServices> = {}) {
     await instance.close();
   }
 
+  /** Starts a stopped server again, on the same port and database. */
+  async function start() {
+    if (isRunning) return;
+    instance = await createServer({ ...services, databaseUrl: database.url });
+    await instance.listen({ host: '127.0.0.1', port });
+    isRunning = true;
+  }
+
   return {
     port,
     url: `http://127.0.0.1:${port}`,
@@ -51,12 +59,19 @@ export async function startTestServer(overrides: Partial<ServerServices> = {}) {
       return instance.context;
     },
     stop,
-    /** Starts a stopped server again, on the same port and database. */
-    async start() {
-      if (isRunning) return;
-      instance = await createServer(services);
-      await instance.listen({ host: '127.0.0.1', port });
-      isRunning = true;
+    start,
+    /** Restarts the server, because PostgreSQL copies only a database without connections. */
+    async backUpDatabase() {
+      await stop();
+      const backup = await createTemporaryDatabase(database);
+      await start();
+      return backup;
+    },
+    async restoreDatabase(backup: TemporaryDatabase) {
+      await stop();
+      await database.drop();
+      database = backup;
+      await start();
     },
     /** Returns the errors logged since the last call. */
     takeLoggedErrors: () => logLines.splice(0).filter((line) => JSON.parse(line).level >= PINO_ERROR_LEVEL),

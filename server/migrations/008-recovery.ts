@@ -1,0 +1,8 @@
+import { defineSqlMigration } from './sql-migration';
+
+export const recoveryMigration = defineSqlMigration(`
+  alter table group_history_requests add last_offered_at timestamptz;
+
+  create table database_origin (fingerprint text);
+  insert into database_origin values (null);
+`);
