@@ -78,6 +78,20 @@ test('a message can be deleted for everyone after a block', async ({ alice, bob,
   expect(await bob.listTexts(chatId)).toEqual(['<deleted>']);
 });
 
+test('a deletion passes a block after the recipient has linked another device', async ({
+  createDevice,
+  alice,
+  bob,
+  chatId,
+}) => {
+  const messageId = await alice.sendText(chatId, 'my address');
+  await setUserBlocked(bob.client, alice.userId, true);
+  await createDevice(bob);
+  await deleteMessagesForEveryone(alice.client, [messageId]);
+  await deliverOutbox(alice, bob);
+  expect(await bob.listTexts(chatId)).toEqual(['<deleted>']);
+});
+
 test('a message can be deleted for everyone after its recipient has signed out', async ({
   alice,
   bob,

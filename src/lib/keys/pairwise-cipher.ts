@@ -1,5 +1,6 @@
 import { claimPrekeyBundlesEndpoint, type PrekeyBundle, type PublicDevice } from '@protocol/devices';
 import type { AddressedEnvelope, ControlHeader, EntryHeader, Sender } from '@protocol/entries';
+import { ERRORS, matchesError } from '@protocol/errors';
 import { MINUTE_MS } from '@protocol/limits';
 import pLimit from 'p-limit';
 import { runInSlices } from '../async/run-in-slices';
@@ -72,7 +73,10 @@ export class PairwiseCipher {
     deviceIds: string[],
     plaintext: Uint8Array,
   ): Promise<AddressedEnvelope[]> {
-    await this.establishSessions(header.conversationId, deviceIds);
+    await this.establishSessions(header.conversationId, deviceIds).catch((error: unknown) => {
+      // A deletion passes a block, and every device that received its target already has a session.
+      if (header.kind !== 'delete' || !matchesError(error, ERRORS.messagesRefused)) throw error;
+    });
     const envelopes: AddressedEnvelope[] = [];
     await this.core.store.runTransaction((transaction) =>
       runInSlices(deviceIds, ENCRYPTIONS_PER_SLICE, async (deviceId) => {
