@@ -42,6 +42,18 @@ test('a photo that is added twice is listed once', async ({ alice, photo }) => {
   expect(await listAlbumAttachments(alice, album)).toEqual([photo]);
 });
 
+test('a damaged item does not hide the rest of its album', async ({ server, alice, photo }) => {
+  const damagedPhoto = await createFileAttachment(alice, 'other pixels', { kind: 'photo' });
+  const album = await createTestAlbum(alice, 'Alps', [photo, damagedPhoto]);
+  await server.context.database
+    .updateTable('albumItems')
+    .set({ sealedAttachment: 'AAAA' })
+    .where('blobId', '=', damagedPhoto.blob.blobId)
+    .execute();
+  expect(await listAlbumTitles(alice)).toEqual(['Alps']);
+  expect(await listAlbumAttachments(alice, album)).toEqual([photo]);
+});
+
 test('the server holds no name, content or key of an album', async ({ server, alice, photo }) => {
   const album = await createTestAlbum(alice, 'Secret trip', [photo]);
   const keyringKeys = Object.values(await loadAlbumKeyring(alice.client.store));

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { listAlbumItemsEndpoint, listAlbumsEndpoint } from '@protocol/albums';
 import type { Attachment } from '@protocol/message-content';
 import { addAlbumItem, createAlbum, generateAlbumAccess } from '@/lib/albums/album-actions';
-import { unsealAlbum, unsealAlbumItem, type AlbumAccess } from '@/lib/albums/album-cipher';
+import { unsealAlbum, unsealAlbumItems, type AlbumAccess } from '@/lib/albums/album-cipher';
 import { loadAlbumKeyring } from '@/lib/albums/album-keyring';
 import { getAlbumTitle } from '@/lib/albums/album-labels';
 import { approveHistoryRequest } from '@/lib/backup/answer-history-request';
@@ -74,7 +74,7 @@ export async function listAlbumTitles({ client }: TestDevice) {
 
 export async function listAlbumAttachments({ client }: TestDevice, album: AlbumAccess) {
   const items = await client.rest.callEndpoint(listAlbumItemsEndpoint, { albumId: album.id });
-  return items.map((item) => unsealAlbumItem(album, item));
+  return unsealAlbumItems(album, items);
 }
 
 /** The server's database, log and blob files, as text. */

@@ -1,5 +1,6 @@
 import type { NewAlbumItem, SealedAlbum, SealedAlbumItem } from '@protocol/albums';
 import type { Attachment } from '@protocol/message-content';
+import { CryptoError } from '../e2ee/crypto-error';
 import { Sealer } from '../storage/sealer';
 import type { AlbumKeyring } from './album-keyring';
 
@@ -30,6 +31,16 @@ function encodeAssociatedData(albumId: string, field: string): string {
   return `fernline-album-1|${albumId}|${field}`;
 }
 
+/** Null for a value that fails authentication: one damaged row must not hide all the others. */
+function unsealField<Value>({ id, key }: AlbumAccess, field: string, sealed: string): Value | null {
+  try {
+    return new Sealer(key).unsealValue<Value>(encodeAssociatedData(id, field), sealed);
+  } catch (error) {
+    if (error instanceof CryptoError) return null;
+    throw error;
+  }
+}
+
 export function wrapAlbumKey({ id, key }: AlbumAccess, keyring: AlbumKeyring): SealedAlbum['wrappedKeys'] {
   return Object.fromEntries(
     Object.entries(keyring).map(([keyId, wrappingKey]) => [
@@ -42,7 +53,8 @@ export function wrapAlbumKey({ id, key }: AlbumAccess, keyring: AlbumKeyring): S
 function unwrapAlbumKey({ id, wrappedKeys }: SealedAlbum, keyring: AlbumKeyring): string | null {
   for (const [keyId, wrappedKey] of Object.entries(wrappedKeys)) {
     const wrappingKey = keyring[keyId];
-    if (wrappingKey) return new Sealer(wrappingKey).unsealValue(encodeAssociatedData(id, 'key'), wrappedKey);
+    const key = wrappingKey && unsealField<string>({ id, key: wrappingKey }, 'key', wrappedKey);
+    if (key) return key;
   }
   return null;
 }
@@ -60,8 +72,8 @@ export function sealAlbumItem({ id, key }: AlbumAccess, attachment: Attachment):
   };
 }
 
-export function unsealAlbumItem({ id, key }: AlbumAccess, item: SealedAlbumItem): Attachment {
-  return new Sealer(key).unsealValue(encodeAssociatedData(id, item.blobId), item.sealedAttachment);
+export function unsealAlbumItems(album: AlbumAccess, items: SealedAlbumItem[]): Attachment[] {
+  return items.flatMap((item) => unsealField<Attachment>(album, item.blobId, item.sealedAttachment) ?? []);
 }
 
 export function unsealAlbum(album: SealedAlbum, keyring: AlbumKeyring): Album {
@@ -73,7 +85,7 @@ export function unsealAlbum(album: SealedAlbum, keyring: AlbumKeyring): Album {
     id,
     key,
     itemCount,
-    name: new Sealer(key).unsealValue(encodeAssociatedData(id, 'name'), sealedName),
-    cover: latestItem && unsealAlbumItem({ id, key }, latestItem),
+    name: unsealField<string>({ id, key }, 'name', sealedName) ?? 'Untitled album',
+    cover: unsealAlbumItems({ id, key }, latestItem ? [latestItem] : [])[0] ?? null,
   };
 }

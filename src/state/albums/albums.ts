@@ -2,7 +2,7 @@ import { observablePrimitive } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
 import { listAlbumItemsEndpoint, listAlbumsEndpoint } from '@protocol/albums';
 import type { Attachment } from '@protocol/message-content';
-import { unsealAlbum, unsealAlbumItem, type Album, type AlbumAccess } from '@/lib/albums/album-cipher';
+import { unsealAlbum, unsealAlbumItems, type Album, type AlbumAccess } from '@/lib/albums/album-cipher';
 import { albumKeyrings, type AlbumKeyring } from '@/lib/albums/album-keyring';
 import type { Unsubscribe } from '@/lib/async/event-channel';
 import type { Client } from '@/lib/client/client';
@@ -30,7 +30,7 @@ export function useAlbums(): DecryptedQuery<Album[]> {
 
 export function useAlbumItems({ id, key }: AlbumAccess): DecryptedQuery<Attachment[]> {
   const { data, error, refetch } = useEndpointQuery(listAlbumItemsEndpoint, { albumId: id });
-  return { data: data?.map((item) => unsealAlbumItem({ id, key }, item)), error, refetch };
+  return { data: data && unsealAlbumItems({ id, key }, data), error, refetch };
 }
 
 /** Resolves once the album lists show the result of `write`. */
