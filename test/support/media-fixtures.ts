@@ -20,3 +20,10 @@ export function readFixture(relativePath: string) {
 export function containsFixtureLatitude(bytes: Uint8Array) {
   return LATITUDE_ENCODINGS.some((encoding) => Buffer.from(bytes).includes(encoding));
 }
+
+/** No browser has a decoder for this sample format, whereas some have one for HEVC. */
+export function readUndecodableVideo() {
+  const bytes = readFixture('video/hevc-hev1.mp4');
+  bytes.write('zzzz', bytes.lastIndexOf('hev1'));
+  return bytes;
+}
