@@ -39,8 +39,11 @@ const CALLKEEP_OPTIONS = {
 const CALL_FEATURES = {
   ios: { supportsHolding: false, supportsDTMF: false, supportsGrouping: false, supportsUngrouping: false },
 };
+const { REMOTE_ENDED } = CONSTANTS.END_CALL_REASONS;
 const VIBRATION_PATTERN_MS = [0, 800, 600, 800];
 const LOOP_RINGTONE = -1;
+// iOS has no tone generator, so it plays assets/sounds/incallmanager_ringback.mp3.
+const RINGBACK_TONE = Platform.OS === 'ios' ? '_BUNDLE_' : '_DTMF_';
 
 /** CallKit on iOS and ConnectionService on Android. */
 class PhoneCallUi implements SystemCallUi {
@@ -49,6 +52,7 @@ class PhoneCallUi implements SystemCallUi {
   private readonly runSerially = pLimit(1);
   private call: SystemCall | null = null;
   private isAwaitingAnswer = false;
+  private isMutedByHold = false;
 
   constructor() {
     // On Android, `setup` prompts for permissions, which waits until `requestCallScreenAccess`.
@@ -59,7 +63,12 @@ class PhoneCallUi implements SystemCallUi {
 
     CallKeep.addEventListener('didActivateAudioSession', () => RTCAudioSession.audioSessionDidActivate());
     CallKeep.addEventListener('didDeactivateAudioSession', () => RTCAudioSession.audioSessionDidDeactivate());
-    CallKeep.addEventListener('didReceiveStartCallAction', () => CallKeep.backToForeground());
+    CallKeep.addEventListener('didReceiveStartCallAction', ({ callUUID }) => {
+      if (callUUID) this.handleCallStarted(callUUID);
+    });
+    CallKeep.addEventListener('didToggleHoldCallAction', ({ callUUID, hold }) =>
+      this.handleHold(callUUID, hold),
+    );
     CallKeep.addEventListener('endCall', ({ callUUID }) => this.emitAction(callUUID, 'hangUp'));
     CallKeep.addEventListener('answerCall', ({ callUUID }) => {
       this.isAwaitingAnswer = false;
@@ -101,6 +110,20 @@ class PhoneCallUi implements SystemCallUi {
     if (callId.toLowerCase() === this.call?.id) this.actions.emitEvent(action);
   }
 
+  /** The system creates an outgoing call asynchronously, and ignores reports about it until now. */
+  private handleCallStarted(callId: string): void {
+    CallKeep.backToForeground();
+    if (callId.toLowerCase() !== this.call?.id) CallKeep.reportEndCallWithUUID(callId, REMOTE_ENDED);
+    else if (this.call.phase === 'answered') this.reportOutgoingCallAnswered(this.call);
+  }
+
+  /** The system offers Hold whatever the app declares, and leaves it to the app to stop sending audio. */
+  private handleHold(callId: string, isOnHold: boolean): void {
+    if (isOnHold ? this.call?.isMuted : !this.isMutedByHold) return;
+    this.isMutedByHold = isOnHold;
+    this.emitAction(callId, isOnHold ? 'mute' : 'unmute');
+  }
+
   private async showIncomingCall({ id, title, isVideo }: SystemCall): Promise<void> {
     this.isAwaitingAnswer = true;
     if ((await this.getCallScreenAccess()) === 'granted')
@@ -111,7 +134,6 @@ class PhoneCallUi implements SystemCallUi {
   private showOutgoingCall(call: SystemCall): void {
     CallKeep.startCall(call.id, APP_NAME, call.title, 'generic', call.isVideo);
     this.startAudio(call);
-    if (call.phase === 'answered') this.reportOutgoingCallAnswered(call);
   }
 
   private updateCall(previous: SystemCall, call: SystemCall): void {
@@ -122,7 +144,11 @@ class PhoneCallUi implements SystemCallUi {
       this.startAudio(call);
       this.activateAndroidConnection(call);
     }
-    if (previous.isMuted !== call.isMuted) CallKeep.setMutedCall(call.id, call.isMuted);
+    if (previous.isMuted !== call.isMuted) {
+      // CallKeep does not tell Android of a mute, so the next change of audio route would unmute the call.
+      if (Platform.OS === 'android') InCallManager.setMicrophoneMute(call.isMuted);
+      else CallKeep.setMutedCall(call.id, call.isMuted);
+    }
     if (previous.isSpeakerOn !== call.isSpeakerOn) {
       InCallManager.setForceSpeakerphoneOn(call.isSpeakerOn);
       CallKeep.toggleAudioRouteSpeaker(call.id, call.isSpeakerOn);
@@ -132,7 +158,7 @@ class PhoneCallUi implements SystemCallUi {
   private startAudio({ isVideo, phase }: SystemCall): void {
     InCallManager.start({
       media: isVideo ? 'video' : 'audio',
-      ringback: phase === 'outgoing' ? '_DTMF_' : '',
+      ringback: phase === 'outgoing' ? RINGBACK_TONE : '',
     });
   }
 
@@ -148,7 +174,8 @@ class PhoneCallUi implements SystemCallUi {
   }
 
   private endCall({ id }: SystemCall): void {
-    CallKeep.reportEndCallWithUUID(id, CONSTANTS.END_CALL_REASONS.REMOTE_ENDED);
+    this.isMutedByHold = false;
+    CallKeep.reportEndCallWithUUID(id, REMOTE_ENDED);
     InCallManager.stopRingtone();
     InCallManager.stop();
   }

@@ -70,7 +70,11 @@ test('the end of an earlier call does not hang up the current one', async () => 
 
 test('an outgoing call plays the ringback tone until it is answered', async () => {
   const { systemUi } = await showCall({ ...CALL, phase: 'outgoing' });
-  expect(InCallManager.start).toHaveBeenCalledWith('video', true, '_DTMF_');
+  expect(InCallManager.start).toHaveBeenCalledWith(
+    'video',
+    true,
+    Platform.OS === 'ios' ? '_BUNDLE_' : '_DTMF_',
+  );
   await applyCall(systemUi, { ...CALL, phase: 'answered' });
   expect(InCallManager.stopRingback).toHaveBeenCalled();
 });
@@ -82,7 +86,48 @@ test('the end of a call closes the system screen and the audio session', async (
   expect(InCallManager.stop).toHaveBeenCalled();
 });
 
+function emitHold(hold: boolean) {
+  DeviceEventEmitter.emit('RNCallKeepDidToggleHoldAction', { callUUID: CALL.id, hold });
+}
+
+test('a call is muted while it is on hold', async () => {
+  const { actions } = await showCall({ ...CALL, phase: 'answered' });
+  emitHold(true);
+  emitHold(false);
+  expect(actions).toEqual(['mute', 'unmute']);
+});
+
+test('a muted call stays muted after a hold', async () => {
+  const { actions } = await showCall({ ...CALL, phase: 'answered', isMuted: true });
+  emitHold(true);
+  emitHold(false);
+  expect(actions).toEqual([]);
+});
+
+test('a joined call is reported as connected once the system has started it', async () => {
+  const reportConnected = Platform.select({
+    ios: RNCallKeep.reportConnectedOutgoingCallWithUUID,
+    android: RNCallKeep.setCurrentCallActive,
+  });
+  await showCall({ ...CALL, phase: 'answered' });
+  expect(reportConnected).not.toHaveBeenCalled();
+  DeviceEventEmitter.emit('RNCallKeepDidReceiveStartCallAction', { callUUID: CALL.id });
+  expect(reportConnected).toHaveBeenCalledWith(CALL.id);
+});
+
+test('a system call that the app does not know is ended', async () => {
+  createSystemCallUi();
+  DeviceEventEmitter.emit('RNCallKeepDidReceiveStartCallAction', { callUUID: CALL.id });
+  expect(RNCallKeep.reportEndCallWithUUID).toHaveBeenCalledWith(CALL.id, expect.any(Number));
+});
+
 if (Platform.OS === 'android') {
+  test('a mute in the app mutes the system microphone', async () => {
+    const { systemUi } = await showCall({ ...CALL, phase: 'answered' });
+    await applyCall(systemUi, { ...CALL, phase: 'answered', isMuted: true });
+    expect(InCallManager.setMicrophoneMute).toHaveBeenCalledWith(true);
+  });
+
   test('without a calling account, the app plays the ringtone itself', async () => {
     RNCallKeep.hasPhoneAccount.mockResolvedValueOnce(false);
     await showCall(CALL);

@@ -9,12 +9,12 @@ async function* generateChunks() {
   yield Uint8Array.of(1);
 }
 
-test('a file URI escapes the characters that java.net.URI rejects', async () => {
+test('a file URI escapes the characters that Android cannot parse', async () => {
   const { uri } = await writeTemporaryFile(generateChunks(), {
-    fileName: 'a[1]|^.pdf',
+    fileName: "a[1]|^'~.pdf",
     mimeType: 'application/pdf',
   });
-  expect(uri.split('/').at(-1)).toBe('a%5B1%5D%7C%5E.pdf');
+  expect(uri.split('/').at(-1)).toBe('a%5B1%5D%7C%5E%27%7E.pdf');
 });
 
 test("a picker's copy that an earlier run left behind is deleted", async () => {

@@ -11,6 +11,7 @@ import type { VoiceNoteDraft } from '@/state/attachments/voice-note-draft';
 import { Icon } from '../primitives/Icon';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
+import { KeepAwake } from './KeepAwake';
 
 const STATUS_INTERVAL_MS = 100;
 const SILENCE_DECIBELS = -50;
@@ -20,6 +21,7 @@ function LiveStatus({ recorder }: { recorder: AudioRecorder }): ReactNode {
   const inputLevel = Math.max(0, 1 - metering / SILENCE_DECIBELS);
   return (
     <>
+      <KeepAwake />
       <View style={[styles.dot, { transform: [{ scale: 1 + inputLevel * 0.7 }] }]} />
       <Text role="timer" variant="bodyStrong" style={styles.duration}>
         {formatDuration(durationMillis)}

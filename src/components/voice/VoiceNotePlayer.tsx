@@ -12,6 +12,7 @@ import { Icon } from '../primitives/Icon';
 import { Spinner } from '../primitives/Spinner';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+import { KeepAwake } from './KeepAwake';
 import { SeekBar } from './SeekBar';
 
 interface VoiceNotePlayerProps {
@@ -25,6 +26,7 @@ export function VoiceNotePlayer({ attachment, isOutgoing }: VoiceNotePlayerProps
   const textColor = isOutgoing ? 'onOutgoingBubble' : 'text';
   return (
     <View style={styles.player}>
+      {status === 'playing' && <KeepAwake />}
       <View style={styles.controls}>
         <Touchable
           aria-label={status === 'paused' ? 'Play voice note' : 'Pause voice note'}

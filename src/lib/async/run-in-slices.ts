@@ -1,5 +1,5 @@
 import { splitIntoChunks } from '@protocol/collections';
-import { yieldToEventLoop } from './timers';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** Processes `items` in order, and yields to the event loop after every `sliceSize` of them. */
 export async function runInSlices<Item>(

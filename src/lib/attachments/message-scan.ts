@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../async/timers';
+import { yieldToEventLoop } from '../async/yield-to-event-loop';
 import type { ClientCore } from '../client/client-core';
 import { loadMessages, queryMessages } from '../messages/message-queries';
 import type { Message } from '../storage/stored-message';

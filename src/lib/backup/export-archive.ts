@@ -5,7 +5,7 @@ import { splitIntoChunks } from '@protocol/collections';
 import { matchesError } from '@protocol/errors';
 import { listContentBlobIds } from '@protocol/message-content';
 import { ensureAlbumKeyring } from '../albums/album-keyring';
-import { yieldToEventLoop } from '../async/timers';
+import { yieldToEventLoop } from '../async/yield-to-event-loop';
 import type { Client } from '../client/client';
 import { generateId } from '../e2ee/sodium';
 import { pinnedDevices } from '../keys/pinned-devices';

@@ -2,7 +2,7 @@ import type { BlobPointer } from '@protocol/blob-pointer';
 import { ApiError } from '@protocol/errors';
 import { AbortError, throwIfAborted } from '../async/abort';
 import { EventChannel } from '../async/event-channel';
-import { waitForDelay } from '../async/timers';
+import { waitForDelay } from '../async/wait-for-delay';
 import type { ClientCore } from '../client/client-core';
 import { decideRetry } from '../outbox/retry-policy';
 import { defineCollection } from '../storage/collection';

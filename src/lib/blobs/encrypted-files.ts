@@ -3,7 +3,7 @@ import { BLOB_CHUNK_BYTES, BLOB_ERRORS, countBlobChunks, ENCRYPTED_CHUNK_BYTES }
 import { ApiError } from '@protocol/errors';
 import { LIMITS } from '@protocol/limits';
 import { throwIfAborted } from '../async/abort';
-import { yieldToEventLoop } from '../async/timers';
+import { yieldToEventLoop } from '../async/yield-to-event-loop';
 import { computeBlobDigest, decryptChunk, encryptChunk } from '../e2ee/blob-cipher';
 import { CryptoError } from '../e2ee/crypto-error';
 import { computeHash, generateId, generateSymmetricKey } from '../e2ee/sodium';

@@ -3,7 +3,7 @@ import type { CancelTimer } from '@protocol/clock';
 import { ApiError, isTransientError } from '@protocol/errors';
 import { SECOND_MS } from '@protocol/limits';
 import pLimit from 'p-limit';
-import { waitForDelay } from '../async/timers';
+import { waitForDelay } from '../async/wait-for-delay';
 import { buildControl } from '../delivery/controls';
 import type { DeliveryEngine } from '../delivery/delivery-engine';
 import { callSignalControl, type SignalBody } from './call-signals';

@@ -2,7 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { MIB } from '@protocol/limits';
 import { z } from 'zod';
-import { yieldToEventLoop } from '../async/timers';
+import { yieldToEventLoop } from '../async/yield-to-event-loop';
 import { CryptoError } from './crypto-error';
 import {
   decodeBase64,

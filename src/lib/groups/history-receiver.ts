@@ -2,7 +2,7 @@ import { groupBy, splitIntoChunks } from '@protocol/collections';
 import type { MemberEntry } from '@protocol/entries';
 import { fetchHistoryRequest, reportHistoryRequest } from '@protocol/group-history';
 import { LIMITS } from '@protocol/limits';
-import { yieldToEventLoop } from '../async/timers';
+import { yieldToEventLoop } from '../async/yield-to-event-loop';
 import type { DeliveryEngine } from '../delivery/delivery-engine';
 import { pinNewDevices } from '../keys/pinned-devices';
 import { prefetchEntryState } from '../messages/apply-entry';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { yieldToEventLoop } from '../async/timers';
+import { yieldToEventLoop } from '../async/yield-to-event-loop';
 import { drainPages } from './drain-pages';
 
 interface Page {

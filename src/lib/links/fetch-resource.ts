@@ -11,7 +11,7 @@ import {
 } from '@protocol/link-previews';
 import { create as createAxios, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import type { RestClient } from '../api/rest-client';
-import { waitForDelay } from '../async/timers';
+import { waitForDelay } from '../async/wait-for-delay';
 import { parseWebUrl } from './web-url';
 
 export interface WebResource {
@@ -38,7 +38,8 @@ const BROWSER_FETCH_OPTIONS: RequestInit = {
   cache: 'no-store',
 };
 const PHONE_FETCH_OPTIONS: RequestInit = {
-  headers: { accept: PREVIEW_ACCEPT_HEADER, 'user-agent': PREVIEW_USER_AGENT },
+  // Expo's fetch ignores `cache`. The header keeps the page out of Android's HTTP cache.
+  headers: { accept: PREVIEW_ACCEPT_HEADER, 'user-agent': PREVIEW_USER_AGENT, 'cache-control': 'no-store' },
   redirect: 'manual',
 };
 

@@ -1,7 +1,7 @@
 import { KIB } from '@protocol/limits';
 import { LINK_PREVIEW_LIMITS } from '@protocol/link-previews';
 import { Parser } from 'htmlparser2';
-import { yieldToEventLoop } from '../async/timers';
+import { yieldToEventLoop } from '../async/yield-to-event-loop';
 import { truncateText } from '../text/truncate-text';
 import { decodePage } from './decode-page';
 

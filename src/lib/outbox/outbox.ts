@@ -1,5 +1,5 @@
 import { ApiError } from '@protocol/errors';
-import { waitForDelay } from '../async/timers';
+import { waitForDelay } from '../async/wait-for-delay';
 import type { ClientCore } from '../client/client-core';
 import type { Controls } from '../delivery/controls';
 import { applyEntry, prefetchEntryState } from '../messages/apply-entry';

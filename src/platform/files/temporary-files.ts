@@ -11,13 +11,20 @@ async function deleteDirectory(directory: Directory): Promise<void> {
   if (directory.exists) directory.delete();
 }
 
+/** Android rejects a URI with "[" or "|", and finds no extension in one with "!", "'", "*" or "~". */
+function encodePathSegment(fileName: string): string {
+  return encodeURIComponent(fileName).replace(
+    /[!'*~]/g,
+    (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
+}
+
 export async function writeTemporaryFile(
   chunks: AsyncIterable<Uint8Array>,
   { fileName }: TemporaryFileOptions,
 ): Promise<TemporaryFile> {
   const directory = new Directory(Paths.cache, DIRECTORY_NAME, generateId());
-  // expo-file-system does not escape "[", "]" or "|" in a path segment, and Android rejects such a URI.
-  const file = new File(`${directory.uri.replace(/\/$/, '')}/${encodeURIComponent(fileName)}`);
+  const file = new File(`${directory.uri.replace(/\/$/, '')}/${encodePathSegment(fileName)}`);
   try {
     for await (const chunk of chunks) appendToFile(file, chunk);
   } catch (error) {

@@ -57,7 +57,7 @@ async function decodeImage(source: string | VideoThumbnail): Promise<DecodedImag
 }
 
 /** Resolves to the duration in seconds. */
-function loadVideo(player: VideoPlayer, uri: string): Promise<number> {
+function waitForVideoLoad(player: VideoPlayer): Promise<number> {
   let timer: ReturnType<typeof setTimeout>;
   return new Promise<number>((resolve, reject) => {
     timer = setTimeout(
@@ -66,7 +66,6 @@ function loadVideo(player: VideoPlayer, uri: string): Promise<number> {
     );
     player.addListener('sourceLoad', ({ duration }) => resolve(duration));
     player.addListener('statusChange', ({ error }) => error && reject(new Error(error.message)));
-    player.replaceAsync(uri).catch(reject);
   }).finally(() => clearTimeout(timer));
 }
 
@@ -77,10 +76,10 @@ async function captureFrame(player: VideoPlayer, positionMs: number): Promise<De
 }
 
 async function openVideo(uri: string): Promise<OpenVideo> {
-  const player = createVideoPlayer(null);
+  const player = createVideoPlayer(uri);
   try {
     return {
-      durationMs: (await loadVideo(player, uri)) * SECOND_MS,
+      durationMs: (await waitForVideoLoad(player)) * SECOND_MS,
       captureFrame: (positionMs) => captureFrame(player, positionMs),
       release: () => player.release(),
     };

@@ -54,3 +54,6 @@ jest.mock('expo-sqlite', () => {
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+
+// React Native provides this global through a native module.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);

@@ -14,8 +14,3 @@ export function waitForDelay(clock: Clock, delayMs: number, signal: AbortSignal)
     }
   });
 }
-
-/** Lets rendering and input run between the slices of a long computation. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
