@@ -15,7 +15,8 @@ const RENDERED_SCREEN_COUNT = 3;
 
 interface AttachmentGridProps {
   attachments: Attachment[];
-  header?: ReactElement;
+  /** Keyed elements above the grid. Like its rows, they are rendered only near the screen. */
+  leadingRows?: ReactElement[];
   /** Offered on long-press and in the viewer. `onSelect` resolves to whether the attachment was removed. */
   removeAction: Pick<MenuAction, 'label' | 'icon'> & { onSelect(attachment: Attachment): Promise<boolean> };
 }
@@ -24,7 +25,11 @@ interface AttachmentGridProps {
  * A scrolling grid of a user's own photos and videos, which open in the viewer. It uses FlatList because
  * LegendList, in a browser, retains the props of the page's first list, which would outlive a vault lock.
  */
-export function AttachmentGrid({ attachments, header, removeAction }: AttachmentGridProps): ReactNode {
+export function AttachmentGrid({
+  attachments,
+  leadingRows = [],
+  removeAction,
+}: AttachmentGridProps): ReactNode {
   function listActions(index: number, onRemoved?: () => void): MenuAction[] {
     const attachment = attachments[index];
     async function removeAttachment(): Promise<void> {
@@ -54,13 +59,18 @@ export function AttachmentGrid({ attachments, header, removeAction }: Attachment
     <MeasuredView>
       {({ width }) => (
         <FlatList
-          data={splitIntoChunks(attachments, COLUMN_COUNT)}
-          keyExtractor={(row) => row.map(({ blob }) => blob.blobId).join()}
-          renderItem={({ item: row }) => (
-            <View style={styles.row}>{row.map((attachment) => renderTile(attachment, width))}</View>
-          )}
+          data={[...leadingRows, ...splitIntoChunks(attachments, COLUMN_COUNT)]}
+          keyExtractor={(row) =>
+            Array.isArray(row) ? row.map(({ blob }) => blob.blobId).join() : `${row.key}`
+          }
+          renderItem={({ item: row }) =>
+            Array.isArray(row) ? (
+              <View style={styles.row}>{row.map((attachment) => renderTile(attachment, width))}</View>
+            ) : (
+              row
+            )
+          }
           windowSize={RENDERED_SCREEN_COUNT}
-          ListHeaderComponent={header}
           style={styles.list}
         />
       )}

@@ -41,11 +41,15 @@ export function listVaultFileNames(items: VaultItem[]): string[] {
 }
 
 /** Newest first. */
+export function compareVaultItems(first: VaultItem, second: VaultItem): number {
+  return second.createdAt - first.createdAt;
+}
+
 export async function loadVaultItems({ store, key }: UnlockedVault): Promise<VaultItem[]> {
   const sealer = new Sealer(key);
   return [...(await store.listRecords(sealedVaultItems))]
     .map(([id, sealedItem]) => sealer.unsealValue<VaultItem>(id, sealedItem))
-    .sort((first, second) => second.createdAt - first.createdAt);
+    .sort(compareVaultItems);
 }
 
 export function saveVaultItem({ store, key }: UnlockedVault, item: VaultItem): Promise<void> {

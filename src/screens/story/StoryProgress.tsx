@@ -5,6 +5,9 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
 
+// More segments would be thinner than the gaps between them.
+const SEGMENTS_PER_PAGE = 30;
+
 /** The only part of the viewer that renders on every frame. */
 function CurrentFill({ fraction$ }: { fraction$: Observable<number> }): ReactNode {
   const fraction = useValue(fraction$);
@@ -24,6 +27,8 @@ interface StoryProgressProps {
 
 export function StoryProgress({ slideCount, currentIndex, fraction$ }: StoryProgressProps): ReactNode {
   const percent = useValue(() => Math.floor(fraction$.get() * 10) * 10);
+  const currentSegment = currentIndex % SEGMENTS_PER_PAGE;
+  const segmentCount = Math.min(SEGMENTS_PER_PAGE, slideCount - currentIndex + currentSegment);
   return (
     <View
       accessible
@@ -34,11 +39,11 @@ export function StoryProgress({ slideCount, currentIndex, fraction$ }: StoryProg
       aria-valuenow={percent}
       style={styles.segments}
     >
-      {Array.from({ length: slideCount }, (_, index) => (
+      {Array.from({ length: segmentCount }, (_, index) => (
         <View key={index} style={styles.segment}>
           <View style={styles.track} />
-          {index < currentIndex && <View style={styles.fill} />}
-          {index === currentIndex && <CurrentFill fraction$={fraction$} />}
+          {index < currentSegment && <View style={styles.fill} />}
+          {index === currentSegment && <CurrentFill fraction$={fraction$} />}
         </View>
       ))}
     </View>

@@ -1,14 +1,17 @@
 import type { Attachment } from '@protocol/message-content';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import type { ReactElement, ReactNode } from 'react';
 import { AttachmentGrid } from '@/components/albums/AttachmentGrid';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { isVisualMedia } from '@/lib/attachments/attachment-kind';
 import type { VaultItem } from '@/lib/vault/vault-items';
 import { confirmAndDeleteItem } from './vault-flows';
 import { FileRow, NoteRow } from './VaultItemRows';
+
+/** An empty section has no heading. */
+function renderHeading(title: string, sectionItems: VaultItem[]): ReactElement[] {
+  return sectionItems.length > 0 ? [<SectionHeading key={title}>{title}</SectionHeading>] : [];
+}
 
 export function VaultItemList({ items }: { items: VaultItem[] }): ReactNode {
   const notes = items.filter((item) => item.type === 'note');
@@ -25,21 +28,13 @@ export function VaultItemList({ items }: { items: VaultItem[] }): ReactNode {
     <AttachmentGrid
       attachments={mediaItems.map(({ attachment }) => attachment)}
       removeAction={{ label: 'Delete', icon: Trash, onSelect: deleteMedia }}
-      header={
-        <View style={styles.header}>
-          {notes.length > 0 && <SectionHeading>Notes</SectionHeading>}
-          {notes.map((note) => (
-            <NoteRow key={note.id} note={note} />
-          ))}
-          {fileItems.length > 0 && <SectionHeading>Files</SectionHeading>}
-          {fileItems.map((item) => (
-            <FileRow key={item.id} item={item} />
-          ))}
-          {mediaItems.length > 0 && <SectionHeading>Photos and videos</SectionHeading>}
-        </View>
-      }
+      leadingRows={[
+        ...renderHeading('Notes', notes),
+        ...notes.map((note) => <NoteRow key={note.id} note={note} />),
+        ...renderHeading('Files', fileItems),
+        ...fileItems.map((item) => <FileRow key={item.id} item={item} />),
+        ...renderHeading('Photos and videos', mediaItems),
+      ]}
     />
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: 8 } });

@@ -8,7 +8,7 @@ import { storeAttachment } from '@/lib/media/prepared-attachment';
 import type { ByteSource } from '@/lib/storage/file-store';
 import { deleteVaultItem, saveVaultItem, type VaultItem, type VaultNote } from '@/lib/vault/vault-items';
 import { prepareFile } from '../attachments/create-attachment';
-import { getVaultSession, reloadVaultItems } from './vault-state';
+import { getVaultSession, hideDeletedItem, showSavedItem } from './vault-state';
 
 /** `media` keeps a photo or video at full quality without its metadata; `unchangedFile` keeps every byte. */
 export type VaultImportMode = 'media' | 'unchangedFile';
@@ -20,13 +20,13 @@ export function createEmptyNote(): VaultNote {
 export async function saveNote(note: VaultNote): Promise<void> {
   const session = getVaultSession();
   await saveVaultItem(session, note);
-  await reloadVaultItems(session);
+  showSavedItem(session, note);
 }
 
 export async function deleteItem(item: VaultItem): Promise<void> {
   const session = getVaultSession();
   await deleteVaultItem(session, item);
-  await reloadVaultItems(session);
+  hideDeletedItem(session, item);
 }
 
 async function importFile(file: PickedFile, mode: VaultImportMode): Promise<void> {
@@ -39,11 +39,12 @@ async function importFile(file: PickedFile, mode: VaultImportMode): Promise<void
       { createBlob },
       await prepareFile(file, { mode, quality: 'original' }),
     );
-    await saveVaultItem(session, { type: 'attachment', id: generateId(), createdAt: Date.now(), attachment });
+    const item: VaultItem = { type: 'attachment', id: generateId(), createdAt: Date.now(), attachment };
+    await saveVaultItem(session, item);
+    showSavedItem(session, item);
   } catch (error) {
     throw signal.aborted ? new ApiError(VAULT_ERRORS.vaultLocked) : error;
   }
-  await reloadVaultItems(session);
 }
 
 /** Stops at the first failure. Releases every file. */

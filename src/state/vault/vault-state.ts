@@ -3,6 +3,7 @@ import { ApiError } from '@protocol/errors';
 import { VAULT_ERRORS } from '@protocol/vault';
 import type { FileStore } from '@/lib/storage/file-store';
 import {
+  compareVaultItems,
   deleteUnreferencedVaultFiles,
   listVaultFileNames,
   loadVaultItems,
@@ -44,8 +45,16 @@ function publishVaultItems(session: VaultSession, items: VaultItem[]): void {
   vaultItems$.set(items);
 }
 
-export async function reloadVaultItems(session: VaultSession): Promise<void> {
-  publishVaultItems(session, await loadVaultItems(session));
+function listOtherItems({ id }: VaultItem): VaultItem[] {
+  return (vaultItems$.peek() ?? []).filter((item) => item.id !== id);
+}
+
+export function showSavedItem(session: VaultSession, item: VaultItem): void {
+  publishVaultItems(session, [item, ...listOtherItems(item)].sort(compareVaultItems));
+}
+
+export function hideDeletedItem(session: VaultSession, item: VaultItem): void {
+  publishVaultItems(session, listOtherItems(item));
 }
 
 /** Drops the key, the items and every decrypted file, and aborts imports. */
