@@ -11,6 +11,7 @@ import type { RateLimiter } from './infrastructure/rate-limiter';
 import type { Realtime } from './infrastructure/realtime';
 import type { RestRouter } from './infrastructure/rest-router';
 import type { SocketRouter } from './infrastructure/socket-router';
+import type { TaskTracker } from './infrastructure/task-tracker';
 import type { ServerServices } from './services';
 
 /** Returns the users whose devices `caller` may address in the scope, or throws an ApiError. */
@@ -41,6 +42,8 @@ export interface ServerContext {
   runTransaction: RunTransaction;
   rateLimiter: RateLimiter;
   realtime: Realtime;
+  /** A route outside `rest` and `sockets` tracks its own use of the database. */
+  tasks: TaskTracker;
   rest: RestRouter;
   sockets: SocketRouter;
   jobs: JobRunner;

@@ -30,7 +30,7 @@ export async function createServer(services: ServerServices): Promise<FernlineSe
   await recoverFromRestore(database, logger);
   const { deliveryDatabase, deliveryPool } = openDeliveryDatabase(services.databaseUrl, logger);
   const tasks = new TaskTracker();
-  const http = await createHttpServer(services, tasks);
+  const http = await createHttpServer(services);
   const io = await createSocketServer(http, services);
   const realtime = new Realtime(io);
   const rateLimiter = new RateLimiter(services.rateLimits);
@@ -44,7 +44,8 @@ export async function createServer(services: ServerServices): Promise<FernlineSe
     runTransaction: createTransactionRunner(database, clock, realtime),
     rateLimiter,
     realtime,
-    rest: new RestRouter(http, database, rateLimiter),
+    tasks,
+    rest: new RestRouter(http, database, rateLimiter, tasks),
     sockets: new SocketRouter(io, deliveryDatabase, rateLimiter, tasks, logger),
     jobs: new JobRunner(clock, logger),
     controlScopes: new Map(),

@@ -70,7 +70,7 @@ export function registerUploadRoutes(
   context: ServerContext,
   datastore: FileStore,
 ): void {
-  const { rest, database, clock, rateLimiter, runTransaction, services } = context;
+  const { rest, database, clock, rateLimiter, runTransaction, services, tasks } = context;
 
   async function markCompleted(blobId: string): Promise<void> {
     await database
@@ -87,7 +87,7 @@ export function registerUploadRoutes(
     // CORS headers come from the HTTP server's own policy.
     allowedOrigins: () => false,
     namingFunction: (_request, metadata) => String(metadata?.blobId),
-    onUploadFinish: (_request, upload) => markCompleted(upload.id).then(() => ({})),
+    onUploadFinish: (_request, upload) => tasks.trackTask(markCompleted(upload.id)).then(() => ({})),
   });
 
   async function delegateToTus(request: FastifyRequest, reply: FastifyReply): Promise<void> {
@@ -97,34 +97,40 @@ export function registerUploadRoutes(
     await tus.handle(request.raw, reply.raw);
   }
 
-  scope.removeAllContentTypeParsers();
-  scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
-
-  scope.post(BLOBS_PATH, async (request, reply) => {
+  async function authorizeCreation(request: FastifyRequest): Promise<void> {
     const { userId } = await rest.authenticateRequest(request);
     await rateLimiter.consumePoints('upload', userId);
     const headers = parseInput(creationHeadersSchema, request.headers);
     const blob = { id: headers['upload-metadata'], ownerId: userId, byteCount: headers['upload-length'] };
     await runTransaction((transaction) => reserveBlob(transaction, blob, services.uploadQuotaBytes));
-    await delegateToTus(request, reply);
-  });
+  }
 
+  async function authorizeContinuation(request: FastifyRequest): Promise<void> {
+    const { userId } = await rest.authenticateRequest(request);
+    const { blobId } = parseInput(blobParametersSchema, request.params);
+    const blob = await database.selectFrom('blobs').selectAll().where('id', '=', blobId).executeTakeFirst();
+    const isAllowed = blob?.completedAt ? request.method === 'HEAD' : blob?.ownerId === userId;
+    if (!blob || !isAllowed) throw new ApiError(BLOB_ERRORS.blobUnavailable);
+
+    if (request.method === 'HEAD' && !blob.completedAt) {
+      // The process may have died between writing the last byte and recording it.
+      const upload = await datastore.getUpload(blobId).catch(() => null);
+      if (upload?.offset === blob.byteCount) await markCompleted(blobId);
+    }
+  }
+
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
+  // tus itself is not tracked: it never settles a request that its client aborts.
+  scope.post(
+    BLOBS_PATH,
+    { preHandler: (request) => tasks.trackTask(authorizeCreation(request)) },
+    delegateToTus,
+  );
   scope.route({
     method: ['HEAD', 'PATCH'],
     url: `${BLOBS_PATH}/:blobId`,
-    async handler(request, reply) {
-      const { userId } = await rest.authenticateRequest(request);
-      const { blobId } = parseInput(blobParametersSchema, request.params);
-      const blob = await database.selectFrom('blobs').selectAll().where('id', '=', blobId).executeTakeFirst();
-      const isAllowed = blob?.completedAt ? request.method === 'HEAD' : blob?.ownerId === userId;
-      if (!blob || !isAllowed) throw new ApiError(BLOB_ERRORS.blobUnavailable);
-
-      if (request.method === 'HEAD' && !blob.completedAt) {
-        // The process may have died between writing the last byte and recording it.
-        const upload = await datastore.getUpload(blobId).catch(() => null);
-        if (upload?.offset === blob.byteCount) await markCompleted(blobId);
-      }
-      await delegateToTus(request, reply);
-    },
+    preHandler: (request) => tasks.trackTask(authorizeContinuation(request)),
+    handler: delegateToTus,
   });
 }

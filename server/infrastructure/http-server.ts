@@ -3,16 +3,16 @@ import { LIMITS } from '@protocol/limits';
 import { fastify, type FastifyInstance, type FastifyReply } from 'fastify';
 import type { ServerServices } from '../services';
 import { toErrorBody } from './request-errors';
-import type { TaskTracker } from './task-tracker';
 
 const CORS_MAX_AGE_SECONDS = 7200;
 // Resumable uploads and ranged downloads read these response headers.
 const EXPOSED_HEADERS = ['location', 'upload-offset', 'upload-length', 'tus-resumable', 'content-range'];
 
-export async function createHttpServer(
-  { logger, allowedOrigins, trustedProxies }: ServerServices,
-  tasks: TaskTracker,
-): Promise<FastifyInstance> {
+export async function createHttpServer({
+  logger,
+  allowedOrigins,
+  trustedProxies,
+}: ServerServices): Promise<FastifyInstance> {
   function sendError(error: unknown, _request: unknown, reply: FastifyReply): void {
     const body = toErrorBody(error, logger);
     reply.status(body.status).send(body);
@@ -24,13 +24,6 @@ export async function createHttpServer(
     frameworkErrors: sendError,
   });
   http.setErrorHandler(sendError);
-  http.addHook('onRoute', (route) => {
-    const { handler } = route;
-    route.handler = function runTrackedHandler(request, reply) {
-      const result = handler.call(this, request, reply);
-      return result instanceof Promise ? tasks.trackTask(result) : result;
-    };
-  });
   await http.register(cors, {
     origin: allowedOrigins,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],

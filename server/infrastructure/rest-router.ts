@@ -11,6 +11,7 @@ import {
 import type { Database } from '../database/schema';
 import type { RateLimiter } from './rate-limiter';
 import { parseInput } from './request-errors';
+import type { TaskTracker } from './task-tracker';
 
 type Handler<Input extends z.ZodType, Output extends z.ZodType, Principal> = (
   input: z.output<Input>,
@@ -23,6 +24,7 @@ export class RestRouter {
     private readonly http: FastifyInstance,
     private readonly database: Database,
     private readonly rateLimiter: RateLimiter,
+    private readonly tasks: TaskTracker,
   ) {}
 
   /** For callers with a linked device. */
@@ -74,6 +76,10 @@ export class RestRouter {
       reply.header('cache-control', 'no-store');
       return handler(parseInput(endpoint.input, input), principal);
     }
-    this.http.route({ method: endpoint.method, url: endpoint.path, handler: handleRequest });
+    this.http.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      handler: (request, reply) => this.tasks.trackTask(handleRequest(request, reply)),
+    });
   }
 }

@@ -1,15 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readFile, readdir } from 'node:fs/promises';
+import { PassThrough } from 'node:stream';
 import { BLOB_ERRORS, MAX_BLOB_BYTES } from '@protocol/blobs';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@protocol/limits';
+import { MIB, DAY_MS, HOUR_MS, MINUTE_MS } from '@protocol/limits';
 import { expect } from 'vitest';
 import { changeMessage, deleteMessagesForMe, retryMessage } from '@/lib/messages/message-actions';
-import { createFileAttachment, sendAttachments } from '../support/test-attachments';
+import { getBlobPath, createFileAttachment, sendAttachments } from '../support/test-attachments';
 import type { TestDevice } from '../support/test-device';
 import type { TestServer } from '../support/test-server';
 import { test } from './fixtures';
 
-function sendRequest({ client }: TestDevice, method: string, url: string, headers = {}, data?: Buffer) {
+function sendRequest(
+  { client }: TestDevice,
+  method: string,
+  url: string,
+  headers = {},
+  data?: Buffer | PassThrough,
+) {
   return client.rest.http.request({
     method,
     url,
@@ -70,6 +77,28 @@ test('a download is served as opaque bytes that no cache keeps', async ({ alice 
     'x-content-type-options': 'nosniff',
     'cache-control': 'no-store',
   });
+});
+
+test('the server stops after a client has aborted a download', async ({ server, alice, chatId }) => {
+  const attachment = await createFileAttachment(alice, new Uint8Array(20 * MIB));
+  await sendAttachments(alice, chatId, [attachment]);
+  const { data } = await alice.client.rest.http.get(`/blobs/${attachment.blob.blobId}`, {
+    responseType: 'stream',
+  });
+  data.destroy();
+  await expect(server.stop()).resolves.toBeUndefined();
+  await server.start();
+});
+
+test('the server stops during an unfinished upload request', async ({ server, alice }) => {
+  const blobId = await uploadText(alice, '');
+  const body = new PassThrough();
+  body.write('abc');
+  const headers = { 'upload-offset': 0, 'content-type': 'application/offset+octet-stream' };
+  const upload = sendRequest(alice, 'PATCH', `/blobs/${blobId}`, headers, body).catch((error) => error);
+  await expect.poll(() => readFile(getBlobPath(server, { blobId }), 'utf8')).toBe('abc');
+  await expect(server.stop()).resolves.toBeUndefined();
+  await Promise.all([server.start(), upload]);
 });
 
 test('a path that is not a blob id is refused', async ({ alice }) => {
