@@ -7,7 +7,9 @@ import type { Client } from '@/lib/client/client';
 import { loadChatSummaries, type ChatSummary } from '@/lib/conversations/chat-summaries';
 import { isConversationMuted } from '@/lib/conversations/conversation-status';
 import { accountStates, conversations } from '@/lib/conversations/stored-conversations';
+import { loadTopChatIds, saveTopChatIds } from '@/lib/conversations/top-chats';
 import { coarseNow$ } from './connection';
+import { areAllChatsLoaded$ } from './session/session-state';
 import { combineCleanups } from './session/store-binding';
 
 /** By conversation id. A summary is observed as a whole: a node per field would slow a start with many chats. */
@@ -30,13 +32,21 @@ function indexSummaries(summaries: ChatSummary[]): Record<string, ChatSummary> {
 export async function bindChats(client: Client): Promise<Unsubscribe> {
   const staleIds = new Set<string>();
   const reloadStaleChats = coalesceCalls(async () => {
-    const conversationIds = [...staleIds];
+    const conversationIds = areAllChatsLoaded$.peek() ? [...staleIds] : undefined;
     staleIds.clear();
     const summaries = await loadChatSummaries(client, conversationIds);
-    if (!client.closeSignal.aborted) chats$.assign(indexSummaries(summaries));
+    if (client.closeSignal.aborted) return;
+    if (conversationIds) chats$.assign(indexSummaries(summaries));
+    else chats$.set(indexSummaries(summaries));
+    areAllChatsLoaded$.set(true);
+    saveTopChatIds(client, Object.values(chats$.peek()));
   });
 
-  chats$.set(indexSummaries(await loadChatSummaries(client)));
+  const topChatIds = loadTopChatIds(client);
+  if (topChatIds) {
+    chats$.set(indexSummaries(await loadChatSummaries(client, topChatIds)));
+    client.runInBackground(reloadStaleChats());
+  } else await reloadStaleChats();
   return combineCleanups(
     client.events.storeChanged.addListener((changes) => {
       for (const [id, conversation] of changes.getRecordChanges(conversations)) {
@@ -51,6 +61,7 @@ export async function bindChats(client: Client): Promise<Unsubscribe> {
         for (const id of Object.keys(chats$.peek())) staleIds.add(id);
       if (staleIds.size > 0) client.runInBackground(reloadStaleChats());
     }),
+    () => areAllChatsLoaded$.set(false),
     () => chats$.set({}),
   );
 }

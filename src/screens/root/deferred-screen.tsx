@@ -2,8 +2,13 @@ import { observable, when } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
 import { createElement, type ComponentType, type ReactNode } from 'react';
 import { LoadingView } from '@/components/layout/StatusView';
-import { hasSignedIn$, sessionStatus$ } from '@/state/session/session-state';
+import { areAllChatsLoaded$, hasSignedIn$, sessionStatus$ } from '@/state/session/session-state';
 import type * as SignedInScreens from './signed-in-screens';
+
+type ScreenName = keyof typeof SignedInScreens;
+
+/** Every other screen may look up any chat, so it waits for all of them. */
+const CHAT_LIST_SCREENS: ScreenName[] = ['AppShell', 'TabsLayout', 'ChatsScreen'];
 
 let screens: typeof SignedInScreens | undefined;
 export const areScreensLoaded$ = observable(false);
@@ -21,9 +26,11 @@ when(hasSignedIn$)
   });
 
 /** Does not suspend, since React holds a fallback on screen for 300 ms. */
-export function createDeferredScreen(name: keyof typeof SignedInScreens): ComponentType {
+export function createDeferredScreen(name: ScreenName): ComponentType {
   return function DeferredScreen(): ReactNode {
-    const areScreensLoaded = useValue(areScreensLoaded$);
-    return areScreensLoaded && screens ? createElement(screens[name]) : <LoadingView />;
+    const canRender = useValue(
+      () => areScreensLoaded$.get() && (CHAT_LIST_SCREENS.includes(name) || areAllChatsLoaded$.get()),
+    );
+    return canRender && screens ? createElement(screens[name]) : <LoadingView />;
   };
 }

@@ -7,6 +7,8 @@ export type SessionStatus =
 export const sessionStatus$ = observable<SessionStatus>('loading');
 /** Turns true as soon as there is a session, before its account has opened, and stays true. */
 export const hasSignedIn$ = observable(false);
+/** False for a moment after a start with many chats, while `chats$` holds only the top of the list. */
+export const areAllChatsLoaded$ = observable(false);
 /** The name that the identity provider gave, for profile setup. */
 export const suggestedDisplayName$ = observable('');
 
