@@ -1,3 +1,4 @@
+import { ok } from 'node:assert';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { listAlbumItemsEndpoint, listAlbumsEndpoint } from '@protocol/albums';
@@ -46,7 +47,9 @@ export async function listIncomingRequests({ client }: TestDevice) {
 export async function sendHistoryRequest(requester: TestDevice, source: TestDevice) {
   await requestHistory(requester.client, source.deviceId);
   await deliverOutbox(requester, source);
-  return source.client.store.getRecord(incomingHistoryRequests, requester.deviceId);
+  const request = await source.client.store.getRecord(incomingHistoryRequests, requester.deviceId);
+  ok(request, 'the source device stored no history request');
+  return request;
 }
 
 export async function transferHistory(source: TestDevice, requester: TestDevice) {

@@ -60,9 +60,8 @@ export function AttachmentGrid({
       {({ width }) => (
         <FlatList
           data={[...leadingRows, ...splitIntoChunks(attachments, COLUMN_COUNT)]}
-          keyExtractor={(row) =>
-            Array.isArray(row) ? row.map(({ blob }) => blob.blobId).join() : `${row.key}`
-          }
+          // By index, so that an added photo remounts only the tile that it pushes into each next row.
+          keyExtractor={(row, index) => `${Array.isArray(row) ? index - leadingRows.length : row.key}`}
           renderItem={({ item: row }) =>
             Array.isArray(row) ? (
               <View style={styles.row}>{row.map((attachment) => renderTile(attachment, width))}</View>

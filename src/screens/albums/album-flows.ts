@@ -6,15 +6,15 @@ import { addAlbumItem } from '@/lib/albums/album-actions';
 import type { Album, AlbumAccess } from '@/lib/albums/album-cipher';
 import { isVisualMedia } from '@/lib/attachments/attachment-kind';
 import type { PickedFile } from '@/lib/media/picked-file';
-import { runAlbumWrite } from '@/state/albums/albums';
+import { refreshAlbums } from '@/state/albums/albums';
 import { createAttachment } from '@/state/attachments/create-attachment';
-import { callEndpointOrToast } from '@/state/queries/writes';
+import { callEndpointOrToast, runWrite } from '@/state/queries/writes';
 import { getClient } from '@/state/session/session-state';
 import { showErrorToast, showToast } from '@/state/toast';
 
 async function addPickedFile(album: AlbumAccess, file: PickedFile): Promise<void> {
   const attachment = await createAttachment(file);
-  if (isVisualMedia(attachment)) return runAlbumWrite((client) => addAlbumItem(client, album, attachment));
+  if (isVisualMedia(attachment)) return runWrite((client) => addAlbumItem(client, album, attachment));
   showToast(`${file.name} isn't a photo or video.`);
   await getClient().blobs.releaseBlobs([attachment.blob.blobId]);
 }
@@ -31,9 +31,11 @@ export async function addPickedFiles(
       await addPickedFile(album, file);
     } catch (error) {
       for (const remainingFile of files.slice(index + 1)) remainingFile.release();
-      return showErrorToast(error);
+      showErrorToast(error);
+      break;
     }
   }
+  await refreshAlbums();
 }
 
 export async function confirmAndRemoveAlbumItem(

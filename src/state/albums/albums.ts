@@ -33,8 +33,12 @@ export function useAlbumItems({ id, key }: AlbumAccess): DecryptedQuery<Attachme
   return { data: data && unsealAlbumItems({ id, key }, data), error, refetch };
 }
 
+export function refreshAlbums(): Promise<void> {
+  return invalidateEndpoints(listAlbumsEndpoint, listAlbumItemsEndpoint);
+}
+
 /** Resolves once the album lists show the result of `write`. */
 export async function runAlbumWrite(write: (client: Client) => Promise<unknown>): Promise<void> {
   await runWrite(write);
-  await invalidateEndpoints(listAlbumsEndpoint, listAlbumItemsEndpoint);
+  await refreshAlbums();
 }
