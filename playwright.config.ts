@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { MAX_TEXT_SCALE } from './src/constants/typography';
 import { getChromiumLaunchOptions } from './test/support/chromium';
 
 export default defineConfig({
@@ -9,4 +10,12 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: { launchOptions: getChromiumLaunchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  projects: [
+    { name: 'default' },
+    {
+      name: 'large text',
+      grep: /@large-text/,
+      use: { launchOptions: getChromiumLaunchOptions(MAX_TEXT_SCALE) },
+    },
+  ],
 });

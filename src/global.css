@@ -9,6 +9,12 @@
   scrollbar-color: #8886 transparent;
 }
 
+::placeholder {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 /* On a touch screen, a long-press on a message opens its menu instead of selecting text. */
 @media (pointer: coarse) {
   article {

@@ -33,7 +33,7 @@ test('several photos go as one captioned message, in order', async ({ chat }) =>
   await expect(getTray(chat.sender)).toBeHidden();
 });
 
-test('a removed item is not sent', async ({ chat }) => {
+test('a removed item is not sent', { tag: '@large-text' }, async ({ chat }) => {
   await chat.attachFixtures('photos/order-2.jpg', 'video/vp9.webm');
   await attachFromPicker(chat.sender, 'File', {
     name: 'notes.txt',

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { source as axeSource } from 'axe-core';
 import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/browser-user';
+import { findClippedText } from './find-clipped-text';
 
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
 const SCREENSHOT_SETTLE_MS = 400;
@@ -16,19 +17,15 @@ async function findAxeViolations(page: Page) {
 }
 
 /**
- * Runs axe on the current screen in both themes, at phone and desktop width. With SCREENSHOT_DIRECTORY
- * set, it also saves a picture of each, and of a 320 px phone.
+ * Checks the current screen for clipped text at three widths, and with axe in both themes at the larger two.
+ * With SCREENSHOT_DIRECTORY set, it also saves a picture of each variant.
  */
 export async function auditScreen(page: Page, screenName: string) {
   const screenshotDirectory = process.env.SCREENSHOT_DIRECTORY;
   const originalViewport = page.viewportSize();
   if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axeSource);
 
-  for (const viewport of [
-    ...(screenshotDirectory ? [SMALL_PHONE_VIEWPORT] : []),
-    PHONE_VIEWPORT,
-    DESKTOP_VIEWPORT,
-  ]) {
+  for (const viewport of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT, DESKTOP_VIEWPORT]) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       const variantName = `${screenName}-${viewport.width}-${colorScheme}`;
@@ -41,8 +38,9 @@ export async function auditScreen(page: Page, screenName: string) {
         await page.waitForTimeout(SCREENSHOT_SETTLE_MS);
         await page.screenshot({ path: join(screenshotDirectory, `${variantName}.png`) });
       }
-      expect(await findAxeViolations(page), variantName).toEqual([]);
+      if (viewport !== SMALL_PHONE_VIEWPORT) expect(await findAxeViolations(page), variantName).toEqual([]);
     }
+    await expect.poll(() => findClippedText(page), `${screenName}-${viewport.width}`).toEqual([]);
   }
   await page.setViewportSize(originalViewport);
 }

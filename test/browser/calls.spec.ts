@@ -128,7 +128,7 @@ test('the camera can be turned on and off during a call', async ({ createCallUse
   expect(await listLiveCaptureKinds(alice.page)).toEqual(['audio']);
 });
 
-test('the sound continues while reading a chat', async ({ createCallUser }) => {
+test('the sound continues while reading a chat', { tag: '@large-text' }, async ({ createCallUser }) => {
   const [alice, bob] = await Promise.all([createCallUser('Alice'), createCallUser('Bob')]);
   await connectCall(alice, bob, 'Audio call');
   await alice.getButton('Back').click();

@@ -1,5 +1,8 @@
+import { MIN_CHATS_FOR_PARTIAL_LOAD } from '@/lib/conversations/top-chats';
 import { DESKTOP_VIEWPORT, type BrowserUser } from '../support/browser-user';
-import type { CreateDevice } from '../support/test-device';
+import { seedOfflineUsers } from '../support/offline-users';
+import type { CreateDevice, TestDevice } from '../support/test-device';
+import type { TestServer } from '../support/test-server';
 import { auditScreen } from './audit-screen';
 import { expect, test } from './fixtures';
 
@@ -73,23 +76,24 @@ test('a chat muted in Chat info is marked in the list', async ({ createUser, cre
   await expect(alice.getChatRow('Ivo').getByLabel('Muted')).toBeVisible();
 });
 
-test('someone blocked in Chat info can be unblocked from the blocked list', async ({
-  createUser,
-  createDevice,
-}) => {
-  const [alice, bob] = await Promise.all([createUser('Alice'), createDevice('Bob')]);
-  await alice.startChatWith(bob);
-  await alice.getButton('Chat info').click();
-  await alice.getButton('Block').click();
-  await alice.confirmDialog('Block');
-  await expect(alice.getButton('Unblock')).toBeVisible();
+test(
+  'someone blocked in Chat info can be unblocked from the blocked list',
+  { tag: '@large-text' },
+  async ({ createUser, createDevice }) => {
+    const [alice, bob] = await Promise.all([createUser('Alice'), createDevice('Bob')]);
+    await alice.startChatWith(bob);
+    await alice.getButton('Chat info').click();
+    await alice.getButton('Block').click();
+    await alice.confirmDialog('Block');
+    await expect(alice.getButton('Unblock')).toBeVisible();
 
-  await alice.page.goto('/settings/blocked');
-  await expect(alice.getButton('Unblock Bob')).toBeVisible();
-  await auditScreen(alice.page, 'blocked');
-  await alice.getButton('Unblock Bob').click();
-  await expect(alice.getText("You haven't blocked anyone")).toBeVisible();
-});
+    await alice.page.goto('/settings/blocked');
+    await expect(alice.getButton('Unblock Bob')).toBeVisible();
+    await auditScreen(alice.page, 'blocked');
+    await alice.getButton('Unblock Bob').click();
+    await expect(alice.getText("You haven't blocked anyone")).toBeVisible();
+  },
+);
 
 test('a menu at phone width rests on the bottom edge', async ({ createUser, createDevice }) => {
   const alice = await createUser('Alice');
@@ -100,4 +104,34 @@ test('a menu at phone width rests on the bottom edge', async ({ createUser, crea
       .getByRole('menu')
       .evaluate((menu) => innerHeight - menu.parentElement.getBoundingClientRect().bottom);
   await expect.poll(async () => Math.abs(await measureGapBelow())).toBeLessThanOrEqual(1);
+});
+
+/** Resolves to the id of the oldest chat, which is with "Member 1". */
+async function seedChats(server: TestServer, owner: TestDevice) {
+  const conversationIds: string[] = [];
+  for (const peer of await seedOfflineUsers(server, { userCount: MIN_CHATS_FOR_PARTIAL_LOAD })) {
+    conversationIds.push(await owner.openChatWith(peer));
+    await owner.sendText(conversationIds.at(-1), `hello ${peer.identity.displayName}`);
+  }
+  return conversationIds[0];
+}
+
+test('a start with many chats also loads those below the first screen', async ({
+  server,
+  createUser,
+  createDevice,
+}) => {
+  const alice = await createUser('Alice');
+  const oldestChatId = await seedChats(server, await createDevice(alice));
+  const newestChatRow = alice.getChatRow(`Member ${MIN_CHATS_FOR_PARTIAL_LOAD}`);
+  await expect(newestChatRow).toContainText('hello');
+  alice.network.goOffline();
+
+  await alice.page.reload();
+  await expect(newestChatRow).toBeVisible();
+  await alice.getField('Search chats').fill('Member 27');
+  await expect(alice.getChatRow('Member 27')).toContainText('hello Member 27');
+
+  await alice.page.goto(`/chat/${oldestChatId}`);
+  await expect(alice.getMessage('hello Member 1')).toBeVisible();
 });

@@ -19,33 +19,37 @@ test('Chat info leads to Chat media, whose sections start empty', async ({ alice
   await expect(alice.getText('No links yet')).toBeVisible();
 });
 
-test('photos, files and links are listed by month', async ({ server, alice, noor, chatId, sendToAlice }) => {
-  const photos = await Promise.all(
-    [1, 2, 3].map((number) => createMediaAttachment(noor, `photos/order-${number}.jpg`)),
-  );
-  await sendToAlice(photos, 'see example.org/ridge');
-  await server.clock.advanceBy(32 * DAY_MS);
-  await sendToAlice([
-    await createMediaAttachment(noor, 'video/vp9.webm', { durationMs: 3000, thumbnail: photos[1] }),
-    await createMediaAttachment(noor, 'photos/black-on-transparent.png'),
-    await createFileAttachment(noor, 'map', { fileName: 'trail-map.pdf', mimeType: 'application/pdf' }),
-  ]);
-  const url = 'https://trails.example.org/lake';
-  const linkPreview = { url, title: 'Lake Loop: 11 km, easy', description: '', image: photos[2] };
-  await sendMessage(noor.client, chatId, { text: url, linkPreview });
-  await alice.page.goto(`/chat/${chatId}/media`);
+test(
+  'photos, files and links are listed by month',
+  { tag: '@large-text' },
+  async ({ server, alice, noor, chatId, sendToAlice }) => {
+    const photos = await Promise.all(
+      [1, 2, 3].map((number) => createMediaAttachment(noor, `photos/order-${number}.jpg`)),
+    );
+    await sendToAlice(photos, 'see example.org/ridge');
+    await server.clock.advanceBy(32 * DAY_MS);
+    await sendToAlice([
+      await createMediaAttachment(noor, 'video/vp9.webm', { durationMs: 3000, thumbnail: photos[1] }),
+      await createMediaAttachment(noor, 'photos/black-on-transparent.png'),
+      await createFileAttachment(noor, 'map', { fileName: 'trail-map.pdf', mimeType: 'application/pdf' }),
+    ]);
+    const url = 'https://trails.example.org/lake';
+    const linkPreview = { url, title: 'Lake Loop: 11 km, easy', description: '', image: photos[2] };
+    await sendMessage(noor.client, chatId, { text: url, linkPreview });
+    await alice.page.goto(`/chat/${chatId}/media`);
 
-  await expect(alice.getButton('Open photo')).toHaveCount(4);
-  await expect(alice.page.getByRole('heading', { name: /^\w+ \d{4}$/ })).toHaveCount(2);
-  await auditScreen(alice.page, 'chat-media');
-  await alice.openTab('Files');
-  await expect(alice.page.getByRole('group', { name: 'trail-map.pdf' })).toBeVisible();
-  await auditScreen(alice.page, 'chat-media-files');
-  await alice.openTab('Links');
-  await expect(alice.page.getByRole('link', { name: 'Lake Loop' })).toHaveAttribute('href', url);
-  await expect(alice.page.getByRole('link', { name: 'example.org/ridge' })).toBeVisible();
-  await auditScreen(alice.page, 'chat-media-links');
-});
+    await expect(alice.getButton('Open photo')).toHaveCount(4);
+    await expect(alice.page.getByRole('heading', { name: /^\w+ \d{4}$/ })).toHaveCount(2);
+    await auditScreen(alice.page, 'chat-media');
+    await alice.openTab('Files');
+    await expect(alice.page.getByRole('group', { name: 'trail-map.pdf' })).toBeVisible();
+    await auditScreen(alice.page, 'chat-media-files');
+    await alice.openTab('Links');
+    await expect(alice.page.getByRole('link', { name: 'Lake Loop' })).toHaveAttribute('href', url);
+    await expect(alice.page.getByRole('link', { name: 'example.org/ridge' })).toBeVisible();
+    await auditScreen(alice.page, 'chat-media-links');
+  },
+);
 
 test('a photo, a file and a link each lead back to their message', async ({
   alice,

@@ -2,7 +2,7 @@ import { DESKTOP_VIEWPORT } from '../support/browser-user';
 import { auditScreen } from './audit-screen';
 import { expect, test } from './fixtures';
 
-test('the sign-in and account screens are accessible', async ({ openBrowser }) => {
+test('the sign-in and account screens are accessible', { tag: '@large-text' }, async ({ openBrowser }) => {
   const alice = await openBrowser('Alice');
   await alice.page.goto('/');
   await expect(alice.getButton('Continue with Apple')).toBeVisible();
@@ -26,7 +26,7 @@ test('the sign-in and account screens are accessible', async ({ openBrowser }) =
   await auditScreen(alice.page, 'privacy');
 });
 
-test('the chat screens are accessible', async ({ createUser, createDevice }) => {
+test('the chat screens are accessible', { tag: '@large-text' }, async ({ createUser, createDevice }) => {
   const [alice, noor, other] = await Promise.all([
     createUser('Alice'),
     createDevice('Noor'),
@@ -76,4 +76,11 @@ test('a wide page scrolls with the pointer beside its column', async ({ createUs
   await alice.page.mouse.move(DESKTOP_VIEWPORT.width - 50, 400);
   await alice.page.mouse.wheel(0, 1000);
   await expect(alice.getButton('Delete account')).toBeInViewport();
+});
+
+test("text follows the browser's font size", { tag: '@large-text' }, async ({ openBrowser }) => {
+  const { page } = await openBrowser('Alice');
+  await page.goto('/');
+  const rootFontSize = await page.evaluate(() => getComputedStyle(document.documentElement).fontSize);
+  await expect(page.getByText('Continue with Apple')).toHaveCSS('font-size', rootFontSize);
 });

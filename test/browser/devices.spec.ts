@@ -41,18 +41,22 @@ test('history moves after approval, with the same safety number on both devices'
   await expect(laptop.getChatRow('Bob')).toContainText('before the laptop');
 });
 
-test('a declined request says that no history was sent', async ({ createUser, createDevice }) => {
-  const phone = await createDevice('Alice');
-  const laptop = await createUser(phone);
-  await expect(laptop.getButton('Get history')).toBeVisible();
-  await auditScreen(laptop.page, 'history-offer');
-  await askForHistory(laptop);
-  await expect.poll(() => listIncomingRequests(phone)).toHaveLength(1);
+test(
+  'a declined request says that no history was sent',
+  { tag: '@large-text' },
+  async ({ createUser, createDevice }) => {
+    const phone = await createDevice('Alice');
+    const laptop = await createUser(phone);
+    await expect(laptop.getButton('Get history')).toBeVisible();
+    await auditScreen(laptop.page, 'history-offer');
+    await askForHistory(laptop);
+    await expect.poll(() => listIncomingRequests(phone)).toHaveLength(1);
 
-  await declineHistoryRequest(phone.client, (await listIncomingRequests(phone))[0]);
-  await expect(laptop.getText('Node.js declined')).toBeVisible();
-  await auditScreen(laptop.page, 'devices');
-});
+    await declineHistoryRequest(phone.client, (await listIncomingRequests(phone))[0]);
+    await expect(laptop.getText('Node.js declined')).toBeVisible();
+    await auditScreen(laptop.page, 'devices');
+  },
+);
 
 test('the approval dialog closes when its request is cancelled', async ({
   server,

@@ -46,7 +46,7 @@ test('two people follow, post, react and comment', async ({ createUser }) => {
   await auditScreen(bob.page, 'post');
 });
 
-test("a post's photos reach a follower", async ({ createUser }) => {
+test("a post's photos reach a follower", { tag: '@large-text' }, async ({ createUser }) => {
   const [alice, bob] = await Promise.all([createUser('Alice'), createUser('Bob')]);
   await startDraft(alice, 'post', 'From Sunday');
   await addDraftMedia(alice, ['photos/order-1.jpg', 'photos/order-2.jpg']);

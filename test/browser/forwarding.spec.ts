@@ -95,16 +95,20 @@ test('a selection made backwards is forwarded in order, followed by the comment'
   await expectTexts(sasha, ['hi', 'hi', 'I quit', 'thoughts?']);
 });
 
-test('the picker counts to five and explains the sixth', async ({ alice, createContact }) => {
-  const names = ['Leo', 'Amara', 'Kenji', 'Mei', 'Sasha'];
-  for (const name of names) await createContact(name);
-  await chooseMessageAction(alice, 'I quit', 'Forward');
-  for (const name of [...names, 'Noor']) await getTarget(alice, name).click();
-  await expect(getPicker(alice).getByRole('alert')).toContainText('5 chats at a time');
-  await expect(getPicker(alice)).toContainText('5 of 5');
-  await expect(getTarget(alice, 'Noor')).not.toBeChecked();
-  await auditScreen(alice.page, 'forward-picker-limit');
-});
+test(
+  'the picker counts to five and explains the sixth',
+  { tag: '@large-text' },
+  async ({ alice, createContact }) => {
+    const names = ['Leo', 'Amara', 'Kenji', 'Mei', 'Sasha'];
+    for (const name of names) await createContact(name);
+    await chooseMessageAction(alice, 'I quit', 'Forward');
+    for (const name of [...names, 'Noor']) await getTarget(alice, name).click();
+    await expect(getPicker(alice).getByRole('alert')).toContainText('5 chats at a time');
+    await expect(getPicker(alice)).toContainText('5 of 5');
+    await expect(getTarget(alice, 'Noor')).not.toBeChecked();
+    await auditScreen(alice.page, 'forward-picker-limit');
+  },
+);
 
 test('the keyboard alone forwards to someone found by handle', async ({ alice, createDevice }) => {
   const device = await createDevice('Stranger');

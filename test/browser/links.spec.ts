@@ -54,16 +54,20 @@ async function getLastContent(device: TestDevice, peer: BrowserUser) {
   return (await device.getChat(await device.openChatWith(peer))).lastMessage?.body.content;
 }
 
-test('a site without CORS headers is relayed only after Load preview', async ({ alice, pageUrl, server }) => {
-  await alice.getField('Message').fill(pageUrl);
-  await expect(getComposerCard(alice)).toContainText('will see the address');
-  await auditScreen(alice.page, 'link-relay-offer');
-  expect(server.logLines.join()).not.toContain(relayPreviewResourceEndpoint.path);
+test(
+  'a site without CORS headers is relayed only after Load preview',
+  { tag: '@large-text' },
+  async ({ alice, pageUrl, server }) => {
+    await alice.getField('Message').fill(pageUrl);
+    await expect(getComposerCard(alice)).toContainText('will see the address');
+    await auditScreen(alice.page, 'link-relay-offer');
+    expect(server.logLines.join()).not.toContain(relayPreviewResourceEndpoint.path);
 
-  await alice.getButton('Load preview').click();
-  await expect(getComposerCard(alice)).toContainText(TITLE);
-  await auditScreen(alice.page, 'link-composer-card');
-});
+    await alice.getButton('Load preview').click();
+    await expect(getComposerCard(alice)).toContainText(TITLE);
+    await auditScreen(alice.page, 'link-composer-card');
+  },
+);
 
 test('the recipient sees the card and its image without contacting the site', async ({
   alice,

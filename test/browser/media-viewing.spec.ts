@@ -45,22 +45,22 @@ async function dragFromCenter(page: Page, distanceX: number, distanceY: number) 
   await page.mouse.up();
 }
 
-test('photos download by themselves, and several show as one grid in order', async ({
-  alice,
-  noor,
-  sendToAlice,
-}) => {
-  await sendToAlice(await createNumberedPhotos(noor, [1, 2, 3]), 'The ridge last spring');
-  await sendToAlice([await createVideo(noor, 'vp9.webm')]);
-  await sendToAlice(await createNumberedPhotos(noor, [4, 5, 6, 7, 8, 9, 10, 11]));
+test(
+  'photos download by themselves, and several show as one grid in order',
+  { tag: '@large-text' },
+  async ({ alice, noor, sendToAlice }) => {
+    await sendToAlice(await createNumberedPhotos(noor, [1, 2, 3]), 'The ridge last spring');
+    await sendToAlice([await createVideo(noor, 'vp9.webm')]);
+    await sendToAlice(await createNumberedPhotos(noor, [4, 5, 6, 7, 8, 9, 10, 11]));
 
-  const tiles = getButton(alice.getMessage('The ridge last spring'), 'Open photo');
-  for (const index of [0, 1, 2])
-    await expect(tiles.nth(index)).toHaveAccessibleDescription(`photo ${index + 1}`);
-  await expect(getImage(alice.page, 'photo 9')).toBeVisible();
-  await expect(alice.getText('+2')).toBeVisible();
-  await auditScreen(alice.page, 'media-bubbles');
-});
+    const tiles = getButton(alice.getMessage('The ridge last spring'), 'Open photo');
+    for (const index of [0, 1, 2])
+      await expect(tiles.nth(index)).toHaveAccessibleDescription(`photo ${index + 1}`);
+    await expect(getImage(alice.page, 'photo 9')).toBeVisible();
+    await expect(alice.getText('+2')).toBeVisible();
+    await auditScreen(alice.page, 'media-bubbles');
+  },
+);
 
 test('a bubble has its final, bounded size before its photo arrives', async ({
   alice,

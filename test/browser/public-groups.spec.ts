@@ -89,48 +89,48 @@ test('a long history leaves the newcomer at the join line', async ({ createUser,
   await expect(carol.getText('You joined')).toBeInViewport();
 });
 
-test('Discover marks joined and full groups, searches and previews', async ({
-  server,
-  createUser,
-  createDevice,
-}) => {
-  const [ivo, carol] = [await createDevice('Ivo'), await createUser('Carol')];
-  await carol.openTab('Groups');
-  await expect(carol.getText('No groups yet')).toBeVisible();
-  await auditScreen(carol.page, 'groups-empty');
+test(
+  'Discover marks joined and full groups, searches and previews',
+  { tag: '@large-text' },
+  async ({ server, createUser, createDevice }) => {
+    const [ivo, carol] = [await createDevice('Ivo'), await createUser('Carol')];
+    await carol.openTab('Groups');
+    await expect(carol.getText('No groups yet')).toBeVisible();
+    await auditScreen(carol.page, 'groups-empty');
 
-  await addTestMember(
-    server,
-    await createTestGroup(ivo, [], { description: 'Weekend routes at every pace' }),
-    carol,
-  );
-  const fullGroupId = await createTestGroup(ivo, [], {
-    name: 'Film Photography',
-    description: 'Rolls, labs and scans',
-  });
-  await server.context.database
-    .updateTable('groups')
-    .set({ memberCount: LIMITS.groupMembers })
-    .where('id', '=', fullGroupId)
-    .execute();
-  await ivo.sendText(
-    await createTestGroup(ivo, [], { name: 'Café Français', description: 'Practise a little every day' }),
-    'Bonjour',
-  );
-  await createTestGroup(ivo, [], { name: 'W'.repeat(GROUP_LIMITS.nameLength), description: 'שלום לכולם' });
-  await carol.openTab('Discover');
-  await expect(getGroupRow(carol, 'Trail Runners')).toContainText('Joined');
-  await expect(getGroupRow(carol, 'Film Photography')).toContainText('Full');
-  await auditScreen(carol.page, 'discover');
+    await addTestMember(
+      server,
+      await createTestGroup(ivo, [], { description: 'Weekend routes at every pace' }),
+      carol,
+    );
+    const fullGroupId = await createTestGroup(ivo, [], {
+      name: 'Film Photography',
+      description: 'Rolls, labs and scans',
+    });
+    await server.context.database
+      .updateTable('groups')
+      .set({ memberCount: LIMITS.groupMembers })
+      .where('id', '=', fullGroupId)
+      .execute();
+    await ivo.sendText(
+      await createTestGroup(ivo, [], { name: 'Café Français', description: 'Practise a little every day' }),
+      'Bonjour',
+    );
+    await createTestGroup(ivo, [], { name: 'W'.repeat(GROUP_LIMITS.nameLength), description: 'שלום לכולם' });
+    await carol.openTab('Discover');
+    await expect(getGroupRow(carol, 'Trail Runners')).toContainText('Joined');
+    await expect(getGroupRow(carol, 'Film Photography')).toContainText('Full');
+    await auditScreen(carol.page, 'discover');
 
-  await carol.getField('Search public groups').fill('FRANCAIS cafe');
-  await expect(getGroupRow(carol, 'Trail Runners')).toBeHidden();
-  await carol.getText('Café Français').click();
-  await expect(carol.getText('Public · 1 member')).toBeVisible();
-  await expect(carol.getText('Active now')).toBeVisible();
-  await expect(carol.getText(/Anyone can join this group and read its recent messages/)).toBeVisible();
-  await auditScreen(carol.page, 'group-preview');
-});
+    await carol.getField('Search public groups').fill('FRANCAIS cafe');
+    await expect(getGroupRow(carol, 'Trail Runners')).toBeHidden();
+    await carol.getText('Café Français').click();
+    await expect(carol.getText('Public · 1 member')).toBeVisible();
+    await expect(carol.getText('Active now')).toBeVisible();
+    await expect(carol.getText(/Anyone can join this group and read its recent messages/)).toBeVisible();
+    await auditScreen(carol.page, 'group-preview');
+  },
+);
 
 test('Discover loads further pages on scrolling', async ({ createUser, createDevice }) => {
   const ivo = await createDevice('Ivo');

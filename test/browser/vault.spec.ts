@@ -164,18 +164,22 @@ test('Esc asks before discarding a typed note', async ({ alice }) => {
   await expect(alice.getField('Note')).toHaveValue(NOTE);
 });
 
-test('vault items are neither uploaded nor readable in browser storage', async ({ alice, server }) => {
-  await setUpVault(alice);
-  await addNote(alice);
-  await addFile(alice);
-  await addMedia(alice, 'photos/order-1.jpg', 'photos/order-2.jpg', 'video/vp9.webm');
-  await auditScreen(alice.page, 'vault');
+test(
+  'vault items are neither uploaded nor readable in browser storage',
+  { tag: '@large-text' },
+  async ({ alice, server }) => {
+    await setUpVault(alice);
+    await addNote(alice);
+    await addFile(alice);
+    await addMedia(alice, 'photos/order-1.jpg', 'photos/order-2.jpg', 'video/vp9.webm');
+    await auditScreen(alice.page, 'vault');
 
-  const browserStorage = await dumpBrowserStorage(alice.page);
-  const secrets = [NOTE, SECRET_FILE.name, SECRET_FILE.buffer.toString()];
-  expect(secrets.filter((secret) => browserStorage.includes(secret))).toEqual([]);
-  expect(await server.context.database.selectFrom('blobs').select('id').execute()).toEqual([]);
-});
+    const browserStorage = await dumpBrowserStorage(alice.page);
+    const secrets = [NOTE, SECRET_FILE.name, SECRET_FILE.buffer.toString()];
+    expect(secrets.filter((secret) => browserStorage.includes(secret))).toEqual([]);
+    expect(await server.context.database.selectFrom('blobs').select('id').execute()).toEqual([]);
+  },
+);
 
 test('after a restart and the PIN, a file is saved back out unchanged', async ({ alice }) => {
   await setUpVault(alice);

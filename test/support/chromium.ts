@@ -3,6 +3,7 @@ import { delimiter, join } from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const DEFAULT_FONT_SIZE = 16;
 
 const NO_BACKGROUND_TRAFFIC = [
   '--disable-background-networking',
@@ -44,13 +45,15 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function getChromiumLaunchOptions(): LaunchOptions {
+/** `textScale` multiplies the browser's default font size, as its settings page does. */
+export function getChromiumLaunchOptions(textScale = Number(process.env.TEXT_SCALE ?? 1)): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
       ...NO_BACKGROUND_TRAFFIC,
       LOOPBACK_ONLY,
       ...LOOPBACK_CALLS,
+      `--blink-settings=defaultFontSize=${Math.round(DEFAULT_FONT_SIZE * textScale)}`,
       `--disable-features=${DISABLED_FEATURES}`,
     ],
   };

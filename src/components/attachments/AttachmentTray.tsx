@@ -68,13 +68,14 @@ export function AttachmentTray({ conversationId }: { conversationId: string }): 
 
 const styles = StyleSheet.create({
   header: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: SIZES.touchTarget,
     paddingLeft: SIZES.conversationGutter + 4,
     paddingRight: 8,
   },
-  summary: { flex: 1 },
+  summary: { flexGrow: 1 },
   checkbox: {
     flexDirection: 'row',
     alignItems: 'center',

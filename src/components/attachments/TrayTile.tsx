@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
+import { MAX_BAR_SCALE } from '@/constants/typography';
 import { formatByteSize, formatDuration } from '@/lib/text/quantity-labels';
 import { removeTrayItem, type TrayItem } from '@/state/attachments/tray-store';
 import { getFileGlyph } from '../media/file-glyph';
@@ -24,7 +25,7 @@ function TileBadge({ icon, label }: { icon?: IconGlyph; label: string }): ReactN
   return (
     <View style={styles.badge}>
       {icon && <Icon glyph={icon} size={12} color="white" />}
-      <Text variant="captionStrong" color="white" maxFontSizeMultiplier={1.2}>
+      <Text variant="captionStrong" color="white" maxScale={MAX_BAR_SCALE}>
         {label}
       </Text>
     </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 
@@ -38,6 +39,7 @@ export function SegmentSwitch<Value extends string>({
                 variant={isSelected ? 'smallStrong' : 'small'}
                 color={isSelected ? 'text' : 'secondaryText'}
                 isCentered
+                maxScale={MAX_COMPACT_SCALE}
               >
                 {option.label}
               </Text>

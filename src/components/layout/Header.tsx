@@ -4,13 +4,19 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
+import { MAX_BAR_SCALE } from '@/constants/typography';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
+import { TextScaleLimit } from '../primitives/TextScaleLimit';
 import { navigateBack } from './navigation';
 import { useLayoutMode } from './use-layout-mode';
 
 export function HeaderBar({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.bar}>{children}</View>;
+  return (
+    <TextScaleLimit value={MAX_BAR_SCALE}>
+      <View style={styles.bar}>{children}</View>
+    </TextScaleLimit>
+  );
 }
 
 export function BackButton({ fallbackHref }: { fallbackHref: Href }): ReactNode {

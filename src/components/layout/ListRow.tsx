@@ -2,9 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
+import { getTextScale } from '@/platform/text-scale';
 import { Icon, type IconGlyph } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+import { TextScaleLimit } from '../primitives/TextScaleLimit';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
+
+const MIN_ROW_WIDTH = 124;
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
@@ -43,7 +48,7 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
-      {trailing}
+      <TextScaleLimit value={MAX_COMPACT_SCALE}>{trailing}</TextScaleLimit>
     </>
   );
   return (
@@ -60,10 +65,13 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flexDirection: 'row' },
+const styles = StyleSheet.create((_theme, runtime) => ({
+  container: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   row: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    // Actions that would leave less than this move below the row.
+    flexBasis: MIN_ROW_WIDTH * getTextScale(runtime.fontScale),
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
@@ -73,4 +81,4 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: SIZES.gutter },
-});
+}));

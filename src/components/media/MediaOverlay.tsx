@@ -4,16 +4,20 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
 import { THEMES } from '@/constants/theme';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import { Button, type ButtonProps } from '../primitives/Button';
 import { Text } from '../primitives/Text';
+import { TextScaleLimit } from '../primitives/TextScaleLimit';
 
 /** Centres controls over a picture. Presses beside them reach the picture. */
 export function MediaOverlay({ children }: { children: ReactNode }): ReactNode {
   // A prop, because Unistyles passes the style "box-none" to CSS, which has no such value.
   return (
-    <View pointerEvents="box-none" style={styles.overlay}>
-      {children}
-    </View>
+    <TextScaleLimit value={MAX_COMPACT_SCALE}>
+      <View pointerEvents="box-none" style={styles.overlay}>
+        {children}
+      </View>
+    </TextScaleLimit>
   );
 }
 

@@ -3,6 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useId, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { MAX_BAR_SCALE } from '@/constants/typography';
 import { canAutoDownload } from '@/lib/attachments/auto-download';
 import { formatByteSize, formatDuration } from '@/lib/text/quantity-labels';
 import { useDownloadStatus } from '@/state/blobs/transfers';
@@ -109,7 +110,7 @@ export function MediaTile({
         )}
         {badgeText ? (
           <View style={styles.badge}>
-            <Text variant="timestamp" color="white" maxFontSizeMultiplier={1.3}>
+            <Text variant="timestamp" color="white" maxScale={MAX_BAR_SCALE}>
               {badgeText}
             </Text>
           </View>

@@ -3,8 +3,10 @@ import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
+import { TextScaleLimit } from '../primitives/TextScaleLimit';
 import { MessageInput } from './MessageInput';
 
 interface CommentBarProps extends ComponentProps<typeof MessageInput> {
@@ -18,12 +20,14 @@ interface CommentBarProps extends ComponentProps<typeof MessageInput> {
 export function CommentBar({ canSubmit, error, header, ...inputProps }: CommentBarProps): ReactNode {
   return (
     <View style={styles.bar}>
-      {error !== null && (
-        <Text role="alert" variant="small" color="danger">
-          {error}
-        </Text>
-      )}
-      {header}
+      <TextScaleLimit value={MAX_COMPACT_SCALE}>
+        {error !== null && (
+          <Text role="alert" variant="small" color="danger">
+            {error}
+          </Text>
+        )}
+        {header}
+      </TextScaleLimit>
       <View style={styles.row}>
         <MessageInput {...inputProps} />
         <IconButton

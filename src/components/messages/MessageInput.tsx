@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
-import { TYPE_STYLES } from '../primitives/Text';
+import { TYPE_VARIANTS } from '@/constants/typography';
+import { getTypeStyle } from '../primitives/Text';
 import { getDirectionStyle } from './direction-style';
 import type { MultilineInputProps } from './multiline-input-props';
 import { MultilineInput } from './MultilineInput';
@@ -33,8 +34,8 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: SIZES.composerMinHeight,
     maxHeight: SIZES.composerMaxHeight,
     paddingHorizontal: 16,
-    paddingVertical: (SIZES.composerMinHeight - TYPE_STYLES.body.lineHeight) / 2,
-    lineHeight: TYPE_STYLES.body.lineHeight,
+    paddingVertical: (SIZES.composerMinHeight - TYPE_VARIANTS.body.lineHeight) / 2,
+    lineHeight: getTypeStyle('body').lineHeight,
     borderRadius: SIZES.composerMinHeight / 2,
     backgroundColor: theme.colors.incomingBubble,
   },

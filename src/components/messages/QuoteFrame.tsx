@@ -37,12 +37,7 @@ export function QuoteFrame({ title, snippet, attachment, surface = 'page' }: Quo
             {title}
           </Text>
         )}
-        <Text
-          variant="caption"
-          color={color}
-          numberOfLines={1}
-          style={[styles.snippet, getDirectionStyle(snippet)]}
-        >
+        <Text variant="quote" color={color} numberOfLines={1} style={getDirectionStyle(snippet)}>
           {snippet}
         </Text>
       </View>
@@ -71,5 +66,4 @@ const styles = StyleSheet.create((theme) => ({
   }),
   texts: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8, paddingVertical: 4 },
   title: { textAlign: 'left' },
-  snippet: { fontSize: 13, lineHeight: 19 },
 }));

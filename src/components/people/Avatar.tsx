@@ -40,7 +40,7 @@ function Initial({ name, shape, size }: Required<Pick<AvatarProps, 'name' | 'sha
   if (!initial)
     return <Icon glyph={shape === 'leaf' ? UsersRound : UserRound} size={size * 0.45} color="white" />;
   return (
-    <Text variant="bodyStrong" color="white" allowFontScaling={false} style={styles.initial(size)}>
+    <Text variant="bodyStrong" color="white" maxScale={1} style={styles.initial(size)}>
       {initial}
     </Text>
   );

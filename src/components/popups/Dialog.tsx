@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { FILL_STYLE, SIZES } from '@/constants/layout';
 import { KeyboardAvoidingView } from '../layout/keyboard-views';
 import { Button, type ButtonProps } from '../primitives/Button';
+import { isTextLarge } from '../primitives/large-text';
 import { Text } from '../primitives/Text';
 import { Backdrop } from './Backdrop';
 import { useDismissHandler } from './dismiss-handler';
@@ -26,6 +27,14 @@ export function Dialog({
   onDismiss,
 }: DialogProps): ReactNode {
   useDismissHandler(onDismiss);
+  // Pinned buttons would leave large text little room, and could be pressed before a field has been seen.
+  const hasPinnedButtons = !isTextLarge();
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button label={dismissLabel} variant="leaf" onPress={() => onDismiss()} />
+      {confirmButton && <Button {...confirmButton} />}
+    </View>
+  );
   return (
     <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
       <View style={styles.viewport}>
@@ -39,11 +48,9 @@ export function Dialog({
               {message !== undefined && <Text color="secondaryText">{message}</Text>}
               {children}
             </View>
+            {!hasPinnedButtons && buttons}
           </ScrollView>
-          <View style={styles.buttons}>
-            <Button label={dismissLabel} variant="leaf" onPress={() => onDismiss()} />
-            {confirmButton && <Button {...confirmButton} />}
-          </View>
+          {hasPinnedButtons && buttons}
         </View>
       </View>
     </KeyboardAvoidingView>

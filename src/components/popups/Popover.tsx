@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
+import { getTextScale } from '@/platform/text-scale';
 import { useLayoutMode } from '../layout/use-layout-mode';
 import { Backdrop } from './Backdrop';
 import type { Anchor } from './menu-trigger';
@@ -17,7 +19,13 @@ interface PopoverProps {
   onDismiss(): void;
 }
 
-function AnchoredCard({ anchor, width = DEFAULT_WIDTH, children, onDismiss }: PopoverProps): ReactNode {
+function AnchoredCard({
+  anchor,
+  width: baseWidth = DEFAULT_WIDTH,
+  children,
+  onDismiss,
+}: PopoverProps): ReactNode {
+  const width = baseWidth * Math.min(getTextScale(), MAX_COMPACT_SCALE);
   const viewport = useWindowDimensions();
   const [height, setHeight] = useState<number | null>(null);
   const placement = {

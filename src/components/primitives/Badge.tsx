@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import { Text } from './Text';
 
 const MAX_SHOWN_COUNT = 999;
@@ -9,7 +10,7 @@ export function Badge({ count, label = `${count} unread` }: { count: number; lab
   if (count === 0) return null;
   return (
     <View accessible role="img" aria-label={label} style={styles.badge}>
-      <Text variant="captionStrong" color="onAccent" maxFontSizeMultiplier={1.4}>
+      <Text variant="captionStrong" color="onAccent" maxScale={MAX_COMPACT_SCALE}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>

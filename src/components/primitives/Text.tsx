@@ -1,43 +1,32 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { FONTS, type ColorName } from '@/constants/theme';
+import type { ColorName } from '@/constants/theme';
+import { MAX_TEXT_SCALE, TYPE_VARIANTS, type TypeVariantName } from '@/constants/typography';
+import { toFontLength } from '@/platform/text-scale';
+import { TextScaleLimit } from './TextScaleLimit';
 
-function createTypeStyle(
-  font: string,
-  fontSize: number,
-  lineHeight: number,
+export function getTypeStyle(
+  variant: TypeVariantName,
+  maxScale = TYPE_VARIANTS[variant].maxScale,
 ): { fontFamily: string; fontSize: number; lineHeight: number } {
-  // Phones fall back to the system font for other scripts by themselves.
+  const { font, size, lineHeight } = TYPE_VARIANTS[variant];
   return {
+    // Phones fall back to the system font for other scripts by themselves.
     fontFamily: Platform.OS === 'web' ? `${font}, system-ui, sans-serif` : font,
-    fontSize,
-    lineHeight,
+    fontSize: toFontLength(size, maxScale),
+    lineHeight: toFontLength(lineHeight, maxScale),
   };
 }
 
-export const TYPE_STYLES = {
-  wordmark: createTypeStyle(FONTS.heading, 27, 34),
-  title: createTypeStyle(FONTS.headingStrong, 20, 26),
-  section: createTypeStyle(FONTS.headingStrong, 16, 22),
-  tabLabel: createTypeStyle(FONTS.heading, 12, 16),
-  tabLabelStrong: createTypeStyle(FONTS.headingStrong, 12, 16),
-  body: createTypeStyle(FONTS.body, 16, 22),
-  bodyStrong: createTypeStyle(FONTS.bodyStrong, 16, 22),
-  button: createTypeStyle(FONTS.bodyStrong, 15, 20),
-  small: createTypeStyle(FONTS.body, 14, 20),
-  smallStrong: createTypeStyle(FONTS.bodyStrong, 14, 20),
-  caption: createTypeStyle(FONTS.body, 12, 16),
-  captionStrong: createTypeStyle(FONTS.bodyStrong, 12, 16),
-  timestamp: createTypeStyle(FONTS.body, 11, 14),
-};
-
-export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof TYPE_STYLES;
+export interface TextProps extends Omit<NativeTextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> {
+  variant?: TypeVariantName;
   color?: ColorName;
   isCentered?: boolean;
   /** Marks the text as a heading. */
   headingLevel?: 1 | 2 | 3;
+  /** `TextScaleLimit` for this text alone. */
+  maxScale?: number;
 }
 
 export function Text({
@@ -45,22 +34,25 @@ export function Text({
   color = 'text',
   isCentered = false,
   headingLevel,
+  maxScale = MAX_TEXT_SCALE,
   style,
   ...props
 }: TextProps): ReactNode {
   const headingProps = headingLevel && { role: 'heading' as const, 'aria-level': headingLevel };
+  const scaleLimit = Math.min(maxScale, TYPE_VARIANTS[variant].maxScale, use(TextScaleLimit));
   return (
     <NativeText
       {...headingProps}
       {...props}
-      style={[styles.text(variant, color), isCentered && styles.centered, style]}
+      maxFontSizeMultiplier={scaleLimit}
+      style={[styles.text(variant, color, scaleLimit), isCentered && styles.centered, style]}
     />
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  text: (variant: keyof typeof TYPE_STYLES, color: ColorName) => ({
-    ...TYPE_STYLES[variant],
+  text: (variant: TypeVariantName, color: ColorName, maxScale: number) => ({
+    ...getTypeStyle(variant, maxScale),
     color: theme.colors[color],
   }),
   centered: { textAlign: 'center' },

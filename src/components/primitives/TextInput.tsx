@@ -1,7 +1,10 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
-import { TYPE_STYLES } from './Text';
+import { MAX_TEXT_SCALE } from '@/constants/typography';
+import { getTypeStyle } from './Text';
+
+const { fontFamily, fontSize } = getTypeStyle('body');
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -15,6 +18,7 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
       placeholderTextColor={theme.colors.secondaryText}
       cursorColor={theme.colors.accentText}
       keyboardAppearance={rt.themeName}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...props}
       style={[styles.input, style]}
     />
@@ -23,9 +27,5 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   // No line height: iOS draws single-line text off centre with one.
-  input: {
-    fontFamily: TYPE_STYLES.body.fontFamily,
-    fontSize: TYPE_STYLES.body.fontSize,
-    color: theme.colors.text,
-  },
+  input: { fontFamily, fontSize, color: theme.colors.text },
 }));

@@ -12,7 +12,7 @@ interface EmojiButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
 
 export function EmojiGlyph({ emoji }: { emoji: string }): ReactNode {
   return (
-    <Text allowFontScaling={false} selectable={false} style={styles.glyph}>
+    <Text maxScale={1} selectable={false} style={styles.glyph}>
       {emoji}
     </Text>
   );

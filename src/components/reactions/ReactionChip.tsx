@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import { Text } from '../primitives/Text';
 
 /** Decorative: the control around it carries the role and the name. */
@@ -8,7 +9,7 @@ export function ReactionChip({ text, isOwn = false }: { text: string; isOwn?: bo
   return (
     <View style={styles.outline}>
       <View style={[styles.chip, isOwn && styles.ownChip]}>
-        <Text variant={isOwn ? 'smallStrong' : 'small'} selectable={false} maxFontSizeMultiplier={1.4}>
+        <Text variant={isOwn ? 'smallStrong' : 'small'} selectable={false} maxScale={MAX_COMPACT_SCALE}>
           {text}
         </Text>
       </View>

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { MAX_BAR_SCALE } from '@/constants/typography';
 import { canShareFile } from '@/platform/files/export-file';
 import { showErrorToast } from '@/state/toast';
 import { HeaderBar } from '../layout/Header';
@@ -96,7 +97,7 @@ export function MediaViewer<Item extends ViewerItem>({
             style={styles.action}
           >
             <Icon glyph={action.icon} color="white" />
-            <Text variant="tabLabel" color="white" isCentered maxFontSizeMultiplier={1.2}>
+            <Text variant="tabLabel" color="white" isCentered maxScale={MAX_BAR_SCALE}>
               {action.label}
             </Text>
           </Touchable>

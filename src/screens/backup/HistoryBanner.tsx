@@ -1,9 +1,9 @@
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Banner } from '@/components/layout/Banner';
 import { dismissHistoryOffer, historyOffer$ } from '@/state/backup/history-offer';
 import { historyTaskStatus$ } from '@/state/backup/history-tasks';
-import { DismissibleBanner } from './DismissibleBanner';
 import { HistoryTaskBanner } from './HistoryTaskBanner';
 
 /** Sits above the chat list: history on its way, or on a new device the offer to get it. */
@@ -13,7 +13,7 @@ export function HistoryBanner(): ReactNode {
   if (hasTask) return <HistoryTaskBanner />;
   if (!offersRequest) return null;
   return (
-    <DismissibleBanner
+    <Banner
       title="This device is new"
       description="Earlier messages are on your other device."
       action={{ label: 'Get history', onPress: () => router.push('/settings/devices') }}

@@ -2,10 +2,10 @@ import { useValue } from '@legendapp/state/react';
 import { BACKUP_ERRORS } from '@protocol/backups';
 import { ApiError } from '@protocol/errors';
 import type { ReactNode } from 'react';
+import { Banner } from '@/components/layout/Banner';
 import { ProgressRow } from '@/components/layout/ProgressRow';
 import { historyTaskStatus$, runHistoryTask } from '@/state/backup/history-tasks';
 import { describeError } from '@/state/toast';
-import { DismissibleBanner } from './DismissibleBanner';
 
 /** The progress or failure of a backup, restore or transfer. Renders nothing when there is none. */
 export function HistoryTaskBanner(): ReactNode {
@@ -17,8 +17,8 @@ export function HistoryTaskBanner(): ReactNode {
 
   const isPermanent = status.error instanceof ApiError && status.error.code in BACKUP_ERRORS;
   return (
-    <DismissibleBanner
-      isError
+    <Banner
+      role="alert"
       title={task.failureTitle}
       description={describeError(status.error)}
       action={isPermanent ? undefined : { label: 'Try again', onPress: () => runHistoryTask(task) }}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type IconGlyph } from '@/components/primitives/Icon';
 import { Text } from '@/components/primitives/Text';
 import { Touchable } from '@/components/primitives/Touchable';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import { CALL_SURFACE_COLOR } from './call-colors';
 
 const DIAMETER = 56;
@@ -36,7 +37,7 @@ export function CallControlButton({
       <View style={[styles.circle, styles[tone], isOn && styles.on]}>
         <Icon glyph={icon} size={24} color={isOn || tone === 'accept' ? 'onAccent' : 'white'} />
       </View>
-      <Text variant="caption" color="white" isCentered maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color="white" isCentered maxScale={MAX_COMPACT_SCALE}>
         {label}
       </Text>
     </Touchable>

@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ListRow } from '@/components/layout/ListRow';
 import { Button } from '@/components/primitives/Button';
+import { TextScaleLimit } from '@/components/primitives/TextScaleLimit';
+import { MAX_BAR_SCALE } from '@/constants/typography';
 import { call$, getCallManager, ongoingCalls$ } from '@/state/calls/call-store';
 import { getClient } from '@/state/session/session-state';
 import { placeCall } from './call-flows';
@@ -25,12 +27,14 @@ export function JoinCallBar({ conversation }: { conversation: Conversation }): R
 
   return (
     <View style={styles.bar}>
-      <ListRow
-        icon={CALL_MEDIA_ICONS[call.media]}
-        title="Call in progress"
-        subtitle={`${call.participants.length} of ${CALL_LIMITS.participants} people`}
-        actions={<Button label="Join call" onPress={() => placeCall(id, call.media)} />}
-      />
+      <TextScaleLimit value={MAX_BAR_SCALE}>
+        <ListRow
+          icon={CALL_MEDIA_ICONS[call.media]}
+          title="Call in progress"
+          subtitle={`${call.participants.length} of ${CALL_LIMITS.participants} people`}
+          actions={<Button label="Join call" onPress={() => placeCall(id, call.media)} />}
+        />
+      </TextScaleLimit>
     </View>
   );
 }

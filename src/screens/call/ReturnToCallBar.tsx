@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components/primitives/Icon';
 import { Text } from '@/components/primitives/Text';
+import { TextScaleLimit } from '@/components/primitives/TextScaleLimit';
 import { Touchable } from '@/components/primitives/Touchable';
 import { SIZES } from '@/constants/layout';
+import { MAX_BAR_SCALE } from '@/constants/typography';
 import type { CallState } from '@/lib/calls/call-state';
 import { getConversationTitle } from '@/lib/conversations/conversation-status';
 import { useConversation } from '@/state/chats';
@@ -17,18 +19,20 @@ export function ReturnToCallBar({ call }: { call: CallState }): ReactNode {
   const status = useCallStatus(call);
   return (
     <View role="region" aria-label="Current call" style={styles.bar}>
-      <Touchable feedback="fade" onPress={openCallScreen} style={styles.button}>
-        <Icon glyph={CALL_MEDIA_ICONS[call.local.video ? 'video' : 'audio']} size={18} color="onAccent" />
-        <Text variant="smallStrong" color="onAccent" numberOfLines={1} style={styles.title}>
-          {conversation && getConversationTitle(conversation)}
-        </Text>
-        <Text variant="small" color="onAccent" numberOfLines={1} style={styles.status}>
-          {status}
-        </Text>
-        <Text variant="smallStrong" color="onAccent">
-          Return to call
-        </Text>
-      </Touchable>
+      <TextScaleLimit value={MAX_BAR_SCALE}>
+        <Touchable feedback="fade" onPress={openCallScreen} style={styles.button}>
+          <Icon glyph={CALL_MEDIA_ICONS[call.local.video ? 'video' : 'audio']} size={18} color="onAccent" />
+          <Text variant="smallStrong" color="onAccent" numberOfLines={1} style={styles.title}>
+            {conversation && getConversationTitle(conversation)}
+          </Text>
+          <Text variant="small" color="onAccent" numberOfLines={1} style={styles.status}>
+            {status}
+          </Text>
+          <Text variant="smallStrong" color="onAccent">
+            Return to call
+          </Text>
+        </Touchable>
+      </TextScaleLimit>
     </View>
   );
 }

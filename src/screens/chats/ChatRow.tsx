@@ -75,6 +75,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     gap: 12,
     minHeight: SIZES.chatRow,
+    paddingVertical: 8,
     paddingHorizontal: SIZES.gutter,
   },
   highlighted: { backgroundColor: theme.colors.highlight },

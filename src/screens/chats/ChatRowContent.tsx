@@ -8,6 +8,7 @@ import { ConversationAvatar } from '@/components/people/Avatar';
 import { Badge } from '@/components/primitives/Badge';
 import { Icon } from '@/components/primitives/Icon';
 import { Text } from '@/components/primitives/Text';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import { getLastActivityTime } from '@/lib/conversations/chat-list';
 import type { ChatSummary } from '@/lib/conversations/chat-summaries';
 import { getConversationTitle, isConversationMuted } from '@/lib/conversations/conversation-status';
@@ -26,7 +27,7 @@ export function ChatRowContent({ summary }: { summary: ChatSummary }): ReactNode
           <Text numberOfLines={1} style={styles.title}>
             {getConversationTitle(conversation)}
           </Text>
-          <Text variant="caption" color="secondaryText">
+          <Text variant="caption" color="secondaryText" maxScale={MAX_COMPACT_SCALE}>
             {formatListTime(getLastActivityTime(summary), now)}
           </Text>
         </View>

@@ -5,6 +5,7 @@ import type { MenuAction } from '@/components/popups/show-menu';
 import { Icon } from '@/components/primitives/Icon';
 import { Text } from '@/components/primitives/Text';
 import { Touchable } from '@/components/primitives/Touchable';
+import { MAX_BAR_SCALE } from '@/constants/typography';
 
 const ACTION_WIDTH = 84;
 
@@ -34,7 +35,7 @@ export function SwipeActions({ actions, isRevealed, onClose }: SwipeActionsProps
               variant="caption"
               color={isDestructive ? 'white' : 'text'}
               isCentered
-              maxFontSizeMultiplier={1.2}
+              maxScale={MAX_BAR_SCALE}
             >
               {label}
             </Text>

@@ -3,6 +3,7 @@ import type { LinkedDevice } from '@protocol/devices';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
+import { Banner } from '@/components/layout/Banner';
 import { ListRow } from '@/components/layout/ListRow';
 import { SectionHeading, SectionNote } from '@/components/layout/SectionHeading';
 import { SafetyNumberGrid } from '@/components/people/SafetyNumberGrid';
@@ -15,7 +16,6 @@ import { outgoingHistoryRequest$ } from '@/state/backup/history-requests';
 import { historyTaskStatus$ } from '@/state/backup/history-tasks';
 import { coarseNow$ } from '@/state/connection';
 import { runWriteOrToast } from '@/state/queries/writes';
-import { DismissibleBanner } from '../backup/DismissibleBanner';
 import { HistoryTaskBanner } from '../backup/HistoryTaskBanner';
 
 function PendingRequest({
@@ -54,8 +54,8 @@ function HistoryRequestControls({ otherDevices }: { otherDevices: LinkedDevice[]
   return (
     <>
       {deviceName !== undefined && outcome !== 'approved' && (
-        <DismissibleBanner
-          isError
+        <Banner
+          role="alert"
           title={outcome === 'declined' ? `${deviceName} declined` : `${deviceName} didn't answer`}
           description="No history was sent."
           onDismiss={() => runWriteOrToast(closeHistoryRequest)}

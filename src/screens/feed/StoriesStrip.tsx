@@ -8,6 +8,7 @@ import { ProfileAvatar } from '@/components/people/Avatar';
 import { Icon } from '@/components/primitives/Icon';
 import { Text } from '@/components/primitives/Text';
 import { Touchable } from '@/components/primitives/Touchable';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import { useStoryAuthors } from '@/state/feed/feed-queries';
 import { getClient } from '@/state/session/session-state';
 import { navigateToComposer, navigateToStories } from './feed-navigation';
@@ -36,7 +37,7 @@ function StripItem({ caption, ringLabel, ring, children, onPress }: StripItemPro
         variant={ring === 'unseen' ? 'captionStrong' : 'caption'}
         color={ring === 'unseen' ? 'text' : 'secondaryText'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxScale={MAX_COMPACT_SCALE}
       >
         {caption}
       </Text>

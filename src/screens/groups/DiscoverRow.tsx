@@ -6,9 +6,12 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { GroupAvatar } from '@/components/people/Avatar';
 import { AsyncButton } from '@/components/primitives/AsyncButton';
+import { isTextLarge } from '@/components/primitives/large-text';
 import { Text } from '@/components/primitives/Text';
+import { TextScaleLimit } from '@/components/primitives/TextScaleLimit';
 import { Touchable } from '@/components/primitives/Touchable';
 import { SIZES } from '@/constants/layout';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import { describeGroupActivity, formatMemberCount } from '@/lib/groups/group-labels';
 import { coarseNow$ } from '@/state/connection';
 import { joinAndOpenGroup } from './group-flows';
@@ -26,7 +29,7 @@ export function DiscoverRow({ group }: { group: GroupSummary }): ReactNode {
       <Touchable onPress={() => router.push(`/group/${group.id}`)} style={styles.row}>
         <GroupAvatar group={group} />
         <View style={styles.lines}>
-          <Text numberOfLines={1} style={styles.line}>
+          <Text numberOfLines={isTextLarge() ? 2 : 1} style={styles.line}>
             {group.name}
           </Text>
           {group.description !== '' && (
@@ -39,20 +42,22 @@ export function DiscoverRow({ group }: { group: GroupSummary }): ReactNode {
           </Text>
         </View>
       </Touchable>
-      <View style={styles.action}>
-        {joinState === 'open' ? (
-          <AsyncButton
-            label="Join"
-            variant="leaf"
-            accessibilityHint={group.name}
-            onPress={() => joinAndOpenGroup(group.id)}
-          />
-        ) : (
-          <Text variant="small" color="secondaryText" isCentered>
-            {STATE_LABELS[joinState]}
-          </Text>
-        )}
-      </View>
+      <TextScaleLimit value={MAX_COMPACT_SCALE}>
+        <View style={styles.action}>
+          {joinState === 'open' ? (
+            <AsyncButton
+              label="Join"
+              variant="leaf"
+              accessibilityHint={group.name}
+              onPress={() => joinAndOpenGroup(group.id)}
+            />
+          ) : (
+            <Text variant="small" color="secondaryText" isCentered>
+              {STATE_LABELS[joinState]}
+            </Text>
+          )}
+        </View>
+      </TextScaleLimit>
     </View>
   );
 }

@@ -9,8 +9,10 @@ import { Button } from '@/components/primitives/Button';
 import { Icon } from '@/components/primitives/Icon';
 import { IconButton } from '@/components/primitives/IconButton';
 import { Text } from '@/components/primitives/Text';
+import { TextScaleLimit } from '@/components/primitives/TextScaleLimit';
 import { Touchable } from '@/components/primitives/Touchable';
 import { LEAF_CORNERS, SIZES } from '@/constants/layout';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import type { AppNotification } from '@/lib/notifications/app-notification';
 import { isAppFocused$ } from '@/state/app-focus';
 import {
@@ -50,26 +52,28 @@ export function NotificationBanner({ notification }: { notification: AppNotifica
 
   return (
     <View role="region" aria-label="Notification" style={styles.banner}>
-      <View role="status" style={styles.row}>
-        <Touchable role="link" onPress={() => openNotification(notification.path)} style={styles.content}>
-          <View style={styles.iconFrame}>
-            <Icon glyph={Bell} size={20} color="onAccent" />
-          </View>
-          <View style={styles.texts}>
-            <Text variant="smallStrong" numberOfLines={1}>
-              {notification.title}
-              <Text variant="small" color="secondaryText">
-                {' · now'}
+      <TextScaleLimit value={MAX_COMPACT_SCALE}>
+        <View role="status" style={styles.row}>
+          <Touchable role="link" onPress={() => openNotification(notification.path)} style={styles.content}>
+            <View style={styles.iconFrame}>
+              <Icon glyph={Bell} size={20} color="onAccent" />
+            </View>
+            <View style={styles.texts}>
+              <Text variant="smallStrong" numberOfLines={1}>
+                {notification.title}
+                <Text variant="small" color="secondaryText">
+                  {' · now'}
+                </Text>
               </Text>
-            </Text>
-            <Text variant="small" numberOfLines={2}>
-              {notification.body}
-            </Text>
-          </View>
-        </Touchable>
-        <IconButton label="Dismiss notification" icon={X} color="secondaryText" onPress={dismissBanner} />
-      </View>
-      <PermissionOffer />
+              <Text variant="small" numberOfLines={2}>
+                {notification.body}
+              </Text>
+            </View>
+          </Touchable>
+          <IconButton label="Dismiss notification" icon={X} color="secondaryText" onPress={dismissBanner} />
+        </View>
+        <PermissionOffer />
+      </TextScaleLimit>
     </View>
   );
 }

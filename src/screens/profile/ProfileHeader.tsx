@@ -70,6 +70,12 @@ export function ProfileHeader({ details }: { details: ProfileDetails }): ReactNo
 
 const styles = StyleSheet.create((theme) => ({
   header: { paddingBottom: 8, borderBottomWidth: 1, borderColor: theme.colors.hairline },
-  buttons: { flexDirection: 'row', gap: 12, paddingHorizontal: SIZES.gutter, paddingVertical: 8 },
-  button: { flex: 1 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 12,
+    paddingHorizontal: SIZES.gutter,
+    paddingVertical: 8,
+  },
+  button: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -8,6 +8,7 @@ import { Badge } from '@/components/primitives/Badge';
 import { Icon } from '@/components/primitives/Icon';
 import { Text } from '@/components/primitives/Text';
 import { Touchable } from '@/components/primitives/Touchable';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import { isTabActive, type TabDefinition } from './tabs';
 
 const LABEL_VARIANTS = {
@@ -41,7 +42,7 @@ export function TabButton({
         <Text
           variant={LABEL_VARIANTS[placement][isActive ? 'active' : 'inactive']}
           color={color}
-          maxFontSizeMultiplier={1.4}
+          maxScale={MAX_COMPACT_SCALE}
         >
           {tab.label}
         </Text>

@@ -23,16 +23,10 @@ export function SignInScreen(): ReactNode {
     <ScrollView role="main" bounces={false} contentContainerStyle={SCROLL_CONTENT_STYLE}>
       <View style={styles.page}>
         <View style={styles.poster}>
-          <Text
-            headingLevel={1}
-            variant="wordmark"
-            color="accentText"
-            maxFontSizeMultiplier={1.2}
-            style={styles.wordmark}
-          >
+          <Text headingLevel={1} variant="poster" color="accentText">
             Fernline
           </Text>
-          <Text variant="wordmark" maxFontSizeMultiplier={1.2} style={styles.tagline}>
+          <Text variant="wordmark" style={styles.tagline}>
             {'Your\npeople,\non a\nprivate\nline'}
           </Text>
         </View>
@@ -51,14 +45,14 @@ export function SignInScreen(): ReactNode {
               style={styles.providerButton}
             >
               <View aria-hidden>{mark}</View>
-              <Text variant="bodyStrong" color="black">
+              <Text variant="bodyStrong" color="black" style={styles.wrappingText}>
                 {label}
               </Text>
             </Touchable>
           ))}
           <View style={styles.encryptionNote}>
             <Icon glyph={Lock} size={15} color="onAccent" />
-            <Text variant="caption" color="onAccent" style={styles.encryptionText}>
+            <Text variant="caption" color="onAccent" style={styles.wrappingText}>
               Messages and calls are end-to-end encrypted
             </Text>
           </View>
@@ -77,7 +71,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     paddingTop: runtime.insets.top,
   },
   poster: { gap: 16, paddingHorizontal: 24, paddingVertical: 36 },
-  wordmark: { fontSize: 42, lineHeight: 52 },
   tagline: {
     fontSize: { compact: 50, sidebar: 76 },
     lineHeight: { compact: 54, sidebar: 80 },
@@ -101,9 +94,11 @@ const styles = StyleSheet.create((theme, runtime) => ({
     justifyContent: 'center',
     gap: 10,
     minHeight: 54,
+    paddingHorizontal: 20,
+    paddingVertical: 4,
     borderRadius: 27,
     backgroundColor: theme.colors.white,
   },
   encryptionNote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
-  encryptionText: { flexShrink: 1 },
+  wrappingText: { flexShrink: 1 },
 }));

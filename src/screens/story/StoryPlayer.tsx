@@ -13,8 +13,10 @@ import { usePageTitle } from '@/components/layout/use-page-title';
 import { MenuButton } from '@/components/popups/MenuButton';
 import { IconButton } from '@/components/primitives/IconButton';
 import { Text } from '@/components/primitives/Text';
+import { TextScaleLimit } from '@/components/primitives/TextScaleLimit';
 import { useKeyHandlers } from '@/components/viewer/desktop-input';
 import { SIZES } from '@/constants/layout';
+import { MAX_BAR_SCALE } from '@/constants/typography';
 import type { StorySlide } from '@/lib/feed/story-slides';
 import { isAppFocused$ } from '@/state/app-focus';
 import { openPopups$ } from '@/state/popups';
@@ -77,20 +79,22 @@ export function StoryPlayer({ slides }: { slides: StorySlide[] }): ReactNode {
           style={styles.visuallyHidden}
         >{`Story by ${slide.story.author.displayName}`}</Text>
         <StoryProgress slideCount={slides.length} currentIndex={index} fraction$={fraction$} />
-        <AuthorLine publication={slide.story} isOnDarkSurface>
-          <IconButton
-            {...CONTROL_PROPS}
-            label={isPausedByUser ? 'Play' : 'Pause'}
-            icon={isPausedByUser ? Play : Pause}
-            onPress={() => setIsPausedByUser(!isPausedByUser)}
-          />
-          <MenuButton
-            {...CONTROL_PROPS}
-            label="Story options"
-            actions={listPostActions('story', slide.story)}
-          />
-          <IconButton {...CONTROL_PROPS} label="Close" icon={X} onPress={closePlayer} />
-        </AuthorLine>
+        <TextScaleLimit value={MAX_BAR_SCALE}>
+          <AuthorLine publication={slide.story} isOnDarkSurface>
+            <IconButton
+              {...CONTROL_PROPS}
+              label={isPausedByUser ? 'Play' : 'Pause'}
+              icon={isPausedByUser ? Play : Pause}
+              onPress={() => setIsPausedByUser(!isPausedByUser)}
+            />
+            <MenuButton
+              {...CONTROL_PROPS}
+              label="Story options"
+              actions={listPostActions('story', slide.story)}
+            />
+            <IconButton {...CONTROL_PROPS} label="Close" icon={X} onPress={closePlayer} />
+          </AuthorLine>
+        </TextScaleLimit>
         <SlideContent
           key={slide.key}
           slide={slide}

@@ -14,6 +14,7 @@ import { collapseText } from '@/lib/text/collapse-text';
 import { isLargeEmojiText } from '@/lib/text/large-emoji';
 import { containsAllTerms, parseSearchTerms, splitByMatches } from '@/lib/text/search-matches';
 import { getTextDirection } from '@/lib/text/text-direction';
+import { getTextScale } from '@/platform/text-scale';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { TEXT_INSET } from './bubble-layout';
 import type { BubblePartProps } from './bubble-part-props';
@@ -76,14 +77,22 @@ function BodyText(props: BubblePartProps): ReactNode {
   const content = getMessageContent(props.message);
   if (!content) {
     return (
-      <Text color={props.isOutgoing ? 'onOutgoingBubble' : 'secondaryText'} style={styles.placeholder}>
+      <Text
+        variant="small"
+        color={props.isOutgoing ? 'onOutgoingBubble' : 'secondaryText'}
+        style={styles.placeholder}
+      >
         {describeMessage(props.message)}
         <StatusSpacer {...props} />
       </Text>
     );
   }
   if (!content.attachments?.length && isLargeEmojiText(content.text))
-    return <Text style={[styles.largeEmoji, styles.aboveStatus]}>{content.text}</Text>;
+    return (
+      <Text variant="largeEmoji" isCentered style={styles.aboveStatus}>
+        {content.text}
+      </Text>
+    );
   return <ContentText {...props} text={content.text} />;
 }
 
@@ -107,12 +116,11 @@ const styles = StyleSheet.create((theme, runtime) => ({
   // Overlaps the last line of the text, but still widens a bubble that is narrower than itself.
   status: {
     alignSelf: 'flex-end',
-    marginTop: -STATUS_HEIGHT * runtime.fontScale,
+    marginTop: -STATUS_HEIGHT * getTextScale(runtime.fontScale),
     _web: { pointerEvents: 'none' },
   },
-  aboveStatus: { marginBottom: STATUS_HEIGHT * runtime.fontScale + 2 },
-  placeholder: { fontSize: 14, fontStyle: 'italic' },
-  largeEmoji: { fontSize: 40, lineHeight: 52, textAlign: 'center' },
+  aboveStatus: { marginBottom: STATUS_HEIGHT * getTextScale(runtime.fontScale) + 2 },
+  placeholder: { fontStyle: 'italic' },
   searchMatch: { borderRadius: 3, backgroundColor: theme.colors.outgoingReadTick },
   readMore: {
     alignSelf: 'flex-start',

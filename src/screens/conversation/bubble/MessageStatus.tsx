@@ -1,13 +1,15 @@
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { DELIVERY_ICON_SIZE, DeliveryIcon } from '@/components/messages/DeliveryIcon';
 import { Text } from '@/components/primitives/Text';
+import { MAX_BAR_SCALE } from '@/constants/typography';
 import { getDeliveryState } from '@/lib/conversations/conversation-status';
 import { isMessageSaved } from '@/lib/messages/message-actions';
 import type { Message } from '@/lib/storage/stored-message';
 import { formatClockTime } from '@/lib/text/time-labels';
+import { getTextScale } from '@/platform/text-scale';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { MESSAGE_MENU_LABEL } from '../menu/use-message-menu';
 import type { BubblePartProps } from './bubble-part-props';
@@ -36,7 +38,7 @@ function LiveDeliveryIcon({ message }: { message: Message }): ReactNode {
 export function StatusSpacer({ message, isOutgoing }: BubblePartProps): ReactNode {
   const characterCount =
     formatClockTime(message.sentAt).length + (message.textEdit ? EDITED_LABEL.length : 0);
-  const textWidth = characterCount * CHARACTER_WIDTH * PixelRatio.getFontScale();
+  const textWidth = characterCount * CHARACTER_WIDTH * getTextScale();
   const iconWidth = hasDeliveryIcon(message, isOutgoing) ? ITEM_GAP + DELIVERY_ICON_SIZE : 0;
   return <View style={{ width: Math.ceil(GAP_AFTER_TEXT + textWidth + iconWidth), height: 1 }} />;
 }
@@ -60,6 +62,7 @@ export function MessageStatus({
         accessible
         variant="timestamp"
         color={color}
+        maxScale={isOnMedia ? MAX_BAR_SCALE : undefined}
         accessibilityActions={MENU_ACTIONS}
         onAccessibilityAction={() => onOpenMenu(MENU_ACTION_ANCHOR)}
       >

@@ -9,8 +9,10 @@ import { AttachmentTray } from '@/components/attachments/AttachmentTray';
 import { ComposerLinkCard } from '@/components/links/ComposerLinkCard';
 import { MessageInput } from '@/components/messages/MessageInput';
 import { IconButton } from '@/components/primitives/IconButton';
+import { TextScaleLimit } from '@/components/primitives/TextScaleLimit';
 import { VoiceRecorder } from '@/components/voice/VoiceRecorder';
 import { SIZES } from '@/constants/layout';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import { getLeadAttachment } from '@/lib/messages/describe-message';
 import { hasMouse } from '@/platform/input-devices';
 import { useHasTrayItems } from '@/state/attachments/tray';
@@ -51,10 +53,12 @@ export function Composer(): ReactNode {
 
   return (
     <View style={styles.composer}>
-      {edit && <EditBar message={edit.message} />}
-      {!edit && replyTo && <ReplyBar key={replyTo.messageId} replyTo={replyTo} />}
-      {!edit && !hasTrayItems && <ComposerLinkCard conversationId={conversationId} text={text} />}
-      {!edit && <AttachmentTray conversationId={conversationId} />}
+      <TextScaleLimit value={MAX_COMPACT_SCALE}>
+        {edit && <EditBar message={edit.message} />}
+        {!edit && replyTo && <ReplyBar key={replyTo.messageId} replyTo={replyTo} />}
+        {!edit && !hasTrayItems && <ComposerLinkCard conversationId={conversationId} text={text} />}
+        {!edit && <AttachmentTray conversationId={conversationId} />}
+      </TextScaleLimit>
       <View style={[styles.row, edit && styles.editRow]}>
         {!edit && <AttachButton conversationId={conversationId} />}
         <MessageInput

@@ -56,7 +56,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
         <View style={styles.identityContent}>
           {width >= MIN_WIDTH_FOR_AVATAR && <ConversationAvatar conversation={conversation} size={40} />}
           <View style={styles.texts}>
-            <Text headingLevel={1} variant="title" numberOfLines={1} style={styles.title}>
+            <Text headingLevel={1} variant="compactTitle" numberOfLines={1}>
               {getConversationTitle(conversation)}
             </Text>
             {conversation.kind === 'direct' ? (
@@ -79,5 +79,4 @@ const styles = StyleSheet.create({
   infoButton: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderRadius: SIZES.popupRadius },
   identityContent: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 4, pointerEvents: 'none' },
   texts: { flexShrink: 1 },
-  title: { fontSize: 18, lineHeight: 24 },
 });

@@ -60,13 +60,7 @@ export function SearchHeader(): ReactNode {
           onSubmitEditing={() => setMatchIndex(hasOlderMatch ? matchIndex + 1 : 0)}
           style={[styles.input, query !== '' && styles.inputBesidePosition]}
         />
-        <Text
-          role="status"
-          variant="caption"
-          color="secondaryText"
-          maxFontSizeMultiplier={1.1}
-          style={styles.position}
-        >
+        <Text role="status" variant="caption" color="secondaryText" style={styles.position}>
           {query === '' ? '' : describeMatchPosition(matchIndex, messageIds.length, isComplete)}
         </Text>
       </View>
