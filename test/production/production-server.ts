@@ -1,8 +1,9 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { createTemporaryDatabase } from '../../dev/database';
 import packageJson from '../../package.json';
 import { findFreePort } from '../support/free-port';
@@ -45,6 +46,12 @@ export async function startProductionServer() {
     url,
     identityProvider,
     stop,
+    /** Resolves to the output of `npm run moderate`. */
+    async runModeration(...commandArguments: string[]) {
+      const npmArguments = ['run', '--silent', 'moderate', '--', ...commandArguments];
+      return (await promisify(execFile)('npm', npmArguments, { env: { ...process.env, ...settings } }))
+        .stdout;
+    },
     async close() {
       await stop();
       identityProvider.close();

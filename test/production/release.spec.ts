@@ -59,6 +59,23 @@ test('a message with a HEIC photo goes from an Apple account to a Google account
   expect(contactedOrigins).toEqual(new Set([server.url, server.identityProvider.url]));
 });
 
+test('a voice note is recorded and played under the content security policy', async ({ createUser }) => {
+  const alice = await createUser('Alice', 'Apple');
+  const bob = await createUser('Bob', 'Google');
+  await alice.startChatWith(bob);
+  await alice.getButton('Record voice note').click();
+  await expect(alice.page.getByRole('timer')).not.toHaveText(/^0:0[01]$/);
+  await alice.getButton('Send voice note').click();
+
+  await bob.getChatRow('Alice').click();
+  await bob.getButton('Play voice note').click();
+  await expect(bob.page.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');
+});
+
+test('the built moderation command reads the database', async ({ server }) => {
+  expect(await server.runModeration('reports')).toBe('No reports.\n');
+});
+
 test('the app opens from its cache while the server is stopped', async ({ server, createUser }) => {
   const alice = await createUser('Alice', 'Google');
   await alice.page.evaluate(() => navigator.serviceWorker.ready);
