@@ -60,24 +60,28 @@ test('the form names a broken limit, and asks before discarding text', async ({ 
   await expect(alice.getText('No groups yet')).toBeVisible();
 });
 
-test('an invite link files a request that an admin approves', async ({ createUser, createDevice }) => {
-  const laptop = await createDevice('Alice');
-  const alice = await createUser(laptop, { permissions: ['clipboard-read', 'clipboard-write'] });
-  await createTestGroup(laptop, [], { type: 'private' });
-  await openGroupInfo(alice);
-  await alice.getButton('Share invite link').click();
-  await expect(alice.getText('Link copied')).toBeVisible();
-  const link = await alice.page.evaluate(() => navigator.clipboard.readText());
+test(
+  'an invite link files a request that an admin approves',
+  { tag: '@large-text' },
+  async ({ createUser, createDevice }) => {
+    const laptop = await createDevice('Alice');
+    const alice = await createUser(laptop, { permissions: ['clipboard-read', 'clipboard-write'] });
+    await createTestGroup(laptop, [], { type: 'private' });
+    await openGroupInfo(alice);
+    await alice.getButton('Share invite link').click();
+    await expect(alice.getText('Link copied')).toBeVisible();
+    const link = await alice.page.evaluate(() => navigator.clipboard.readText());
 
-  const bob = await createUser('Bob');
-  await bob.page.goto(link);
-  await bob.getButton('Ask to join').click();
-  await expect(bob.getText('Request sent')).toBeVisible();
-  await auditScreen(bob.page, 'invite-link');
-  await alice.getButton('Approve Bob').click();
-  await bob.getButton('Open chat').click();
-  await expect(bob.getText('You joined')).toBeVisible();
-});
+    const bob = await createUser('Bob');
+    await bob.page.goto(link);
+    await bob.getButton('Ask to join').click();
+    await expect(bob.getText('Request sent')).toBeVisible();
+    await auditScreen(bob.page, 'invite-link');
+    await alice.getButton('Approve Bob').click();
+    await bob.getButton('Open chat').click();
+    await expect(bob.getText('You joined')).toBeVisible();
+  },
+);
 
 test('a quote of a message from before joining says so', async ({ server, createUser, createDevice }) => {
   const [bob, carol] = [await createDevice('Bob'), await createUser('Carol')];

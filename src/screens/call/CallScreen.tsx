@@ -14,7 +14,9 @@ import { usePageTitle } from '@/components/layout/use-page-title';
 import { Icon } from '@/components/primitives/Icon';
 import { IconButton } from '@/components/primitives/IconButton';
 import { Text } from '@/components/primitives/Text';
+import { TextScaleLimit } from '@/components/primitives/TextScaleLimit';
 import { SIZES } from '@/constants/layout';
+import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import type { CallState } from '@/lib/calls/call-state';
 import { call$ } from '@/state/calls/call-store';
 import { useConversation } from '@/state/chats';
@@ -54,7 +56,9 @@ function CallView({ call, conversation }: { call: CallState; conversation: Conve
         {hasGrid ? (
           <ParticipantGrid peers={call.peers} />
         ) : (
-          <CallSummary call={call} conversation={conversation} />
+          <TextScaleLimit value={MAX_COMPACT_SCALE}>
+            <CallSummary call={call} conversation={conversation} />
+          </TextScaleLimit>
         )}
         <SelfView local={call.local} isOverlay={hasGrid} />
       </View>

@@ -1,8 +1,9 @@
 import { getInviteLinkEndpoint, requestToJoinEndpoint } from '@protocol/group-invitations';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { AsyncButton } from '@/components/primitives/AsyncButton';
+import { Button } from '@/components/primitives/Button';
 import { Text } from '@/components/primitives/Text';
 import { useEndpointQuery } from '@/state/queries/endpoint-queries';
 import { callEndpointOrToast } from '@/state/queries/writes';
@@ -26,6 +27,7 @@ function JoinRequestControl({ code, isRequested }: { code: string; isRequested: 
           ? 'The group will appear in your chats once an admin approves.'
           : 'An admin approves each request.'}
       </Text>
+      {isRequested && <Button label="Go to Chats" onPress={() => router.dismissTo('/')} variant="leaf" />}
     </>
   );
 }
