@@ -15,6 +15,16 @@ async function listWebFiles(): Promise<string[]> {
   return entries.filter((entry) => entry.isFile()).map(({ parentPath, name }) => join(parentPath, name));
 }
 
+/** The first screen waits for its fonts, which the app would request only after its script has run. */
+async function addFontPreloads(): Promise<void> {
+  const pagePath = join(WEB_DIRECTORY, 'index.html');
+  const links = (await listWebFiles())
+    .filter((path) => path.includes('/assets/fonts/'))
+    .map((path) => `<link rel="preload" as="font" crossorigin href="/${relative(WEB_DIRECTORY, path)}">`);
+  const page = await readFile(pagePath, 'utf8');
+  await writeFile(pagePath, page.replace('</head>', `${links.join('')}</head>`));
+}
+
 async function bundleServiceWorker(): Promise<void> {
   const manifest = await Promise.all(
     (await listWebFiles()).map(async (path) => ({
@@ -52,6 +62,7 @@ async function buildRelease(): Promise<void> {
     WEB_DIRECTORY,
   ];
   execFileSync(process.execPath, exportArguments, { stdio: 'inherit' });
+  await addFontPreloads();
   await bundleServiceWorker();
   await precompressWebFiles();
 }
