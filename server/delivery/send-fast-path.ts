@@ -16,7 +16,7 @@ const NO_BLOB_IDS = new Set<string>();
 // The roster version covers membership and devices. Blocks and policies have no version, so they are read again.
 const INSERT_MESSAGES = sql`
   with verified as (
-    update conversations set last_seq = seq, last_message_at = $3
+    update conversations set last_seq = seq, last_message_at = $3, changed_xid = default
     from json_to_recordset($1) as message (
       "entryId" uuid, "conversationId" uuid, seq integer, "rosterVersion" integer,
       "senderId" uuid, "senderDeviceId" uuid, "peerId" uuid, envelope text)

@@ -33,7 +33,8 @@ const insertEntries = defineStatement(sql<{ rowIds: number[] }>`
       order by id for no key update of conversations
     ), advanced as (
       update conversations
-      set last_seq = "lastSeq", last_message_at = case when "hasMessage" then $4 else last_message_at end
+      set last_seq = "lastSeq", changed_xid = default,
+        last_message_at = case when "hasMessage" then $4 else last_message_at end
       from locked where conversations.id = locked.id and ${IS_UNCHANGED}
     ), new_entries as (
       insert into entries (id, conversation_id, seq, kind, sender_id, sender_device_id, target_id, blob_ids, sent_at, envelope, notice)

@@ -7,6 +7,7 @@ import { callsMigration } from './005-calls';
 import { feedMigration } from './006-feed';
 import { albumsAndBackupsMigration } from './007-albums-and-backups';
 import { recoveryMigration } from './008-recovery';
+import { conversationTriggerMigration } from './009-conversation-trigger';
 
 /** A released migration never changes. Alter the schema by appending a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '006-feed': feedMigration,
   '007-albums-and-backups': albumsAndBackupsMigration,
   '008-recovery': recoveryMigration,
+  '009-conversation-trigger': conversationTriggerMigration,
 };

@@ -5,6 +5,7 @@ import { ENTRY_ERRORS } from '@protocol/entries';
 import { ERRORS } from '@protocol/errors';
 import { setBlockedEndpoint, updatePrivacySettingsEndpoint } from '@protocol/privacy';
 import { newMessagesEvent } from '@protocol/streams';
+import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 import { loadRoster } from '../../server/conversations/rosters';
 import { readMailboxPage } from '../../server/delivery/mailbox';
@@ -67,6 +68,21 @@ test('a message with cached facts is committed without a read', async ({
   using executeQuery = vi.spyOn(server.context.deliveryDatabase, 'executeQuery');
   expect(await processor.processBatch([buildRequest()])).toMatchObject([{ seq: 3 }]);
   expect(executeQuery).not.toHaveBeenCalled();
+});
+
+test('a message with cached facts marks its conversation as changed', async ({
+  server,
+  processor,
+  alice,
+  bob,
+  chatId,
+}) => {
+  disconnectDevices(alice, bob);
+  const buildRequest = await warmCache(server, processor, alice, chatId);
+  const query = sql`select changed_xid from conversations where id = ${chatId}`;
+  const { rows: previousRows } = await query.execute(server.context.database);
+  await processor.processBatch([buildRequest()]);
+  expect((await query.execute(server.context.database)).rows).not.toEqual(previousRows);
 });
 
 test('a block overrides cached facts', async ({ server, processor, alice, bob, chatId }) => {
