@@ -53,16 +53,17 @@ export class SendFastPath {
   /** Returns the receipts of the requests that it committed. It refuses none: cached facts may be stale. */
   async commitMessages(requests: SendRequest[]): Promise<Map<SendRequest, SendReceipt>> {
     const now = this.context.clock.now();
-    const sends: AcceptedSend[] = [];
+    // The statement matches mailbox rows to messages by entry id, so an id must not repeat.
+    const sendsByEntryId = new Map<string, AcceptedSend>();
     for (const [request, nextRequest] of groupBy(requests, ({ header }) => header.conversationId).values()) {
       // One statement can update a conversation only once.
       const send = request && !nextRequest ? this.acceptFromCache(request, now) : null;
-      if (send) sends.push(send);
+      if (send && !sendsByEntryId.has(send.entry.id)) sendsByEntryId.set(send.entry.id, send);
     }
 
     const receipts = new Map<SendRequest, SendReceipt>();
-    if (sends.length === 0) return receipts;
-    for (const { request, entry } of await this.writeMessages(sends, now)) {
+    if (sendsByEntryId.size === 0) return receipts;
+    for (const { request, entry } of await this.writeMessages([...sendsByEntryId.values()], now)) {
       this.lastSeqByConversation.set(entry.conversationId, entry.seq);
       receipts.set(request, { seq: entry.seq, sentAt: now });
     }

@@ -34,14 +34,18 @@ export class SendProcessor {
     this.runTransaction = createTransactionRunner(context.deliveryDatabase, context.clock, context.realtime);
   }
 
-  async processBatch(requests: SendRequest[]): Promise<SendResult[]> {
+  async processBatch(requests: SendRequest[]): Promise<(SendResult | Error)[]> {
     const receipts = await this.fastPath.commitMessages(requests).catch(ignoreWriteConflict);
     const otherRequests = requests.filter((request) => !receipts?.has(request));
-    const otherResults = otherRequests.length > 0 ? await this.commitWithFreshFacts(otherRequests) : [];
+    // A failure from here on must not reach the requests that are already committed.
+    const otherResults: (SendResult | Error)[] = await this.commitWithFreshFacts(otherRequests).catch(
+      (error: Error) => otherRequests.map(() => error),
+    );
     return requests.flatMap((request) => receipts?.get(request) ?? otherResults.splice(0, 1));
   }
 
   private async commitWithFreshFacts(requests: SendRequest[]): Promise<SendResult[]> {
+    if (requests.length === 0) return [];
     if (requests.some(needsTransaction)) return this.commitUnderLocks(requests);
     const results = await this.commitWithoutLocks(requests).catch(ignoreWriteConflict);
     return results ?? this.commitUnderLocks(requests);

@@ -183,3 +183,42 @@ test('a stale send in a batch leaves the other announced with its own row id', a
   expect(newRows).toMatchObject([{ item: { id: request.header.id } }]);
   expect(emitEvent).toHaveBeenCalledExactlyOnceWith(`device:${bob.deviceId}`, newMessagesEvent, newRows);
 });
+
+test('a blocked message cannot pass under the entry id of an accepted one', async ({
+  server,
+  processor,
+  createDevice,
+  alice,
+  bob,
+  chatId,
+}) => {
+  const carol = await createDevice('Carol');
+  const otherChatId = await alice.openChatWith(carol);
+  disconnectDevices(bob, carol);
+  const blockedRequest = (await warmCache(server, processor, alice, chatId))();
+  const request = (await warmCache(server, processor, alice, otherChatId))();
+  blockedRequest.header.id = request.header.id;
+  await bob.client.rest.callEndpoint(setBlockedEndpoint, { userId: alice.userId, isBlocked: true });
+
+  expect(await processor.processBatch([request, blockedRequest])).toMatchObject([
+    { seq: 3 },
+    ENTRY_ERRORS.entryIdTaken,
+  ]);
+});
+
+test('a failure of the general path leaves a committed message acknowledged', async ({
+  server,
+  processor,
+  alice,
+  bob,
+  chatId,
+}) => {
+  disconnectDevices(alice, bob);
+  const buildRequest = await warmCache(server, processor, alice, chatId);
+  const uncachedRequest = buildRequest();
+  uncachedRequest.header.conversationId = 'not a uuid';
+  expect(await processor.processBatch([buildRequest(), uncachedRequest])).toMatchObject([
+    { seq: 3 },
+    expect.any(Error),
+  ]);
+});
