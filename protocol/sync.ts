@@ -5,7 +5,8 @@ import { agreementPublicKeySchema } from './devices';
 import { emptySchema, idSchema, timestampSchema } from './primitives';
 import { profileSchema } from './users';
 
-const syncCursorSchema = z.string().regex(/^\d{1,18}$/);
+/** "0" at first, and then a transaction id and the epoch of the database. */
+const syncCursorSchema = z.string().regex(/^\d{1,18}(@[0-9a-f-]{36})?$/);
 
 const syncResultSchema = z.object({
   cursor: syncCursorSchema,

@@ -27,7 +27,7 @@ export interface FernlineServer {
 export async function createServer(services: ServerServices): Promise<FernlineServer> {
   const { clock, logger } = services;
   const database = await openDatabase(services.databaseUrl, logger);
-  await recoverFromRestore(database, logger);
+  await recoverFromRestore(database, clock.now(), logger);
   const { deliveryDatabase, deliveryPool } = openDeliveryDatabase(services.databaseUrl, logger);
   const tasks = new TaskTracker();
   const http = await createHttpServer(services);

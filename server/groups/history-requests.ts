@@ -64,7 +64,7 @@ export async function claimHistoryOffers(
         and request.next_offer_at <= ${new Date(now)}
         and request.device_id <> ${deviceId}
         and (${deviceId} <> all(request.offered_device_ids) or (
-          not request.is_answered and request.last_offered_at <= ${new Date(now - OFFER_TIMEOUT_MS)}
+          request.last_offered_at <= ${new Date(now - OFFER_TIMEOUT_MS)}
           and cardinality(array_positions(request.offered_device_ids, ${deviceId})) < ${MAX_OFFERS_PER_DEVICE}
           and not exists (
             select from mailbox where mailbox.device_id = request.device_id

@@ -14,6 +14,10 @@ interface ConversationRow extends Selectable<DatabaseSchema['conversationMembers
   roster: Roster | null;
 }
 
+// A restore advances last_seq even in a conversation without entries. offset 0 keeps the planner from hashing all entries.
+const IS_EMPTY_DIRECT_CHAT = sql`(conversations.kind = 'direct' and conversations.last_message_at is null
+  and not exists (select from entries where conversation_id = conversations.id offset 0))`;
+
 function toConversation(row: ConversationRow): Conversation {
   // A former member learns nothing about the entries after their leaving.
   const lastSeq = row.leftSeq ?? row.lastSeq;
@@ -43,7 +47,8 @@ export async function loadChangedConversations(
   sinceXid: string,
 ): Promise<ConversationSnapshot[]> {
   const { rows } = await sql<ConversationRow>`
-    select member.*, conversations.last_seq, conversations.roster_version,
+    select member.*, conversations.roster_version,
+      case when ${IS_EMPTY_DIRECT_CHAT} then 0 else conversations.last_seq end as last_seq,
       coalesce(others.delivered_seq, 0) as others_delivered_seq,
       coalesce(others.read_seq, 0) as others_read_seq,
       case conversations.kind
@@ -65,7 +70,7 @@ export async function loadChangedConversations(
       where other.conversation_id = member.conversation_id and other.user_id <> member.user_id and other.left_seq is null
     ) others
     where member.user_id = ${userId}
-      and (member.has_opened or conversations.last_seq > 0)
+      and (member.has_opened or not ${IS_EMPTY_DIRECT_CHAT})
       and (member.changed_xid >= ${sinceXid} or (member.left_seq is null and (
         others.has_changed or conversations.changed_xid >= ${sinceXid}
         or groups.changed_xid >= ${sinceXid} or peer.changed_xid >= ${sinceXid})))`.execute(database);

@@ -18,7 +18,9 @@ async function loadDeviceStatus(database: Database, { userId, deviceId }: Caller
     .innerJoin('users', 'users.id', 'devices.userId')
     .select([
       // Every transaction that is invisible to the queries after this one has at least this id.
-      sql<string>`pg_snapshot_xmin(pg_current_snapshot())::text`.as('cursor'),
+      sql<string>`pg_snapshot_xmin(pg_current_snapshot()) || '@' || (select epoch from database_origin)`.as(
+        'cursor',
+      ),
       buildProfileJson('users', userId).as('profile'),
       sql<string[]>`array(select blocked_id from blocks where blocker_id = users.id order by blocked_id)`.as(
         'blockedUserIds',
@@ -42,14 +44,19 @@ async function recordDeviceActivity(database: Database, deviceId: string, now: n
     .execute();
 }
 
+/** Transaction ids of another epoch, which a restore starts, cannot be compared with the current ones. */
+function getSinceXid(cursor: string, currentCursor: string): string {
+  const [xid = '0', epoch] = cursor.split('@');
+  return epoch === currentCursor.split('@')[1] ? String(BigInt(xid)) : '0';
+}
+
 export function registerSync({ sockets, deliveryDatabase: database, clock }: ServerContext): void {
   sockets.addHandler(probeRequest, async () => ({}));
 
   sockets.addHandler(syncRequest, async ({ cursor }, caller) => {
     await recordDeviceActivity(database, caller.deviceId, clock.now());
     const status = await loadDeviceStatus(database, caller);
-    // A cursor from the future means that the database was restored into another cluster.
-    const sinceXid = BigInt(cursor) > BigInt(status.cursor) ? '0' : String(BigInt(cursor));
+    const sinceXid = getSinceXid(cursor, status.cursor);
     const conversations = await loadChangedConversations(database, caller.userId, sinceXid);
     return { ...status, conversations, serverTime: clock.now() };
   });

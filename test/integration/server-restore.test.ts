@@ -1,3 +1,4 @@
+import { syncRequest } from '@protocol/sync';
 import { expect } from 'vitest';
 import type { TestDevice } from '../support/test-device';
 import { createTestGroup, waitForTexts } from '../support/test-groups';
@@ -56,4 +57,33 @@ test('a restart leaves no gap in sequence numbers', async ({ server, alice, chat
   await server.start();
   await alice.goOnline();
   expect(await alice.getMessage(await alice.sendText(chatId, 'second'))).toMatchObject({ seq: 2 });
+});
+
+test('a chat that was empty in the backup continues in order', async ({ server, alice, bob, chatId }) => {
+  const backup = await server.backUpDatabase();
+  await reconnectDevices(alice, bob);
+  for (const text of ['lost 1', 'lost 2']) await alice.sendText(chatId, text);
+
+  await server.restoreDatabase(backup);
+  await alice.goOnline();
+  await alice.sendText(chatId, 'restored');
+  expect(await alice.listTexts(chatId)).toEqual(['lost 1', 'lost 2', 'restored']);
+});
+
+test('a restore does not reveal an empty chat to its recipient', async ({ server, alice, bob }) => {
+  const emptyChatId = await alice.openChatWith(bob);
+  await server.restoreDatabase(await server.backUpDatabase());
+  await bob.goOnline();
+  expect(await bob.getChat(emptyChatId)).toBeUndefined();
+});
+
+test('a sync cursor from before a restore gets every conversation', async ({ server, alice, chatId }) => {
+  const { cursor } = await alice.client.socket.sendRequest(syncRequest, { cursor: '0' });
+  await server.restoreDatabase(await server.backUpDatabase());
+  await alice.goOnline();
+  const current = await alice.client.socket.sendRequest(syncRequest, { cursor: '0' });
+  // A transaction id that the restored database has reached again.
+  const laterCursor = cursor.replace(/^\d+/, current.cursor.split('@')[0]);
+  const { conversations } = await alice.client.socket.sendRequest(syncRequest, { cursor: laterCursor });
+  expect(conversations).toMatchObject([{ conversation: { id: chatId } }]);
 });
