@@ -146,7 +146,8 @@ class PhoneCallUi implements SystemCallUi {
     }
     if (previous.isMuted !== call.isMuted) {
       // CallKeep does not tell Android of a mute, so the next change of audio route would unmute the call.
-      if (Platform.OS === 'android') InCallManager.setMicrophoneMute(call.isMuted);
+      // This mute is device-wide, so a hold must not apply it to the call that caused the hold.
+      if (Platform.OS === 'android') InCallManager.setMicrophoneMute(call.isMuted && !this.isMutedByHold);
       else CallKeep.setMutedCall(call.id, call.isMuted);
     }
     if (previous.isSpeakerOn !== call.isSpeakerOn) {

@@ -9,7 +9,7 @@ import { isConversationMuted } from '@/lib/conversations/conversation-status';
 import { accountStates, conversations } from '@/lib/conversations/stored-conversations';
 import { loadTopChatIds, saveTopChatIds } from '@/lib/conversations/top-chats';
 import { coarseNow$ } from './connection';
-import { areAllChatsLoaded$ } from './session/session-state';
+import { areAllChatsLoaded$, sessionStatus$ } from './session/session-state';
 import { combineCleanups } from './session/store-binding';
 
 /** By conversation id. A summary is observed as a whole: a node per field would slow a start with many chats. */
@@ -45,7 +45,10 @@ export async function bindChats(client: Client): Promise<Unsubscribe> {
   const topChatIds = loadTopChatIds(client);
   if (topChatIds) {
     chats$.set(indexSummaries(await loadChatSummaries(client, topChatIds)));
-    client.runInBackground(reloadStaleChats());
+    reloadStaleChats().catch((error: unknown) => {
+      client.reportError(error);
+      if (!client.closeSignal.aborted) sessionStatus$.set('startupFailed');
+    });
   } else await reloadStaleChats();
   return combineCleanups(
     client.events.storeChanged.addListener((changes) => {

@@ -128,6 +128,13 @@ if (Platform.OS === 'android') {
     expect(InCallManager.setMicrophoneMute).toHaveBeenCalledWith(true);
   });
 
+  test('a hold leaves the system microphone to the other call', async () => {
+    const { systemUi } = await showCall({ ...CALL, phase: 'answered' });
+    emitHold(true);
+    await applyCall(systemUi, { ...CALL, phase: 'answered', isMuted: true });
+    expect(InCallManager.setMicrophoneMute).not.toHaveBeenCalledWith(true);
+  });
+
   test('without a calling account, the app plays the ringtone itself', async () => {
     RNCallKeep.hasPhoneAccount.mockResolvedValueOnce(false);
     await showCall(CALL);

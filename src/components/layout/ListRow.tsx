@@ -69,7 +69,8 @@ const styles = StyleSheet.create((_theme, runtime) => ({
   container: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   row: {
     flexGrow: 1,
-    flexShrink: 1,
+    // Not flexShrink, with which Yoga ignores the basis of a sole flexible child.
+    maxWidth: '100%',
     // Actions that would leave less than this move below the row.
     flexBasis: MIN_ROW_WIDTH * getTextScale(runtime.fontScale),
     flexDirection: 'row',

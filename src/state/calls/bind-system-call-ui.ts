@@ -7,6 +7,7 @@ import { getConversationTitle } from '@/lib/conversations/conversation-status';
 import { isAppFocused$ } from '../app-focus';
 import { chats$ } from '../chats';
 import { dismissNotification, showNotification } from '../notifications/notification-store';
+import { areAllChatsLoaded$ } from '../session/session-state';
 import { combineCleanups } from '../session/store-binding';
 import { call$, getCallManager, isCallOpen, isSpeakerOn$, runCallAction } from './call-store';
 
@@ -57,7 +58,10 @@ function handleSystemAction(action: SystemCallAction): void {
 
 /** Mirrors `call$` to the system's call screen, and applies what the user does there. */
 export function bindSystemCallUi(client: Client, systemUi: SystemCallUi): Unsubscribe {
-  const updateSystemCall = (): void => systemUi.setCall(toSystemCall(call$.peek()));
+  function updateSystemCall(): void {
+    // The system keeps a call's first title, which comes from its chat.
+    if (areAllChatsLoaded$.peek() || !isCallOpen(call$.peek())) systemUi.setCall(toSystemCall(call$.peek()));
+  }
 
   async function handlePhaseChange(phase: CallState['phase'] | undefined): Promise<void> {
     if (phase !== 'incoming') dismissNotification(INCOMING_CALL_NOTIFICATION_ID);
@@ -76,6 +80,7 @@ export function bindSystemCallUi(client: Client, systemUi: SystemCallUi): Unsubs
     systemUi.addActionListener(handleSystemAction),
     isSpeakerOn$.onChange(updateSystemCall),
     call$.onChange(updateSystemCall),
+    areAllChatsLoaded$.onChange(updateSystemCall),
     callPhase$.onChange(() => client.runInBackground(handlePhaseChange(call$.peek()?.phase))),
   );
 }
