@@ -1,6 +1,8 @@
 import type { Attachment } from '@protocol/message-content';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { AttachmentGrid } from '@/components/albums/AttachmentGrid';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { isVisualMedia } from '@/lib/attachments/attachment-kind';
@@ -34,7 +36,10 @@ export function VaultItemList({ items }: { items: VaultItem[] }): ReactNode {
         ...renderHeading('Files', fileItems),
         ...fileItems.map((item) => <FileRow key={item.id} item={item} />),
         ...renderHeading('Photos and videos', mediaItems),
+        <View key="gap" style={styles.gap} />,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({ gap: { height: 8 } });
