@@ -4,23 +4,25 @@ import { VAULT_LIMITS } from '@protocol/vault';
 import { chooseFiles } from '../support/browser-attachments';
 import { dumpBrowserStorage } from '../support/browser-storage';
 import type { BrowserUser } from '../support/browser-user';
-import { getFixturePath, readFixture } from '../support/media-fixtures';
+import {
+  addNote,
+  enterPin,
+  NOTE,
+  openVault,
+  PIN,
+  setUpVault,
+  stayInBackground,
+  typeNote,
+} from '../support/browser-vault';
+import { getFixturePath } from '../support/media-fixtures';
 import { auditScreen } from './audit-screen';
 import { test as baseTest, expect } from './fixtures';
 
-const PIN = '428913';
-const NOTE = 'The spare key is under the third pot';
 const SECRET_FILE = {
   name: 'recovery-codes.txt',
   mimeType: 'text/plain',
   buffer: Buffer.from('alpha bravo charlie'),
 };
-
-async function enterPin({ page }: BrowserUser, pin: string, label = 'PIN') {
-  const field = page.getByLabel(label, { exact: true });
-  await expect(field).toHaveValue('');
-  await field.fill(pin);
-}
 
 /** `alice` is on the set-up screen of the vault. Her page's clock can be advanced. */
 const test = baseTest.extend<{ alice: BrowserUser }>({
@@ -28,29 +30,10 @@ const test = baseTest.extend<{ alice: BrowserUser }>({
     const alice = await openBrowser('Alice');
     await alice.page.clock.install();
     await alice.signIn();
-    await alice.openTab('Me');
-    await alice.getButton('Vault').click();
+    await openVault(alice);
     await provide(alice);
   },
 });
-
-async function setUpVault(user: BrowserUser) {
-  await enterPin(user, PIN);
-  await enterPin(user, PIN, 'Repeat PIN');
-  await expect(user.getText('Your vault is empty')).toBeVisible();
-}
-
-async function typeNote(user: BrowserUser, text = NOTE) {
-  await user.getButton('Add to vault').click();
-  await user.chooseMenuItem('Note');
-  await user.getField('Note').fill(text);
-}
-
-async function addNote(user: BrowserUser, text = NOTE) {
-  await typeNote(user, text);
-  await user.confirmDialog('Save');
-  await expect(user.getButton('Note options')).toBeVisible();
-}
 
 async function addFile(user: BrowserUser) {
   await user.getButton('Add to vault').click();
@@ -64,33 +47,8 @@ async function addMedia(user: BrowserUser, ...fixturePaths: string[]) {
   await expect(user.getButton(/^(Open photo|Play video)$/)).toHaveCount(fixturePaths.length);
 }
 
-/** Headless Chromium never hides a page, so this reports the state as a browser would. */
-function setPageVisibility({ page }: BrowserUser, visibilityState: 'hidden' | 'visible') {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
-  }, visibilityState);
-}
-
-async function stayInBackground(user: BrowserUser, durationMs: number) {
-  await setPageVisibility(user, 'hidden');
-  await user.page.clock.fastForward(durationMs);
-  await setPageVisibility(user, 'visible');
-}
-
 function decodeImage({ page }: BrowserUser, url: string) {
   return page.evaluate((src) => Object.assign(new Image(), { src }).decode(), url);
-}
-
-/** Returns those of `texts` that occur in a reachable string of the page. */
-async function findInHeap({ page }: BrowserUser, texts: string[]) {
-  const session = await page.context().newCDPSession(page);
-  const chunks: string[] = [];
-  session.on('HeapProfiler.addHeapSnapshotChunk', ({ chunk }) => chunks.push(chunk));
-  await session.send('HeapProfiler.takeHeapSnapshot');
-  await session.detach();
-  const snapshot = chunks.join('');
-  return texts.filter((text) => snapshot.includes(text));
 }
 
 test('acceptance 11: the PIN is required after locking, and after over 60 seconds in the background', async ({
@@ -122,28 +80,10 @@ test('locking closes the viewer and revokes the decrypted photo', async ({ alice
   await expect(decodeImage(alice, `${photoUrl}#locked`)).rejects.toThrow('cannot be decoded');
 });
 
-test('a locked vault keeps no item in the JavaScript heap', async ({ alice }) => {
-  const noteLine = 'Gate code 4471';
-  const photo = {
-    name: 'passport-scan.jpg',
-    mimeType: 'image/jpeg',
-    buffer: readFixture('photos/order-2.jpg'),
-  };
-  const secrets = [noteLine, photo.name];
+test('the vault locks when its page is unloaded', async ({ alice }) => {
   await setUpVault(alice);
-  await addNote(alice, `${NOTE}\n${noteLine}`);
-  await alice.getButton('Add to vault').click();
-  await chooseFiles(alice, 'Photo or video', photo);
-  await expect(alice.getButton('Open photo')).toBeVisible();
-  // Drops the copies that Playwright's own input has left in the page.
-  await alice.page.reload();
-  await enterPin(alice, PIN);
-  await alice.getButton('Open photo').click();
-  expect(await findInHeap(alice, secrets)).toEqual(secrets);
-
-  await stayInBackground(alice, MINUTE_MS);
+  await alice.page.evaluate(() => window.dispatchEvent(new PageTransitionEvent('pagehide')));
   await expect(alice.getText('Your vault is locked')).toBeVisible();
-  expect(await findInHeap(alice, secrets)).toEqual([]);
 });
 
 test('a note that is being typed when the vault locks is kept', async ({ alice }) => {

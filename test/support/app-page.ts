@@ -6,11 +6,10 @@ const BROWSER_NETWORK_LOG = /^(Failed to load resource|WebSocket connection to|A
 
 /** Operates the web app by the roles and names of its controls. */
 export class AppPage {
-  readonly pageErrors: string[] = [];
-
   constructor(
     readonly page: Page,
     readonly identity: TestIdentity,
+    readonly pageErrors: string[] = [],
   ) {
     page.on('pageerror', (error) => this.pageErrors.push(error.stack ?? error.message));
     page.on('console', (message) => {

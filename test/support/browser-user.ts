@@ -59,6 +59,15 @@ export class BrowserUser extends AppPage {
     this.userId = (await this.findUserId()) ?? '';
   }
 
+  /** Closes `page`, and opens its address in a new tab. */
+  async moveToNewTab() {
+    const url = this.page.url();
+    const newTab = new AppPage(await this.page.context().newPage(), this.identity, this.pageErrors);
+    await this.page.close();
+    await newTab.page.goto(url);
+    return newTab;
+  }
+
   async close() {
     await this.page.context().close();
     await this.network.close();

@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import { createRef, useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { addHistoryNavigationListener } from '@/platform/history-navigation';
@@ -8,43 +8,47 @@ import { DismissHandlerContext } from './dismiss-handler';
 import { ModalLayer } from './ModalLayer';
 import { ToastHost } from './ToastHost';
 
-const dismissHandlerRef = createRef<() => void>();
+/** Of several open pop-ups, only the top one shows. */
+function PopupStack(): ReactNode {
+  const popups = useValue(openPopups$);
+  const dismissHandlerRef = useRef<() => void>(null);
+  const topPopup = popups.at(-1);
+  if (!topPopup) return null;
 
-// Outside the component: a closure would keep the last pop-up's content, such as a vault photo, in memory.
-function dismissTopPopup(): void {
-  const dismiss = dismissHandlerRef.current ?? openPopups$.peek().at(-1)?.dismiss;
-  dismiss?.();
+  return (
+    <ModalLayer
+      label={topPopup.label}
+      onRequestClose={() => (dismissHandlerRef.current ?? topPopup.dismiss)()}
+    >
+      {popups.map(({ id, element }) => (
+        <View key={id} style={id === topPopup.id ? styles.visibleLayer : styles.hiddenLayer}>
+          <DismissHandlerContext value={id === topPopup.id ? dismissHandlerRef : null}>
+            {element}
+          </DismissHandlerContext>
+        </View>
+      ))}
+      <ToastHost />
+    </ModalLayer>
+  );
 }
 
-/** Draws pop-ups and toasts above `children`. Of several open pop-ups, only the top one shows. */
+/** Draws pop-ups and toasts above `children`. */
 export function PopupHost({ children }: { children: ReactNode }): ReactNode {
-  const popups = useValue(openPopups$);
-  const topPopup = popups.at(-1);
+  // Only the child reads the pop-ups: this component stays mounted, and React would keep the content
+  // of the last one, such as a vault photo, in memory.
+  const hasPopups = useValue(() => openPopups$.get().length > 0);
   useEffect(() => addHistoryNavigationListener(dismissAllPopups), []);
 
   return (
     <>
       <View
         collapsable={false}
-        importantForAccessibility={topPopup ? 'no-hide-descendants' : 'auto'}
+        importantForAccessibility={hasPopups ? 'no-hide-descendants' : 'auto'}
         style={styles.visibleLayer}
       >
         {children}
       </View>
-      {topPopup ? (
-        <ModalLayer label={topPopup.label} onRequestClose={dismissTopPopup}>
-          {popups.map(({ id, element }) => (
-            <View key={id} style={id === topPopup.id ? styles.visibleLayer : styles.hiddenLayer}>
-              <DismissHandlerContext value={id === topPopup.id ? dismissHandlerRef : null}>
-                {element}
-              </DismissHandlerContext>
-            </View>
-          ))}
-          <ToastHost />
-        </ModalLayer>
-      ) : (
-        <ToastHost />
-      )}
+      {hasPopups ? <PopupStack /> : <ToastHost />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { BackgroundLock } from '@/lib/vault/background-lock';
 import { vaultHeaders } from '@/lib/vault/vault-key';
+import { addAppUnloadListener } from '@/platform/app-unload';
 import { isAppFocused$ } from '../app-focus';
 import { bindSingletonRecord } from '../session/bind-singleton-record';
 import { combineCleanups, type StoreBinding } from '../session/store-binding';
@@ -12,6 +13,8 @@ export const bindVault: StoreBinding = async (client) => {
     isAppFocused$.onChange(({ value: isFocused }) =>
       isFocused ? backgroundLock.enterForeground() : backgroundLock.enterBackground(),
     ),
+    // A browser can keep an unloaded page in memory, for example while a file read is pending.
+    addAppUnloadListener(lockVault),
     () => backgroundLock.resetTimer(),
     lockVault,
   );

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from '@/lib/async/event-channel';
+
+/** A phone app is never unloaded from a process that keeps running. */
+export function addAppUnloadListener(_listener: () => void): Unsubscribe {
+  return () => undefined;
+}
