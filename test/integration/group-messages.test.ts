@@ -230,6 +230,24 @@ test('a lost sender key is requested again', async ({ server, alice, bob }) => {
   await waitForTexts(bob, groupId, ['one']);
 });
 
+test('a message whose sender key never arrives is unreadable after 30 days', async ({
+  server,
+  alice,
+  bob,
+}) => {
+  const groupId = await createTestGroup(alice, [bob]);
+  bob.goOffline();
+  await alice.sendText(groupId, 'one');
+  alice.goOffline();
+  await server.context.database.deleteFrom('mailbox').where('deviceId', '=', bob.deviceId).execute();
+  await bob.goOnline();
+  await waitForTexts(bob, groupId, ['<awaitingKeys>']);
+
+  await server.clock.advanceBy(31 * DAY_MS);
+  await bob.synchronize();
+  await waitForTexts(bob, groupId, ['<unreadable>']);
+});
+
 test('a member removed while offline still receives what was sent before the removal', async ({
   alice,
   bob,

@@ -1,5 +1,4 @@
 import { entryHeaderSchema, type CommittedHeader, type Control } from '@protocol/entries';
-import { DAY_MS } from '@protocol/limits';
 import { entryPayloadSchema, type EntryPayload } from '@protocol/message-content';
 import { idSchema } from '@protocol/primitives';
 import { z } from 'zod';
@@ -7,15 +6,13 @@ import type { ClientCore } from '../client/client-core';
 import { deviceFirstSeenSeqs, rosters } from '../conversations/rosters';
 import { defineControl, type Controls } from '../delivery/controls';
 import type { PairwiseCipher } from '../keys/pairwise-cipher';
-import { takeRepairAttempt } from '../keys/repair-limit';
+import { hasRepairTimedOut, takeRepairAttempt } from '../keys/repair-limit';
 import { applyEntry, applyMessageEntry } from '../messages/apply-entry';
 import { applyPendingChanges } from '../messages/message-changes';
 import { enqueueControl } from '../outbox/outbox-items';
 import { defineCollection } from '../storage/collection';
 import type { StoreTransaction } from '../storage/store-transaction';
 import type { Message } from '../storage/stored-message';
-
-const REPAIR_TIMEOUT_MS = 30 * DAY_MS;
 
 const resendRequestSchema = entryHeaderSchema.pick({ id: true, kind: true, targetId: true });
 type ResendRequest = z.infer<typeof resendRequestSchema>;
@@ -98,11 +95,11 @@ export class DirectRepair {
   private repeatResendRequests(): Promise<void> {
     return this.core.store.runTransaction(async (transaction) => {
       for (const { header, failedAt } of (await transaction.listRecords(entriesAwaitingResend)).values()) {
-        if (this.core.serverTime.now() - failedAt < REPAIR_TIMEOUT_MS) {
-          await this.requestResend(transaction, header);
-        } else {
+        if (hasRepairTimedOut(failedAt, this.core.serverTime.now())) {
           transaction.deleteRecord(entriesAwaitingResend, header.id);
           await applyEntry(this.core, transaction, header, null);
+        } else {
+          await this.requestResend(transaction, header);
         }
       }
     });

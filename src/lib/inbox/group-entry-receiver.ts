@@ -16,7 +16,7 @@ import {
 import type { PairwiseCipher } from '../keys/pairwise-cipher';
 import { pinnedDevices } from '../keys/pinned-devices';
 import { getReceivingChainId, receivingChains } from '../keys/receiving-chains';
-import { takeRepairAttempt } from '../keys/repair-limit';
+import { hasRepairTimedOut, takeRepairAttempt } from '../keys/repair-limit';
 import { senderKeyControl, senderKeyRequestControl } from '../keys/sender-key-controls';
 import { applyEntry, applyErasedEntry, applyMessageEntry } from '../messages/apply-entry';
 import { enqueueControl } from '../outbox/outbox-items';
@@ -24,7 +24,9 @@ import { defineCollection } from '../storage/collection';
 import type { StoreTransaction } from '../storage/store-transaction';
 
 /** By `${receivingChainId}/${entryId}`: ciphertext that waits for its sender key. */
-const entriesAwaitingKeys = defineCollection<{ entry: MemberEntry; keyId: string }>('entriesAwaitingKeys');
+const entriesAwaitingKeys = defineCollection<{ entry: MemberEntry; keyId: string; failedAt: number }>(
+  'entriesAwaitingKeys',
+);
 
 type DecryptionListener = (
   transaction: StoreTransaction,
@@ -81,7 +83,11 @@ export class GroupEntryReceiver {
     const chainId = getReceivingChainId(entry.conversationId, entry.senderDeviceId, envelope.keyId);
     const receiving = await transaction.getRecord(receivingChains, chainId);
     if (!receiving) {
-      transaction.putRecord(entriesAwaitingKeys, `${chainId}/${entry.id}`, { entry, keyId: envelope.keyId });
+      transaction.putRecord(entriesAwaitingKeys, `${chainId}/${entry.id}`, {
+        entry,
+        keyId: envelope.keyId,
+        failedAt: this.core.serverTime.now(),
+      });
       if (entry.kind === 'message')
         await applyMessageEntry(this.core, transaction, entry, { type: 'awaitingKeys' });
       return this.requestSenderKey(transaction, entry, envelope.keyId);
@@ -182,8 +188,15 @@ export class GroupEntryReceiver {
 
   private repeatKeyRequests(): Promise<void> {
     return this.core.store.runTransaction(async (transaction) => {
-      for (const { entry, keyId } of (await transaction.listRecords(entriesAwaitingKeys)).values()) {
-        await this.requestSenderKey(transaction, entry, keyId);
+      for (const [recordId, { entry, keyId, failedAt }] of await transaction.listRecords(
+        entriesAwaitingKeys,
+      )) {
+        if (hasRepairTimedOut(failedAt, this.core.serverTime.now())) {
+          transaction.deleteRecord(entriesAwaitingKeys, recordId);
+          await applyEntry(this.core, transaction, entry, null);
+        } else {
+          await this.requestSenderKey(transaction, entry, keyId);
+        }
       }
     });
   }

@@ -1,11 +1,16 @@
-import { MINUTE_MS } from '@protocol/limits';
+import { DAY_MS, MINUTE_MS } from '@protocol/limits';
 import { defineCollection } from '../storage/collection';
 import type { StoreTransaction } from '../storage/store-transaction';
 
 const MAX_ATTEMPTS = 8;
 const BACKOFF_FACTOR = 4;
+const REPAIR_TIMEOUT_MS = 30 * DAY_MS;
 
 const repairAttempts = defineCollection<{ count: number; lastAttemptAt: number }>('repairAttempts');
+
+export function hasRepairTimedOut(failedAt: number, now: number): boolean {
+  return now - failedAt >= REPAIR_TIMEOUT_MS;
+}
 
 /**
  * Returns whether the repair step `attemptId` may run now, and counts it if so. Requests back off
