@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { chmod, mkdtemp, rm } from 'node:fs/promises';
+import { chmod, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -20,7 +20,8 @@ async function runPostgresProgram(name: string, parameters: string[]) {
 export async function startPostgres() {
   const parentDirectory = await mkdtemp(join(tmpdir(), 'fernline-postgres-'));
   await chmod(parentDirectory, 0o777);
-  const dataOption = `--pgdata=${join(parentDirectory, 'data')}`;
+  const dataDirectory = join(parentDirectory, 'data');
+  const dataOption = `--pgdata=${dataDirectory}`;
   const port = await findFreePort();
   const serverOptions = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=`;
 
@@ -37,6 +38,31 @@ export async function startPostgres() {
       ]),
     /** Stops without a checkpoint, so the next start runs crash recovery. */
     crash: () => runPostgresProgram('pg_ctl', [dataOption, '--mode=immediate', 'stop']),
+    /** Resolves to a function that restores the dump in place. */
+    async createDump() {
+      const dumpPath = join(parentDirectory, 'dump');
+      const databaseOption = `--dbname=${postgres.url}`;
+      await runPostgresProgram('pg_dump', [databaseOption, '--format=custom', `--file=${dumpPath}`]);
+      return () => runPostgresProgram('pg_restore', [databaseOption, '--clean', '--exit-on-error', dumpPath]);
+    },
+    /** Resolves to a function that replaces the primary with the replica, which has received nothing since. */
+    async createReplica() {
+      const replicaDirectory = join(parentDirectory, 'replica');
+      await runPostgresProgram('pg_basebackup', [
+        `--dbname=${postgres.url}`,
+        `--pgdata=${replicaDirectory}`,
+        '--write-recovery-conf',
+        '--checkpoint=fast',
+        '--no-sync',
+      ]);
+      return async () => {
+        await postgres.crash();
+        await rm(dataDirectory, { recursive: true });
+        await rename(replicaDirectory, dataDirectory);
+        await postgres.start();
+        await runPostgresProgram('pg_ctl', [dataOption, '--wait', 'promote']);
+      };
+    },
     async close() {
       await postgres.crash();
       await rm(parentDirectory, { recursive: true });
