@@ -13,17 +13,21 @@ export function loadTopChatIds({ keyValues }: ClientCore): string[] | undefined 
   return keyValues.getValue<string[]>(STORAGE_KEY);
 }
 
-export function saveTopChatIds({ keyValues }: ClientCore, summaries: ChatSummary[]): void {
-  const listedChats = summaries.filter(isChatListed).sort(compareChats);
-  if (listedChats.length < MIN_CHATS_FOR_PARTIAL_LOAD) return keyValues.removeValue(STORAGE_KEY);
-  const conversations = listedChats.map(({ conversation }) => conversation);
+function selectTopChatIds(summaries: ChatSummary[]): string[] | undefined {
+  const listedChats = summaries.filter(isChatListed);
+  if (listedChats.length < MIN_CHATS_FOR_PARTIAL_LOAD) return undefined;
+  const conversations = listedChats.sort(compareChats).map(({ conversation }) => conversation);
   const topConversations = [
     ...conversations.filter(({ isArchived }) => !isArchived).slice(0, TOP_CHAT_COUNT),
     // Keeps the "Archived" row from appearing later and shifting the list.
     ...conversations.filter(({ isArchived }) => isArchived).slice(0, 1),
   ];
-  keyValues.setValue(
-    STORAGE_KEY,
-    topConversations.map(({ id }) => id),
-  );
+  return topConversations.map(({ id }) => id);
+}
+
+export function saveTopChatIds(core: ClientCore, summaries: ChatSummary[]): void {
+  const chatIds = selectTopChatIds(summaries);
+  if (chatIds?.join() === loadTopChatIds(core)?.join()) return;
+  if (chatIds) core.keyValues.setValue(STORAGE_KEY, chatIds);
+  else core.keyValues.removeValue(STORAGE_KEY);
 }
