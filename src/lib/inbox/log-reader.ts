@@ -8,7 +8,7 @@ import type { ClientCore } from '../client/client-core';
 import { conversations } from '../conversations/stored-conversations';
 import type { Receipts } from '../delivery/receipts';
 import { applyNoticeEntry, prefetchEntryState } from '../messages/apply-entry';
-import { drainPages } from './drain-pages';
+import { drainPages } from '../async/drain-pages';
 import type { GroupEntryReceiver } from './group-entry-receiver';
 import { isolateItemFailure } from './isolate-item-failure';
 import { getStoredSeq, logCursors, raiseLogCursor } from './log-cursors';
@@ -59,7 +59,7 @@ export class LogReader {
           LIMITS.streamPageBytes,
         );
       },
-      storePage: async ({ entries, throughSeq }) => {
+      processPage: async ({ entries, throughSeq }) => {
         await this.storeEntries(
           groupId,
           entries.filter(({ conversationId }) => conversationId === groupId),

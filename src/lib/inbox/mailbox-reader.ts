@@ -19,7 +19,7 @@ import { enqueueControl } from '../outbox/outbox-items';
 import { defineCollection, getRecordKey } from '../storage/collection';
 import type { StoreTransaction } from '../storage/store-transaction';
 import type { DirectRepair } from './direct-repair';
-import { drainPages } from './drain-pages';
+import { drainPages } from '../async/drain-pages';
 import { isolateItemFailure } from './isolate-item-failure';
 
 /** A commit rewrites most index pages whatever its size, but other writers wait for the whole transaction. */
@@ -52,7 +52,7 @@ export class MailboxReader {
         const afterRowId = previousPage?.rows.at(-1)?.rowId ?? 0;
         return this.core.socket.sendRequest(fetchMailboxRequest, { afterRowId }, LIMITS.streamPageBytes);
       },
-      storePage: ({ rows }) => this.storeRows(rows),
+      processPage: ({ rows }) => this.storeRows(rows),
     });
   }
 

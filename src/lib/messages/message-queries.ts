@@ -3,20 +3,26 @@ import type { ClientCore } from '../client/client-core';
 import { getUnreadBoundarySeq } from '../conversations/conversation-status';
 import { accountStates } from '../conversations/stored-conversations';
 import { SINGLETON_ID } from '../storage/collection';
+import type { MessageRow } from '../storage/sealed-tables';
 import type { SqlValue } from '../storage/sql-database';
 import { getSortKeyOfSeq, type Message } from '../storage/stored-message';
 import { applyPendingChanges } from './message-changes';
 
 const SQL_NO_LIMIT = -1;
 
-/** Messages as the user sees them. `condition` is the SQL after `where`. */
+/** The message as the user sees it. */
+export function decodeMessageRow(core: ClientCore, row: MessageRow): Message {
+  return applyPendingChanges(core.store.tables.unsealMessage(row), core.userId);
+}
+
+/** `condition` is the SQL after `where`. */
 export async function queryMessages(
   core: ClientCore,
   condition: string,
   parameters: SqlValue[],
 ): Promise<Message[]> {
-  const messages = await core.store.tables.queryMessages(condition, parameters);
-  return messages.map((message) => applyPendingChanges(message, core.userId));
+  const rows = await core.store.tables.queryMessageRows(condition, parameters);
+  return rows.map((row) => decodeMessageRow(core, row));
 }
 
 /** In conversation order. Unknown ids are left out. */
@@ -26,15 +32,26 @@ export function loadMessages(core: ClientCore, messageIds: string[]): Promise<Me
   ]);
 }
 
+/** The last `limit` rows before `sortKey`, newest first. */
+export function loadMessageRowsBefore(
+  core: ClientCore,
+  conversationId: string,
+  limit: number,
+  sortKey = Number.MAX_SAFE_INTEGER,
+): Promise<MessageRow[]> {
+  const condition = 'conversation_id = ? and sort_key < ? order by sort_key desc limit ?';
+  return core.store.tables.queryMessageRows(condition, [conversationId, sortKey, limit]);
+}
+
 /** The last `limit` messages before `sortKey`, oldest first. */
 export async function loadMessagesBefore(
   core: ClientCore,
   conversationId: string,
   limit: number,
-  sortKey = Number.MAX_SAFE_INTEGER,
+  sortKey?: number,
 ): Promise<Message[]> {
-  const condition = 'conversation_id = ? and sort_key < ? order by sort_key desc limit ?';
-  return (await queryMessages(core, condition, [conversationId, sortKey, limit])).reverse();
+  const rows = await loadMessageRowsBefore(core, conversationId, limit, sortKey);
+  return rows.map((row) => decodeMessageRow(core, row)).reverse();
 }
 
 /** The first `limit` messages from `sortKey` on, oldest first. */

@@ -1,10 +1,13 @@
-import { yieldToEventLoop } from '../async/yield-to-event-loop';
+import { drainPages } from '../async/drain-pages';
+import { runInSlices } from '../async/run-in-slices';
 import type { ClientCore } from '../client/client-core';
+import type { MessageRow } from '../storage/sealed-tables';
 import { getMessageContent, type Message } from '../storage/stored-message';
 import { containsAllTerms } from '../text/search-matches';
-import { loadMessagesBefore } from './message-queries';
+import { decodeMessageRow, loadMessageRowsBefore } from './message-queries';
 
 const SCAN_PAGE_SIZE = 500;
+const ROWS_PER_SLICE = 100;
 
 interface SearchRequest {
   conversationId: string;
@@ -30,15 +33,22 @@ export async function searchMessages(
   { conversationId, terms, signal, onProgress }: SearchRequest,
 ): Promise<string[]> {
   let messageIds: string[] = [];
-  let page = await loadMessagesBefore(core, conversationId, SCAN_PAGE_SIZE);
-  while (page[0] && !signal?.aborted) {
-    const matches = page.filter((message) => containsAllTerms(getSearchableText(message), terms));
-    if (matches.length > 0) {
-      messageIds = messageIds.concat(matches.map(({ id }) => id).reverse());
+  await drainPages<{ rows: MessageRow[]; hasMore: boolean }>({
+    async fetchPage(previousPage) {
+      const sortKey = previousPage?.rows.at(-1)?.sortKey;
+      const rows = await loadMessageRowsBefore(core, conversationId, SCAN_PAGE_SIZE, sortKey);
+      return { rows, hasMore: rows.length === SCAN_PAGE_SIZE && !signal?.aborted };
+    },
+    async processPage({ rows }) {
+      if (signal?.aborted) return;
+      const matchIds: string[] = [];
+      await runInSlices(rows, ROWS_PER_SLICE, async (row) => {
+        if (containsAllTerms(getSearchableText(decodeMessageRow(core, row)), terms)) matchIds.push(row.id);
+      });
+      if (matchIds.length === 0 || signal?.aborted) return;
+      messageIds = messageIds.concat(matchIds);
       onProgress?.(messageIds);
-    }
-    await yieldToEventLoop();
-    page = await loadMessagesBefore(core, conversationId, SCAN_PAGE_SIZE, page[0].sortKey);
-  }
+    },
+  });
   return messageIds;
 }

@@ -15,6 +15,12 @@ export class StorageError extends Error {
   override name = 'StorageError';
 }
 
+export interface MessageRow {
+  id: string;
+  sortKey: number;
+  sealed: string;
+}
+
 type Statement = [sql: string, parameters: SqlValue[]];
 
 function listMessageBlobIds({ body, pendingChanges = [] }: Message): string[] {
@@ -43,12 +49,19 @@ export class SealedTables {
   }
 
   /** `condition` is the SQL after `where`, including any `order by` and `limit`. */
-  async queryMessages(condition: string, parameters: SqlValue[]): Promise<Message[]> {
-    const rows = await this.queryRows<{ id: string; sealed: string }>(
-      `select id, sealed from messages where ${condition}`,
+  queryMessageRows(condition: string, parameters: SqlValue[]): Promise<MessageRow[]> {
+    return this.queryRows(
+      `select id, sort_key as sortKey, sealed from messages where ${condition}`,
       parameters,
     );
-    return rows.map(({ id, sealed }) => this.sealer.unsealValue<Message>(id, sealed));
+  }
+
+  unsealMessage({ id, sealed }: MessageRow): Message {
+    return this.sealer.unsealValue<Message>(id, sealed);
+  }
+
+  async queryMessages(condition: string, parameters: SqlValue[]): Promise<Message[]> {
+    return (await this.queryMessageRows(condition, parameters)).map((row) => this.unsealMessage(row));
   }
 
   /** A missing record maps to `undefined`. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { yieldToEventLoop } from '../async/yield-to-event-loop';
+import { yieldToEventLoop } from './yield-to-event-loop';
 import { drainPages } from './drain-pages';
 
 interface Page {
@@ -17,21 +17,28 @@ function createStream({ failingIndex }: { failingIndex?: number } = {}) {
       events.push(`fetched ${index}`);
       return { index, hasMore: index < 2 };
     },
-    async storePage({ index }: Page) {
+    async processPage({ index }: Page) {
       await yieldToEventLoop();
-      events.push(`stored ${index}`);
+      events.push(`processed ${index}`);
     },
   };
 }
 
-test('fetching stays one page ahead of storing', async () => {
+test('fetching stays one page ahead of processing', async () => {
   const stream = createStream();
   await drainPages(stream);
-  expect(stream.events).toEqual(['fetched 0', 'fetched 1', 'stored 0', 'fetched 2', 'stored 1', 'stored 2']);
+  expect(stream.events).toEqual([
+    'fetched 0',
+    'fetched 1',
+    'processed 0',
+    'fetched 2',
+    'processed 1',
+    'processed 2',
+  ]);
 });
 
-test('a failed fetch rejects only after the page before it is stored', async () => {
+test('a failed fetch rejects only after the page before it is processed', async () => {
   const stream = createStream({ failingIndex: 1 });
   await expect(drainPages(stream)).rejects.toThrow('offline');
-  expect(stream.events).toEqual(['fetched 0', 'stored 0']);
+  expect(stream.events).toEqual(['fetched 0', 'processed 0']);
 });
