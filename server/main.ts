@@ -9,9 +9,10 @@ async function runServer(): Promise<void> {
   const services = createProductionServices(settings, fileURLToPath(new URL('../web', import.meta.url)));
   const server = await createServer(services);
   const port = await server.listen({ host: settings.HOST, port: settings.PORT });
+  const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   services.logger.info({ host: settings.HOST, port }, 'server listening');
 
-  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await stopSignal;
   await server.close();
   services.logger.info('server stopped');
   process.exit(0);
