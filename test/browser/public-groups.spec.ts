@@ -49,6 +49,29 @@ test('acceptance 7: one tap in Discover joins, and the newcomer posts while ever
   await expect(carol.getText(AWAITED_HISTORY_TEXT)).toBeHidden();
 });
 
+test('a slow join does not open the group once the user has moved on', async ({
+  createUser,
+  createDevice,
+}) => {
+  await createTestGroup(await createDevice('Ivo'));
+  const carol = await createUser('Carol');
+  await carol.openTab('Groups');
+  await carol.openTab('Discover');
+  await expect(carol.getButton('Join')).toBeVisible();
+  carol.network.holdRequests();
+  await carol.getButton('Join').click();
+  await carol.openTab('Chats');
+  await expect(carol.getField('Search chats')).toBeVisible();
+
+  carol.network.goOnline();
+  await expect(carol.getChatRow('Trail Runners')).toBeVisible();
+  await expect(carol.page.locator('[aria-busy=true]')).toHaveCount(0);
+  // A server round trip, by which time the join has settled.
+  await carol.getChatRow('Trail Runners').click({ button: 'right' });
+  await carol.chooseMenuItem('Archive');
+  await expect(carol.getText('Archived')).toBeVisible();
+});
+
 test('history shows above "You joined", with replies, reactions and photos', async ({
   createUser,
   createDevice,
@@ -255,6 +278,7 @@ test('an admin bans a spammer who has left, and clears the spam in one step', as
   for (let number = 1; number <= 40; number++) await spammer.queueText(groupId, `spam ${number}`);
   await spammer.waitForEmptyOutbox();
   await leaveGroup(spammer.client, groupId);
+  await expect(alice.getChatRow('Trail Runners').getByLabel('40 unread')).toBeVisible();
   await alice.getChatRow('Trail Runners').click();
 
   await chooseMessageAction(alice, 'spam 1', 'Ban sender');

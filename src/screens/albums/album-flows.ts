@@ -1,5 +1,6 @@
 import { deleteAlbumEndpoint, removeAlbumItemEndpoint } from '@protocol/albums';
 import type { Attachment } from '@protocol/message-content';
+import { navigateOnSuccess } from '@/components/layout/navigate-on-success';
 import { navigateBack } from '@/components/layout/navigation';
 import { confirmAction } from '@/components/popups/confirm-action';
 import { addAlbumItem } from '@/lib/albums/album-actions';
@@ -60,6 +61,6 @@ export async function confirmAndDeleteAlbum(album: Album): Promise<void> {
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  const isDeleted = await callEndpointOrToast(deleteAlbumEndpoint, { albumId: album.id });
-  if (isDeleted) navigateBack('/albums');
+  const request = callEndpointOrToast(deleteAlbumEndpoint, { albumId: album.id });
+  await navigateOnSuccess(request, () => navigateBack('/albums'));
 }

@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/layout/ListRow';
+import { navigateOnSuccess } from '@/components/layout/navigate-on-success';
 import { NavigationRow } from '@/components/layout/NavigationRow';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { ProfileSummary } from '@/components/people/ProfileSummary';
@@ -38,7 +39,7 @@ export function ChatInfoScreen(): ReactNode {
         title="Delete for me"
         isDestructive
         onPress={async () => {
-          if (await confirmAndDeleteChat(conversation)) router.dismissTo('/');
+          await navigateOnSuccess(confirmAndDeleteChat(conversation), () => router.dismissTo('/'));
         }}
       />
       <SafetyNumber conversation={conversation} />

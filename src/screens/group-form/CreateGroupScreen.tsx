@@ -3,6 +3,7 @@ import type { GroupSettings } from '@protocol/groups';
 import type { Profile } from '@protocol/users';
 import { useState, type ReactNode } from 'react';
 import { RadioGroup, type RadioOption } from '@/components/forms/RadioGroup';
+import { navigateOnSuccess } from '@/components/layout/navigate-on-success';
 import { navigateToChat } from '@/components/layout/navigation';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { generateId } from '@/lib/e2ee/sodium';
@@ -32,15 +33,13 @@ export function CreateGroupScreen(): ReactNode {
 
   async function createAndOpenGroup(settings: GroupSettings): Promise<void> {
     const inviteeIds = invitees.map(({ id }) => id);
-    const refusedIds = await runWrite((client) =>
-      createGroup(client, { ...settings, groupId, type, inviteeIds }),
-    );
+    const request = runWrite((client) => createGroup(client, { ...settings, groupId, type, inviteeIds }));
+    const refusedIds = await navigateOnSuccess(request, () => navigateToChat(groupId));
     const refusedNames = invitees
       .filter(({ id }) => refusedIds.includes(id))
       .map(({ displayName }) => displayName);
     if (refusedNames.length > 0)
       showToast(`Not invited, because they aren't accepting messages: ${refusedNames.join(', ')}`);
-    navigateToChat(groupId);
   }
 
   return (

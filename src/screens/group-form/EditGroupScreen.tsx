@@ -1,6 +1,7 @@
 import type { GroupSettings } from '@protocol/groups';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { navigateOnSuccess } from '@/components/layout/navigate-on-success';
 import { navigateBack } from '@/components/layout/navigation';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { updateGroup } from '@/lib/groups/group-actions';
@@ -12,8 +13,8 @@ export function EditGroupScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
 
   async function saveSettings(settings: GroupSettings): Promise<void> {
-    await runWrite((client) => updateGroup(client, id, settings));
-    navigateBack(`/group/${id}/info`);
+    const request = runWrite((client) => updateGroup(client, id, settings));
+    await navigateOnSuccess(request, () => navigateBack(`/group/${id}/info`));
   }
 
   return (

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ListRow } from '@/components/layout/ListRow';
+import { navigateOnSuccess } from '@/components/layout/navigate-on-success';
 import { dismissToTabs } from '@/components/layout/navigation';
 import { QueryView } from '@/components/layout/QueryView';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
@@ -28,7 +29,7 @@ import { MembersSection } from './MembersSection';
 import { confirmAndDeleteGroup, confirmAndLeaveGroup } from './group-info-flows';
 
 async function closeAfterSuccess(flow: Promise<boolean>): Promise<void> {
-  if (await flow) dismissToTabs();
+  await navigateOnSuccess(flow, dismissToTabs);
 }
 
 function ExitRows({ conversation }: { conversation: GroupConversation }): ReactNode {

@@ -1,4 +1,5 @@
 import { discoverGroupsEndpoint, getGroupEndpoint } from '@protocol/groups';
+import { navigateOnSuccess } from '@/components/layout/navigate-on-success';
 import { navigateToChat, navigateToTab } from '@/components/layout/navigation';
 import type { ButtonProps } from '@/components/primitives/Button';
 import { joinGroup } from '@/lib/groups/group-actions';
@@ -12,9 +13,9 @@ export const FIND_GROUP_BUTTON: ButtonProps = {
 };
 
 export async function joinAndOpenGroup(groupId: string): Promise<void> {
-  if (await runWriteOrToast((client) => joinGroup(client, groupId))) {
+  const request = runWriteOrToast((client) => joinGroup(client, groupId));
+  if (await navigateOnSuccess(request, () => navigateToChat(groupId))) {
     playLightHaptic();
-    navigateToChat(groupId);
   } else {
     // The group may have filled up or been deleted since it was listed.
     void invalidateEndpoints(discoverGroupsEndpoint, getGroupEndpoint);

@@ -7,6 +7,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { navigateOnSuccess } from '@/components/layout/navigate-on-success';
 import { navigateToChat } from '@/components/layout/navigation';
 import { QueryView } from '@/components/layout/QueryView';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
@@ -22,7 +23,8 @@ import { callEndpointOrToast, runWriteOrToast } from '@/state/queries/writes';
 import { FIND_GROUP_BUTTON } from '../groups/group-flows';
 
 async function acceptAndOpenGroup(groupId: string): Promise<void> {
-  if (await runWriteOrToast((client) => acceptInvitation(client, groupId))) navigateToChat(groupId);
+  const request = runWriteOrToast((client) => acceptInvitation(client, groupId));
+  await navigateOnSuccess(request, () => navigateToChat(groupId));
 }
 
 function InvitationRow({ invitation: { group, inviter } }: { invitation: Invitation }): ReactNode {

@@ -1,4 +1,5 @@
 import { useValue } from '@legendapp/state/react';
+import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { navigateBack } from '@/components/layout/navigation';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
@@ -8,13 +9,15 @@ import { ProfileForm } from '../profile-form/ProfileForm';
 
 export function EditProfileScreen(): ReactNode {
   const profile = useValue(() => account$.get()?.profile);
+  const navigation = useNavigation();
+
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigateBack('/me');
+  }
+
   return (
     <ScrollScreen title="Edit profile" backHref="/me">
-      {profile ? (
-        <ProfileForm initialValues={profile} onSaved={() => navigateBack('/me')} />
-      ) : (
-        <LoadingView />
-      )}
+      {profile ? <ProfileForm initialValues={profile} onSaved={closeScreen} /> : <LoadingView />}
     </ScrollScreen>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { MainRegion } from '@/components/layout/MainRegion';
+import { usePathnameTracking } from '@/components/layout/navigate-on-success';
 import { useLayoutMode } from '@/components/layout/use-layout-mode';
 import { SIZES } from '@/constants/layout';
 import { HistoryPromptHost } from '../backup/HistoryPromptHost';
@@ -16,6 +17,7 @@ import { getSection } from './tabs';
 export function AppShell(): ReactNode {
   const { hasSidebar, hasSplitView } = useLayoutMode();
   const pathname = usePathname();
+  usePathnameTracking(pathname);
   const section = getSection(pathname);
   const conversationId = pathname.split('/')[2];
   const hasChatListPane = hasSplitView && (section === '' || section === 'chat');
