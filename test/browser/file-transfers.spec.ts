@@ -7,6 +7,7 @@ import { attachFromPicker } from '../support/browser-attachments';
 import { dumpBrowserStorage } from '../support/browser-storage';
 import type { BrowserUser } from '../support/browser-user';
 import { computeSha256, createFileAttachment, getBlobPath } from '../support/test-attachments';
+import { dumpServerStorage } from '../support/test-history';
 import { auditScreen } from './audit-screen';
 import { captureSavedFile, expect, getButton, stallAfterFirstChunk, test } from './media-chat';
 
@@ -76,6 +77,7 @@ test('a 100 MB file goes from one browser to another with the same SHA-256', asy
 });
 
 test("neither the browser's traffic nor its storage holds a file's content or name", async ({
+  server,
   alice,
   noor,
   chatId,
@@ -94,6 +96,8 @@ test("neither the browser's traffic nor its storage holds a file's content or na
 
   expect(traffic.join()).toContain('message:send');
   expect(traffic.join()).not.toContain('confidential');
+  // Playwright does not report a body that is uploaded from a file.
+  expect(await dumpServerStorage(server)).not.toContain('confidential');
   expect(await dumpBrowserStorage(alice.page)).not.toContain('confidential');
 });
 

@@ -19,6 +19,8 @@ async function getCenterMessage(user: BrowserUser) {
 
 /** Scrolls in steps, and checks that each moves the content by its distance. */
 async function scrollSteadily(user: BrowserUser, deltaY: number, stepCount: number) {
+  // The list ignores the pointer until its initial scroll has ended.
+  await expect(user.page.getByRole('article').first()).not.toHaveCSS('pointer-events', 'none');
   await user.page.mouse.move(VIEWPORT_CENTER.x, VIEWPORT_CENTER.y);
   for (let step = 0; step < stepCount; step++) {
     const message = await getCenterMessage(user);

@@ -24,6 +24,8 @@ function moveToBackground(page: Page) {
 test('a banner announces a message, and a tap opens the chat', async ({ createUser, createDevice }) => {
   const [alice, bob] = await Promise.all([createUser('Alice'), createDevice('Bob')]);
   await alice.openTab('Me');
+  // Stops the banner from dismissing itself.
+  await moveToBackground(alice.page);
   await bob.sendText(await bob.openChatWith(alice), 'See you at eight');
   await getBanner(alice.page)
     .getByRole('link', { name: /Bob.*See you at eight/ })

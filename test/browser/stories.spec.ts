@@ -79,7 +79,8 @@ test('an offline device drops a story and its media after 24 hours', async ({ al
   await expect(alice.getButton('Seen story by Noor')).toBeVisible();
   await alice.page.clock.fastForward(DAY_MS);
   await expect(alice.getButton('Seen story by Noor')).toBeHidden();
-  await expect.poll(() => listOpfsEntryNames(alice)).not.toContain(photo.blob.blobId);
+  // The listing throws when a directory is deleted during it.
+  await expect(async () => expect(await listOpfsEntryNames(alice)).not.toContain(photo.blob.blobId)).toPass();
 });
 
 test('taps move between stories, and the ring then shows as seen', async ({ alice, noor }) => {

@@ -58,6 +58,7 @@ test('acceptance 11: the PIN is required after locking, and after over 60 second
   await addNote(alice);
 
   await alice.getButton('Lock').click();
+  await expect(alice.getText('Your vault is locked')).toBeVisible();
   await stayInBackground(alice, MINUTE_MS + SECOND_MS);
   await expect(alice.getText('Your vault is locked')).toBeVisible();
   await enterPin(alice, PIN);

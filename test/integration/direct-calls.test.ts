@@ -306,7 +306,11 @@ describe('interruptions', () => {
     await connectCall(chatId, callerApp, calleeApp);
     await laptop.client.rest.callEndpoint(removeDeviceEndpoint, { deviceId: bob.deviceId });
     await server.clock.advanceBy(SECOND_MS);
-    await expect.poll(() => countBusyUsers(server, callerApp, calleeApp)).toBe(0);
+    await expect
+      .poll(() => countBusyUsers(server, callerApp, calleeApp), {
+        timeout: CALL_LIMITS.disconnectTimeoutMs / 2,
+      })
+      .toBe(0);
   });
 
   test('the ring deadline survives a server restart', async ({ server, callerApp, calleeApp, chatId }) => {

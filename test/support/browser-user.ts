@@ -7,6 +7,12 @@ import type { TestServer } from './test-server';
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
+/** A zone in which it is about noon, so that no test crosses midnight. The sign in these names is inverted. */
+function getNoonTimeZone() {
+  const hoursAfterNoon = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursAfterNoon < 0 ? '' : '+'}${hoursAfterNoon}`;
+}
+
 /** One person in a browser context of their own, with their own network link. */
 export class BrowserUser extends AppPage {
   userId = '';
@@ -37,6 +43,7 @@ export class BrowserUser extends AppPage {
     const context = await browser.newContext({
       viewport: PHONE_VIEWPORT,
       locale: 'en-GB',
+      timezoneId: getNoonTimeZone(),
       storageState,
       ...options,
     });

@@ -15,6 +15,9 @@ const NO_BACKGROUND_TRAFFIC = [
 // A page that names a real host, such as a link in a message, must never reach it.
 const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
 const LOOPBACK_CALLS = ['--use-fake-device-for-media-stream', '--allow-loopback-in-peer-connection'];
+// Headless Chromium reports no pointing device. A context with `hasTouch` overrides this.
+const MOUSE_SETTINGS =
+  'primaryPointerType=4,availablePointerTypes=4,primaryHoverType=2,availableHoverTypes=2';
 // This list replaces Playwright's own.
 const DISABLED_FEATURES = [
   'WebRtcHideLocalIpsWithMdns',
@@ -53,7 +56,7 @@ export function getChromiumLaunchOptions(textScale = Number(process.env.TEXT_SCA
       ...NO_BACKGROUND_TRAFFIC,
       LOOPBACK_ONLY,
       ...LOOPBACK_CALLS,
-      `--blink-settings=defaultFontSize=${Math.round(DEFAULT_FONT_SIZE * textScale)}`,
+      `--blink-settings=${MOUSE_SETTINGS},defaultFontSize=${Math.round(DEFAULT_FONT_SIZE * textScale)}`,
       `--disable-features=${DISABLED_FEATURES}`,
     ],
   };
