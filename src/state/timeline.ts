@@ -24,6 +24,7 @@ export class Timeline {
   readonly highlightedId$ = observablePrimitive<string | null>(null);
   /** The replies whose quotes were followed, the latest last. */
   readonly returnStack$ = observablePrimitive<Message[]>([]);
+  private lastVisibleSortKey = 0;
   private cancelHighlightTimer: CancelTimer | undefined;
 
   constructor(
@@ -87,7 +88,11 @@ export class Timeline {
 
   /** Forgets the replies up to `sortKey`, which the user has scrolled back to without the button. */
   pruneReturnStack(sortKey: number): void {
-    this.returnStack$.set(this.returnStack$.peek().filter((reply) => reply.sortKey > sortKey));
+    // A reply is still visible at the start of the jump away from it.
+    const hasScrolledDown = sortKey > this.lastVisibleSortKey;
+    this.lastVisibleSortKey = sortKey;
+    if (hasScrolledDown)
+      this.returnStack$.set(this.returnStack$.peek().filter((reply) => reply.sortKey > sortKey));
   }
 }
 
