@@ -17,6 +17,11 @@ export type ClosePopup<Result> = (result: Result | null) => void;
 export const openPopups$ = observablePrimitive<OpenPopup[]>([]);
 let lastPopupId = 0;
 
+/** Tracked when called inside a selector. */
+export function hasOpenPopups(): boolean {
+  return openPopups$.get().length > 0;
+}
+
 /** Shows a pop-up and resolves with its result, so that a flow reads top to bottom. */
 export function showPopup<Result>(
   label: string,

@@ -3,7 +3,7 @@ import { afterEach, expect, jest } from '@jest/globals';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { ExpoRoot, router } from 'expo-router';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { isAppFocused$ } from '@/state/app-focus';
 import { ServicesContext, type AppServices } from '@/state/services';
 import { signOutOffline } from '@/state/session/account-lifecycle';
@@ -63,8 +63,22 @@ export async function renderApp(identity: TestIdentity, serviceOverrides: Partia
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }
 
+function expectTouchable(element) {
+  for (let node = element; node; node = node.parent)
+    expect(node.props.pointerEvents ?? StyleSheet.flatten(node.props.style)?.pointerEvents).not.toBe('none');
+}
+
+/** Waits until the control is enabled and accepts touches. */
+export function findControl(name: string | RegExp, role = 'button') {
+  return waitFor(() => {
+    const control = screen.getByRole(role, { name, disabled: false });
+    expectTouchable(control);
+    return control;
+  });
+}
+
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  fireEvent.press(await findControl(name, role));
 }
 
 /** Renders the app on Chats, signed in to a new account. */
@@ -96,8 +110,7 @@ export async function pressListText(text: string | RegExp) {
   await waitFor(async () => {
     await findListText(text);
     const element = screen.getByText(text);
-    for (let ancestor = element.parent; ancestor; ancestor = ancestor.parent)
-      expect(ancestor.props.pointerEvents).not.toBe('none');
+    expectTouchable(element);
     fireEvent.press(element);
   });
 }

@@ -14,6 +14,7 @@ import { Linking, Platform } from 'react-native';
 import { containsFixtureLatitude, readFixture } from '../support/media-fixtures';
 import {
   createDevice,
+  findControl,
   fireEvent,
   pressControl,
   pressListText,
@@ -80,7 +81,7 @@ async function attachFromLibrary(fixturePath: string, fileName: string) {
 async function sendHeldRecording() {
   recorder.uri = writeCachedFile('recording.m4a', Buffer.from('sound')).uri;
   recorder.getStatus.mockReturnValue({ durationMillis: 42_000 });
-  const button = await screen.findByRole('button', { name: 'Record voice note' });
+  const button = await findControl('Record voice note');
   fireEvent(button, 'longPress', PRESS_EVENT);
   await screen.findByText('Slide to cancel');
   fireEvent(button, 'pressOut', PRESS_EVENT);

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { addHistoryNavigationListener } from '@/platform/history-navigation';
-import { dismissAllPopups, openPopups$ } from '@/state/popups';
+import { dismissAllPopups, hasOpenPopups, openPopups$ } from '@/state/popups';
 import { DismissHandlerContext } from './dismiss-handler';
 import { ModalLayer } from './ModalLayer';
 import { ToastHost } from './ToastHost';
@@ -36,7 +36,7 @@ function PopupStack(): ReactNode {
 export function PopupHost({ children }: { children: ReactNode }): ReactNode {
   // Only the child reads the pop-ups: this component stays mounted, and React would keep the content
   // of the last one, such as a vault photo, in memory.
-  const hasPopups = useValue(() => openPopups$.get().length > 0);
+  const hasPopups = useValue(hasOpenPopups);
   useEffect(() => addHistoryNavigationListener(dismissAllPopups), []);
 
   return (

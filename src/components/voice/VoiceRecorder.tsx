@@ -10,9 +10,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { playLightHaptic } from '@/platform/haptics';
 import { VOICE_RECORDING_OPTIONS } from '@/platform/media/voice-note-format';
 import { VoiceNoteDraft } from '@/state/attachments/voice-note-draft';
+import { hasOpenPopups } from '@/state/popups';
 import { showErrorToast } from '@/state/toast';
 import { showPermissionRefusal } from '../popups/show-permission-refusal';
 import { IconButton } from '../primitives/IconButton';
+import { useIsArmed } from '../primitives/use-is-armed';
 import { RecordingBar } from './RecordingBar';
 
 const HOLD_DELAY_MS = 250;
@@ -33,6 +35,9 @@ export function VoiceRecorder({ isButtonHidden = false, onRecorded }: VoiceRecor
   const phase = useValue(draft.phase$);
   const [holdOriginX, setHoldOriginX] = useState<number | null>(null);
   const isHeld = holdOriginX !== null;
+  const isCovered = useValue(hasOpenPopups);
+  // The button appears where Send has just been pressed.
+  const isArmed = useIsArmed(phase === 'idle' && !isButtonHidden && !isCovered);
 
   const isScreenFocused = useIsFocused();
   useEffect(() => {
@@ -93,7 +98,7 @@ export function VoiceRecorder({ isButtonHidden = false, onRecorded }: VoiceRecor
         onLongPress={handleLongPress}
         onPressMove={handlePressMove}
         onPressOut={() => isHeld && sendRecording()}
-        style={[styles.button, isHeld && styles.heldButton]}
+        style={[styles.button, isHeld && styles.heldButton, phase === 'idle' && !isArmed && styles.disarmed]}
       />
     </>
   );
@@ -103,4 +108,5 @@ const styles = StyleSheet.create({
   // A mobile browser would otherwise take the slide for a scroll.
   button: { _web: { touchAction: 'none', userSelect: 'none' } },
   heldButton: { transform: [{ scale: 1.2 }] },
+  disarmed: { pointerEvents: 'none' },
 });

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { addCancelKeyListener } from '@/platform/input-devices';
 import type { ConversationState } from '@/state/conversation/conversation-state';
 import { getDraft, updateDraft } from '@/state/conversation/drafts';
-import { openPopups$ } from '@/state/popups';
+import { hasOpenPopups } from '@/state/popups';
 
 /** Returns whether there was a mode to cancel. */
 function cancelInnermostMode({
@@ -26,9 +26,6 @@ function cancelInnermostMode({
 /** Makes Esc and Android's Back end a selection, search, edit or reply, while no pop-up covers the screen. */
 export function useCancelKey(state: ConversationState): void {
   useFocusEffect(
-    useCallback(
-      () => addCancelKeyListener(() => openPopups$.peek().length === 0 && cancelInnermostMode(state)),
-      [state],
-    ),
+    useCallback(() => addCancelKeyListener(() => !hasOpenPopups() && cancelInnermostMode(state)), [state]),
   );
 }
