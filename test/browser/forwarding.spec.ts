@@ -182,6 +182,33 @@ test('a message deleted while the picker is open is not forwarded', async ({
   await expect(getPicker(alice).getByRole('alert')).toHaveText('That message is no longer there.');
 });
 
+test('a message edited while the picker is open is shown before it is forwarded', async ({
+  alice,
+  createContact,
+  noor,
+}) => {
+  const sasha = await createContact('Sasha');
+  await chooseMessageAction(alice, 'I quit', 'Forward');
+  await expect(getPicker(alice)).toBeVisible();
+  await changeMessage(noor.device.client, noor.messageId, { kind: 'edit', text: 'I stay' });
+  await expect(alice.getText('I stay')).not.toHaveCount(0);
+  await submitPicker(alice, 'Sasha');
+  await expect(getPicker(alice).getByRole('alert')).toContainText('edited or deleted');
+  await expect(getPicker(alice)).toContainText('I stay');
+  await auditScreen(alice.page, 'forward-source-changed');
+
+  await submitPicker(alice);
+  await expectTexts(sasha, ['hi', 'I stay']);
+});
+
+test('Esc asks before discarding a comment', async ({ alice }) => {
+  await chooseMessageAction(alice, 'I quit', 'Forward');
+  await alice.getField('Add a comment').fill('Did you know?');
+  await alice.page.keyboard.press('Escape');
+  await alice.confirmDialog('Cancel');
+  await expect(alice.getField('Add a comment')).toHaveValue('Did you know?');
+});
+
 test('the viewer forwards only the photo that is open', async ({ alice, createContact, noor }) => {
   const sasha = await createContact('Sasha');
   await sendPhotos(noor, ['order-1.jpg', 'order-2.jpg']);

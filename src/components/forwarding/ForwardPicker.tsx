@@ -1,29 +1,33 @@
 import { LIMITS } from '@protocol/limits';
-import type { MessageContent } from '@protocol/message-content';
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { ForwardSource } from '@/lib/forwarding/forward-messages';
+import type { ForwardItem, ForwardSource } from '@/lib/forwarding/forward-messages';
 import { formatTargetNames, getTargetKey, type ForwardTarget } from '@/lib/forwarding/forward-targets';
 import type { ClosePopup } from '@/state/popups';
 import { describeError } from '@/state/toast';
+import { confirmDiscard } from '../forms/use-discard-confirmation';
 import { CommentBar } from '../messages/CommentBar';
 import { Panel } from '../popups/Panel';
 import { Text } from '../primitives/Text';
 import { ForwardSummary } from './ForwardSummary';
 import { ForwardTargetList } from './ForwardTargetList';
-import { submitForward } from './submit-forward';
+import { confirmAudience, loadChangedItems, submitForward } from './submit-forward';
+
+const SOURCE_CHANGED_TEXT =
+  'A message was edited or deleted just now. Check what will be forwarded, then send again.';
 
 const TARGET_LIMIT_TEXT = `You can forward to ${LIMITS.forwardTargets} chats at a time. Untick one to choose another.`;
 
 interface ForwardPickerProps {
   sources: ForwardSource[];
   /** The content of `sources` when the picker opened. */
-  contents: MessageContent[];
+  initialItems: ForwardItem[];
   close: ClosePopup<true>;
 }
 
-export function ForwardPicker({ sources, contents, close }: ForwardPickerProps): ReactNode {
+export function ForwardPicker({ sources, initialItems, close }: ForwardPickerProps): ReactNode {
+  const [items, setItems] = useState(initialItems);
   const [targets, setTargets] = useState<ForwardTarget[]>([]);
   const [comment, setComment] = useState('');
   const [errorText, setErrorText] = useState<string | null>(null);
@@ -42,11 +46,25 @@ export function ForwardPicker({ sources, contents, close }: ForwardPickerProps):
     setTargets(otherTargets.length < targets.length ? otherTargets : [...targets, target]);
   }
 
+  async function forwardShownItems(): Promise<void> {
+    if (!(await confirmAudience(items, targets))) return;
+    const changedItems = await loadChangedItems(sources, items);
+    if (changedItems) {
+      setItems(changedItems);
+      return showError(SOURCE_CHANGED_TEXT);
+    }
+    await submitForward(items, targets, comment);
+    close(true);
+  }
+
+  async function dismissPicker(): Promise<void> {
+    if (comment.trim() === '' || (await confirmDiscard())) close(null);
+  }
+
   function submitPicker(): void {
     if (!canSubmit) return;
     setIsSubmitting(true);
-    submitForward(sources, targets, comment)
-      .then((wasForwarded) => wasForwarded && close(true))
+    forwardShownItems()
       .catch((error: unknown) => showError(describeError(error)))
       .finally(() => setIsSubmitting(false));
   }
@@ -59,7 +77,7 @@ export function ForwardPicker({ sources, contents, close }: ForwardPickerProps):
           {`${targets.length} of ${LIMITS.forwardTargets}`}
         </Text>
       }
-      onDismiss={() => close(null)}
+      onDismiss={dismissPicker}
     >
       <ForwardTargetList selectedKeys={targets.map(getTargetKey)} onToggle={toggleTarget} />
       <CommentBar
@@ -74,7 +92,7 @@ export function ForwardPicker({ sources, contents, close }: ForwardPickerProps):
                 {`To ${formatTargetNames(targets)}`}
               </Text>
             )}
-            <ForwardSummary contents={contents} />
+            <ForwardSummary contents={items.map(({ content }) => content)} />
           </>
         }
         canSubmit={canSubmit}

@@ -14,7 +14,7 @@ import { getClient } from '@/state/session/session-state';
 import { confirmAction } from '../popups/confirm-action';
 
 /** Asks before anything from a chat that is not public goes into a public group. */
-async function confirmAudience(items: ForwardItem[], targets: ForwardTarget[]): Promise<boolean> {
+export async function confirmAudience(items: ForwardItem[], targets: ForwardTarget[]): Promise<boolean> {
   const publicTargets = targets.filter(
     (target) => target.kind === 'chat' && isPublicGroup(target.conversation),
   );
@@ -29,21 +29,24 @@ async function confirmAudience(items: ForwardItem[], targets: ForwardTarget[]): 
   });
 }
 
-/** Resolves to false when the user declines. Rejects when nothing could be queued for any target. */
-export async function submitForward(
+/** The current content of `sources`, or null if it is still `shownItems`. Rejects when every source is deleted. */
+export async function loadChangedItems(
   sources: ForwardSource[],
+  shownItems: ForwardItem[],
+): Promise<ForwardItem[] | null> {
+  const items = await loadForwardItems(getClient(), sources);
+  if (items.length === 0) throw new ApiError(ENTRY_ERRORS.targetNotFound);
+  return JSON.stringify(items) === JSON.stringify(shownItems) ? null : items;
+}
+
+/** Rejects when nothing could be queued for any target. */
+export async function submitForward(
+  items: ForwardItem[],
   targets: ForwardTarget[],
   comment: string,
-): Promise<boolean> {
-  const client = getClient();
-  // Loaded again, since a message may have been edited or deleted while the picker was open.
-  const items = await loadForwardItems(client, sources);
-  if (items.length === 0) throw new ApiError(ENTRY_ERRORS.targetNotFound);
-  if (!(await confirmAudience(items, targets))) return false;
-
-  const results = await forwardMessages(client, items, targets, comment);
+): Promise<void> {
+  const results = await forwardMessages(getClient(), items, targets, comment);
   if (results.every(({ error }) => error)) throw results[0]?.error;
   playLightHaptic();
   showQueueingResults(results);
-  return true;
 }

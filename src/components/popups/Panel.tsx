@@ -9,6 +9,7 @@ import { useLayoutMode } from '../layout/use-layout-mode';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { Backdrop } from './Backdrop';
+import { useDismissHandler } from './dismiss-handler';
 
 interface PanelProps {
   title: string;
@@ -22,6 +23,7 @@ interface PanelProps {
 export function Panel({ title, accessory, children, onDismiss }: PanelProps): ReactNode {
   const { hasSidebar } = useLayoutMode();
   const { rt } = useUnistyles();
+  useDismissHandler(onDismiss);
   return (
     // The keyboard covers the bottom inset, so the offset cancels that padding.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-rt.insets.bottom} style={FILL_STYLE}>

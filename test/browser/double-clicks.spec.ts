@@ -1,0 +1,70 @@
+import type { Locator } from '@playwright/test';
+import { chooseMessageAction } from '../support/browser-chat';
+import { DESKTOP_VIEWPORT, type BrowserUser } from '../support/browser-user';
+import { createTestGroup } from '../support/test-groups';
+import { expect, test } from './chat-fixtures';
+
+// `pauseAt` refuses a time that has already passed.
+const PAUSE_OFFSET_MS = 10_000;
+
+/** Whatever follows happens within one instant for the page's timers, however slow the machine is. */
+async function pauseTimers({ page }: BrowserUser) {
+  await page.clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
+}
+
+function isHitTarget(control: Locator) {
+  return control.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  });
+}
+
+test('the second click on Send cannot reach the microphone', async ({ alice }) => {
+  await alice.getField('Message').fill('hello');
+  await pauseTimers(alice);
+  await alice.getButton('Send').click();
+  expect(await isHitTarget(alice.getButton('Record voice note'))).toBe(false);
+});
+
+test('the second click on a Discover row cannot reach Join', async ({ createUser, bob }) => {
+  await createTestGroup(bob);
+  const carol = await createUser('Carol');
+  await carol.openTab('Groups');
+  await carol.openTab('Discover');
+  // Fills the query cache, whose updates need timers.
+  await carol.getText('Trail Runners').click();
+  await expect(carol.getText('Who can read you')).toBeVisible();
+  await carol.getButton('Back').click();
+
+  await pauseTimers(carol);
+  await carol.getText('Trail Runners').click();
+  await expect(carol.getText('Who can read you')).toBeVisible();
+  expect(await isHitTarget(carol.getButton('Join'))).toBe(false);
+});
+
+test.describe('on a wide screen', () => {
+  test.use({ aliceOptions: { viewport: DESKTOP_VIEWPORT } });
+
+  test.beforeEach(async ({ alice, bob, chatId }) => {
+    await bob.sendText(chatId, 'hello');
+    await chooseMessageAction(alice, 'hello', 'Select');
+  });
+
+  test('two clicks on Forward open one picker', async ({ alice }) => {
+    await alice.getButton('Forward').evaluate((button: HTMLElement) => {
+      button.click();
+      button.click();
+    });
+    await alice.confirmDialog('Close');
+    await expect(alice.page.getByRole('dialog')).toHaveCount(0);
+  });
+
+  test('the second click on Forward does not dismiss the picker', async ({ alice }) => {
+    await pauseTimers(alice);
+    await alice.getButton('Forward').click();
+    await expect(alice.getField('Add a comment')).toBeVisible();
+    await alice.page.mouse.down();
+    await alice.page.mouse.up();
+    await expect(alice.getField('Add a comment')).toBeVisible();
+  });
+});
