@@ -4,3 +4,8 @@ import type { Unsubscribe } from '@/lib/async/event-channel';
 export function addAppUnloadListener(_listener: () => void): Unsubscribe {
   return () => undefined;
 }
+
+/** A phone ends an app without asking. */
+export function confirmAppUnloadWhile(_hasUnsavedWork: () => boolean): Unsubscribe {
+  return () => undefined;
+}

@@ -106,7 +106,8 @@ test('a link that is pasted and sent at once gets its card afterwards', async ({
   const url = site.addResource('/slow', 'text/html', buildPageHtml({ title: TITLE }), CORS_HEADERS);
   const releaseResponses = site.holdResponses();
   await alice.sendText(url);
-  await expect.poll(() => getLastContent(bob, alice)).toEqual({ text: url });
+  // Polls often, because the held request times out after five seconds.
+  await expect.poll(() => getLastContent(bob, alice), { intervals: [20] }).toEqual({ text: url });
   releaseResponses();
   await expect(getMessageCard(alice)).toBeVisible();
   await expect(alice.getMessage(url)).not.toContainText(/edited/i);
@@ -148,6 +149,17 @@ test('a removed card is not sent', async ({ alice, bob, pageUrl }) => {
   await alice.getButton('Remove link preview').click();
   await alice.getButton('Send').click();
   await expect.poll(() => getLastContent(bob, alice)).toEqual({ text: pageUrl });
+});
+
+test('a removed card stays removed after a reload', async ({ alice, bob, site }) => {
+  const url = site.addResource('/open', 'text/html', buildPageHtml({ title: TITLE }), CORS_HEADERS);
+  await alice.getField('Message').fill(url);
+  await expect(getComposerCard(alice)).toContainText(TITLE);
+  await alice.getButton('Remove link preview').click();
+  await alice.page.reload();
+  await alice.getButton('Send').click();
+  await expect.poll(() => getLastContent(bob, alice)).toEqual({ text: url });
+  expect(site.requests).toHaveLength(1);
 });
 
 test('with previews turned off, the site is not contacted', async ({ alice, bob, pageUrl, site }) => {

@@ -3,15 +3,17 @@ import { retainTextUntilQueued, takeUnqueuedTexts } from '@/lib/messages/unqueue
 import { test } from './fixtures';
 
 test('text that never reached the outbox is recovered once', async ({ alice, chatId }) => {
-  const unqueuedText = { conversationId: chatId, text: 'caption' };
+  const unqueuedText = { conversationId: chatId, text: 'caption', hasAttachments: true };
   void retainTextUntilQueued(alice.client, unqueuedText, () => new Promise(() => undefined));
   expect(takeUnqueuedTexts(alice.client)).toMatchObject([unqueuedText]);
   expect(takeUnqueuedTexts(alice.client)).toEqual([]);
 });
 
 test('text that reached the outbox is not recovered', async ({ alice, chatId }) => {
-  await retainTextUntilQueued(alice.client, { conversationId: chatId, text: 'hi' }, () =>
-    alice.queueText(chatId, 'hi'),
+  await retainTextUntilQueued(
+    alice.client,
+    { conversationId: chatId, text: 'hi', hasAttachments: false },
+    () => alice.queueText(chatId, 'hi'),
   );
   expect(takeUnqueuedTexts(alice.client)).toEqual([]);
 });

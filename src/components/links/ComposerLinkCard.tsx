@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { SIZES } from '@/constants/layout';
 import { getDisplayHost } from '@/lib/links/display-host';
 import type { DraftCard } from '@/lib/links/link-preview-draft';
-import { getLinkPreviewDraft, useDraftCard } from '@/state/links/composer-link-previews';
+import { dismissDraftCard, getLinkPreviewDraft, useDraftCard } from '@/state/links/composer-link-previews';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { LinkCardImage } from './LinkCardImage';
@@ -62,7 +62,7 @@ export function ComposerLinkCard({
       <IconButton
         label="Remove link preview"
         icon={X}
-        onPress={() => getLinkPreviewDraft(conversationId).dismissCard()}
+        onPress={() => dismissDraftCard(conversationId)}
         style={styles.removeButton}
       />
     </View>

@@ -33,6 +33,13 @@ export interface ClientOptions {
   reportError(error: unknown): void;
 }
 
+export interface SendFailure {
+  header: EntryHeader;
+  /** The entry's message or target, as it was before the failure. */
+  message: Message;
+  error: ErrorBody;
+}
+
 export interface ClientEvents {
   storeChanged: EventChannel<StoreChanges>;
   /** An own message is about to be stored. `saved` rejects if that fails. */
@@ -40,7 +47,7 @@ export interface ClientEvents {
   /** A new unread message from someone else. Fires once per message. */
   messageReceived: EventChannel<Message>;
   /** An own entry was given up: a message is now failed, and an edit, reaction or deletion is undone. */
-  sendFailed: EventChannel<{ header: EntryHeader; error: ErrorBody }>;
+  sendFailed: EventChannel<SendFailure>;
   /** The device has caught up with its mailbox and logs. */
   synced: EventChannel;
 }

@@ -26,13 +26,16 @@ interface PreviewRequest {
 export class LinkPreviewDraft {
   readonly cardChanged = new EventChannel();
   card: DraftCard | null = null;
-  private typedUrl: string | null = null;
+  private typedUrl: string | null;
   private request: PreviewRequest | null = null;
 
   constructor(
     private readonly client: Client,
     private readonly loader: LinkPreviewLoader,
-  ) {}
+    dismissedUrl: string | null = null,
+  ) {
+    this.typedUrl = dismissedUrl;
+  }
 
   setText(text: string): void {
     const url = this.loader.findPreviewUrl(text);

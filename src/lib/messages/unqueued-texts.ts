@@ -7,6 +7,8 @@ const KEY_PREFIX = 'unqueuedText/';
 interface UnqueuedText {
   conversationId: string;
   text: string;
+  /** Unlike the text, attachments do not outlast the app's process. */
+  hasAttachments: boolean;
 }
 
 type StoredText = UnqueuedText & { createdAt: number };

@@ -30,5 +30,5 @@ export async function recordSendFailure(
   } else {
     transaction.putMessage(removePendingChange(message, header.id));
   }
-  transaction.afterCommit(() => core.events.sendFailed.emitEvent({ header, error }));
+  transaction.afterCommit(() => core.events.sendFailed.emitEvent({ header, message, error }));
 }

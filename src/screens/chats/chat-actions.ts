@@ -8,10 +8,20 @@ import { confirmAction } from '@/components/popups/confirm-action';
 import type { MenuAction } from '@/components/popups/show-menu';
 import { clearConversation, updateConversation } from '@/lib/conversations/conversation-actions';
 import { getConversationTitle } from '@/lib/conversations/conversation-status';
+import { listUnsentTrayItems, removeTrayItem } from '@/state/attachments/tray-store';
+import { updateDraft } from '@/state/conversation/drafts';
+import { getEditObservable } from '@/state/conversation/message-edits';
 import { runWriteOrToast } from '@/state/queries/writes';
 
 export function changeChatSettings({ id }: Conversation, settings: ConversationSettings): Promise<boolean> {
   return runWriteOrToast((client) => updateConversation(client, id, settings));
+}
+
+/** A draft would keep the chat listed. */
+function clearComposer(conversationId: string): void {
+  updateDraft(conversationId, { text: '', replyTo: undefined });
+  getEditObservable(conversationId).set(null);
+  for (const { id } of listUnsentTrayItems(conversationId)) removeTrayItem(id);
 }
 
 /** Resolves to whether the chat was deleted. */
@@ -22,7 +32,10 @@ export async function confirmAndDeleteChat(conversation: Conversation): Promise<
     confirmLabel: 'Delete for me',
     isDestructive: true,
   });
-  return isConfirmed && runWriteOrToast((client) => clearConversation(client, conversation.id));
+  const isDeleted =
+    isConfirmed && (await runWriteOrToast((client) => clearConversation(client, conversation.id)));
+  if (isDeleted) clearComposer(conversation.id);
+  return isDeleted;
 }
 
 /** What a swipe on a chat row, and its menu, offer. */

@@ -33,9 +33,13 @@ export function useTrayItems(conversationId: string): TrayItem[] {
   return useValue(trayItems$).filter((item) => item.conversationId === conversationId);
 }
 
-/** Whether the next message has attachments. */
-export function useHasTrayItems(conversationId: string): boolean {
-  return useValue(() => trayItems$.get().some((item) => isUnsentItemOf(conversationId, item)));
+/** How many attachments the next message has. */
+export function useUnsentItemCount(conversationId: string): number {
+  return useValue(() => trayItems$.get().filter((item) => isUnsentItemOf(conversationId, item)).length);
+}
+
+export function hasAnyTrayItem(): boolean {
+  return trayItems$.peek().length > 0;
 }
 
 export function listUnsentTrayItems(conversationId: string): TrayItem[] {

@@ -23,8 +23,6 @@ import {
   type TrayItem,
 } from './tray-store';
 
-export { useHasTrayItems } from './tray-store';
-
 const taskQueues = new Map<string, LimitFunction>();
 
 /** A conversation's tasks run one after another, so a send waits for preparation, and text never overtakes a photo. */
@@ -136,7 +134,8 @@ async function queueWithTray(
 /** Queues `content` with the tray's attachments, if any, and resolves to the message id. A failure keeps the tray. */
 export function sendWithTray(conversationId: string, content: MessageContent): Promise<string> {
   const client = getClient();
-  return retainTextUntilQueued(client, { conversationId, text: content.text }, () =>
+  const hasAttachments = listUnsentTrayItems(conversationId).length > 0;
+  return retainTextUntilQueued(client, { conversationId, text: content.text, hasAttachments }, () =>
     queueWithTray(client, conversationId, content),
   );
 }

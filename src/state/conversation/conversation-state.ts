@@ -1,18 +1,11 @@
 import { observablePrimitive } from '@legendapp/state';
 import type { Conversation } from '@protocol/conversations';
-import type { ReplyTarget } from '@protocol/message-content';
 import { createContext, use } from 'react';
-import type { Message } from '@/lib/storage/stored-message';
 import { account$ } from '../account';
 import { chats$ } from '../chats';
 import { getClient } from '../session/session-state';
 import { Timeline } from '../timeline';
-import { startReply } from './drafts';
-
-export interface MessageEdit {
-  message: Message;
-  text: string;
-}
+import { getEditObservable, type EditObservable } from './message-edits';
 
 export type ReadOnlyReason = 'notMember' | 'peerBlocked' | 'peerDeleted';
 
@@ -24,7 +17,7 @@ export class ConversationState {
   /** Empty outside selection mode. */
   readonly selectedIds$ = observablePrimitive<string[]>([]);
   /** Separate from the draft, which returns when the edit ends. */
-  readonly edit$ = observablePrimitive<MessageEdit | null>(null);
+  readonly edit$: EditObservable;
   /** Null while search is closed. */
   readonly searchQuery$ = observablePrimitive<string | null>(null);
   /** Messages of blocked people that the user chose to see. */
@@ -33,6 +26,7 @@ export class ConversationState {
   constructor(private readonly initialConversation: Conversation) {
     this.conversationId = initialConversation.id;
     this.isGroup = initialConversation.kind === 'group';
+    this.edit$ = getEditObservable(initialConversation.id);
     this.timeline = new Timeline(getClient(), initialConversation.id);
   }
 
@@ -56,11 +50,6 @@ export class ConversationState {
         ? selectedIds.filter((id) => id !== messageId)
         : [...selectedIds, messageId],
     );
-  }
-
-  startReply(replyTo: ReplyTarget): void {
-    this.edit$.set(null);
-    startReply(this.conversationId, replyTo);
   }
 }
 

@@ -13,6 +13,8 @@ const MAX_STORED_TEXT_LENGTH = 4 * LIMITS.messageTextBytes;
 export interface Draft {
   text: string;
   replyTo?: ReplyTarget;
+  /** The link whose card the user removed. */
+  dismissedLinkUrl?: string;
 }
 
 const EMPTY_DRAFT: Draft = { text: '' };

@@ -8,6 +8,7 @@ import { editMessageText } from '@/lib/links/link-preview-edits';
 import { LinkPreviewLoader } from '@/lib/links/link-preview-loader';
 import type { Message } from '@/lib/storage/stored-message';
 import { createPreviewImage } from '../attachments/create-attachment';
+import { getDraft, updateDraft } from '../conversation/drafts';
 import { getClient } from '../session/session-state';
 import { combineCleanups } from '../session/store-binding';
 import { listAppUrls } from './app-urls';
@@ -25,10 +26,24 @@ function createLoader(): LinkPreviewLoader {
   });
 }
 
+function createLinkPreviewDraft(conversationId: string): LinkPreviewDraft {
+  const draft = new LinkPreviewDraft(getClient(), createLoader(), getDraft(conversationId).dismissedLinkUrl);
+  draft.cardChanged.addListener(() => {
+    if (draft.card) updateDraft(conversationId, { dismissedLinkUrl: undefined });
+  });
+  return draft;
+}
+
 export function getLinkPreviewDraft(conversationId: string): LinkPreviewDraft {
-  const draft = drafts.get(conversationId) ?? new LinkPreviewDraft(getClient(), createLoader());
+  const draft = drafts.get(conversationId) ?? createLinkPreviewDraft(conversationId);
   drafts.set(conversationId, draft);
   return draft;
+}
+
+export function dismissDraftCard(conversationId: string): void {
+  const draft = getLinkPreviewDraft(conversationId);
+  updateDraft(conversationId, { dismissedLinkUrl: draft.card?.url });
+  draft.dismissCard();
 }
 
 export function bindLinkPreviewDrafts(client: Client): Unsubscribe {

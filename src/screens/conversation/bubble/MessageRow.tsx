@@ -9,6 +9,7 @@ import { SIZES } from '@/constants/layout';
 import type { Message } from '@/lib/storage/stored-message';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { getClient } from '@/state/session/session-state';
+import { switchToReply } from '../composer/composer-modes';
 import { useMessageMenu } from '../menu/use-message-menu';
 import { Bubble } from './Bubble';
 import { AVATAR_COLUMN_WIDTH, useMaxBubbleWidth } from './bubble-layout';
@@ -35,7 +36,7 @@ export function MessageRow({ message, isRunStart, isRunEnd }: MessageRowProps): 
   const isSelecting = useValue(() => state.selectedIds$.get().length > 0);
   const isWritable = useValue(() => state.getReadOnlyReason() === null);
   const canReply = isWritable && !isSelecting && message.body.type === 'content';
-  const startReply = (): void => state.startReply({ messageId: id });
+  const startReply = (): Promise<void> => switchToReply(state, { messageId: id });
   const indent = (showsSender ? AVATAR_COLUMN_WIDTH : 0) + (isSelecting ? SELECTION_COLUMN_WIDTH : 0);
 
   return (

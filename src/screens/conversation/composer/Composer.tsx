@@ -15,7 +15,7 @@ import { SIZES } from '@/constants/layout';
 import { MAX_COMPACT_SCALE } from '@/constants/typography';
 import { getLeadAttachment } from '@/lib/messages/describe-message';
 import { hasMouse } from '@/platform/input-devices';
-import { useHasTrayItems } from '@/state/attachments/tray';
+import { useUnsentItemCount } from '@/state/attachments/tray-store';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { updateDraft, useDraft } from '@/state/conversation/drafts';
 import { showErrorToast } from '@/state/toast';
@@ -28,7 +28,8 @@ export function Composer(): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const { text: draftText, replyTo } = useDraft(conversationId);
   const edit = useValue(edit$);
-  const hasTrayItems = useHasTrayItems(conversationId);
+  const trayItemCount = useUnsentItemCount(conversationId);
+  const hasTrayItems = trayItemCount > 0;
 
   const text = edit ? edit.text : draftText;
   const hasAttachments = edit ? getLeadAttachment(edit.message) !== undefined : hasTrayItems;
@@ -38,6 +39,9 @@ export function Composer(): ReactNode {
   useEffect(() => {
     if (editedId || replyTo) inputRef.current?.focus();
   }, [editedId, replyTo]);
+  useEffect(() => {
+    if (trayItemCount > 0 && hasMouse()) inputRef.current?.focus();
+  }, [trayItemCount]);
 
   function changeText(newText: string): void {
     if (edit) edit$.set({ ...edit, text: newText });

@@ -6,8 +6,9 @@ import { canEditMessage } from '@/lib/messages/message-permissions';
 import { getMessageContent } from '@/lib/storage/stored-message';
 import { playLightHaptic } from '@/platform/haptics';
 import { sendWithTray } from '@/state/attachments/tray';
-import type { ConversationState, MessageEdit } from '@/state/conversation/conversation-state';
+import type { ConversationState } from '@/state/conversation/conversation-state';
 import { getDraft, updateDraft } from '@/state/conversation/drafts';
+import type { MessageEdit } from '@/state/conversation/message-edits';
 import { editWithLinkPreview, sendWithLinkPreview } from '@/state/links/composer-link-previews';
 import { getClient } from '@/state/session/session-state';
 

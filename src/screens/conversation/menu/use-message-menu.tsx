@@ -14,6 +14,7 @@ import { getMessageContent, type Message } from '@/lib/storage/stored-message';
 import { useConversationState, type ConversationState } from '@/state/conversation/conversation-state';
 import { getClient } from '@/state/session/session-state';
 import { listGroupMessageActions } from '../../group-chat/group-message-actions';
+import { switchToEdit, switchToReply } from '../composer/composer-modes';
 import { copyMessages, forwardMessages } from './message-flows';
 import { MessageMenuHeader } from './MessageMenuHeader';
 import { useDeleteFlow } from './use-delete-flow';
@@ -38,12 +39,12 @@ function listContentActions(
     actions.push({
       label: 'Reply',
       icon: Reply,
-      onSelect: () => state.startReply({ messageId: message.id, attachmentIndex }),
+      onSelect: () => switchToReply(state, { messageId: message.id, attachmentIndex }),
     });
   actions.push({ label: 'Forward', icon: Forward, onSelect: () => forwardMessages([message]) });
   if (text !== '') actions.push({ label: 'Copy', icon: Copy, onSelect: () => copyMessages([message]) });
   if (isWritable && canEditMessage(getClient(), message))
-    actions.push({ label: 'Edit', icon: Pencil, onSelect: () => state.edit$.set({ message, text }) });
+    actions.push({ label: 'Edit', icon: Pencil, onSelect: () => switchToEdit(state, { message, text }) });
   if (media.length > 0)
     actions.push({ label: 'Add to album', icon: Images, onSelect: () => addToAlbum(media) });
   return actions;
