@@ -20,6 +20,8 @@ module.exports = defineConfig([
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
+  // ESLint skips this extension unless a pattern names it.
+  { files: ['**/*.mts'] },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
