@@ -25,6 +25,10 @@ export const GROUP_ERRORS = defineErrors({
   ownerProtected: [403, "The group's owner can't be removed."],
   selfRemoval: [403, 'To remove yourself, leave the group.'],
   lastAdmin: [403, 'Make someone else an admin before you leave.'],
+  createdWithOtherType: [
+    409,
+    'Your earlier attempt already created this group, with another type. Delete it in My groups, then start again.',
+  ],
   memberNotFound: [404, "That person isn't in this group."],
 });
 

@@ -1,78 +1,26 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { BlobPointer } from '@protocol/blob-pointer';
-import { ApiError, ERRORS } from '@protocol/errors';
-import type { GroupSettings, NewGroup } from '@protocol/groups';
+import type { GroupSettings } from '@protocol/groups';
 import { replaceBlobReferences } from '../blobs/references';
 import type { ServerHooks } from '../context';
-import { addGroupMember, removeGroupMembers } from '../conversations/group-membership';
+import { removeGroupMembers } from '../conversations/group-membership';
 import { listMemberIds } from '../conversations/rosters';
 import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
 import { appendNotice } from '../delivery/notices';
 import { getGroupRoom } from '../infrastructure/realtime';
-import { lockOwnAccount } from '../users/profiles';
 import { addToDirectory, removeFromDirectory } from './directory';
-import { findMemberRole, lockGroupAsAdmin, type GroupAction } from './group-access';
+import { lockGroupAsAdmin, type GroupAction } from './group-access';
 import { cancelHistoryRequests } from './history-requests';
-import { sendInvitation } from './invitations';
-import { saveNewInviteCode } from './invite-links';
 import { closeInvitations } from './pending-admissions';
 import { invalidateGroupQueries } from './query-invalidation';
 
-function replaceAvatarReference(
+export function replaceAvatarReference(
   database: Database,
   groupId: string,
   avatar: BlobPointer | null,
 ): Promise<void> {
   return replaceBlobReferences(database, { kind: 'groupAvatar', id: groupId }, avatar ? [avatar.blobId] : []);
-}
-
-/** Returns the ids of the invitees who do not accept invitations from the creator. */
-export async function createGroup(
-  transaction: Transaction,
-  { groupId, actorId, inviteeIds, ...settings }: NewGroup & GroupAction,
-): Promise<string[]> {
-  const { database, now } = transaction;
-  await lockOwnAccount(database, actorId);
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto('conversations')
-    .values({ id: groupId, kind: 'group', createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  if (numInsertedOrUpdatedRows === 0n) {
-    const isRepeat = (await findMemberRole(database, groupId, actorId)) === 'admin';
-    if (isRepeat) return [];
-    throw new ApiError(ERRORS.forbidden);
-  }
-
-  const isPublic = settings.type === 'public';
-  const group = {
-    ...settings,
-    id: groupId,
-    ownerId: actorId,
-    sharesHistory: isPublic && settings.sharesHistory,
-  };
-  await database
-    .insertInto('groups')
-    .values({ ...group, createdAt: now })
-    .execute();
-  await database.insertInto('groupLogs').values({ groupId }).execute();
-  await replaceAvatarReference(database, groupId, settings.avatar);
-  await addGroupMember(transaction, {
-    groupId,
-    userId: actorId,
-    role: 'admin',
-    notice: { type: 'group', action: 'created', actorId },
-  });
-  if (isPublic) await addToDirectory(database, [group]);
-  else await saveNewInviteCode(database, groupId);
-
-  const refusedInviteeIds: string[] = [];
-  for (const userId of inviteeIds.filter((inviteeId) => inviteeId !== actorId)) {
-    if (!(await sendInvitation(transaction, { groupId, actorId, userId }, group.name)))
-      refusedInviteeIds.push(userId);
-  }
-  return refusedInviteeIds;
 }
 
 /** Messages sent while history was off were promised to the members of that time only. */

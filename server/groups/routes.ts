@@ -33,11 +33,12 @@ import type { emptySchema } from '@protocol/primitives';
 import type { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/transaction';
+import { createGroup } from './create-group';
 import { leaveGroup, removeUserFromGroups } from './departures';
 import { refreshLiveliness } from './directory';
 import { discoverGroups } from './discover';
 import { listMessageReceipts, loadGroupDetails } from './group-details';
-import { createGroup, deleteGroup, updateGroup } from './group-lifecycle';
+import { deleteGroup, updateGroup } from './group-lifecycle';
 import { loadGroupSummary, loadVisibleGroupSummary } from './group-summaries';
 import {
   claimHistoryOffers,

@@ -101,6 +101,21 @@ test.for([
   },
 );
 
+test('a repeated creation applies changed settings', async ({ alice }) => {
+  const groupId = await createTestGroup(alice);
+  await createTestGroup(alice, [], { groupId, name: 'Second' });
+  expect(await alice.client.rest.callEndpoint(getGroupEndpoint, { groupId })).toMatchObject({
+    name: 'Second',
+  });
+});
+
+test('a repeated creation with another type is refused', async ({ alice }) => {
+  const groupId = await createTestGroup(alice);
+  await expect(createTestGroup(alice, [], { groupId, type: 'private' })).rejects.toMatchObject(
+    GROUP_ERRORS.createdWithOtherType,
+  );
+});
+
 test("a stranger can download a public group's avatar", async ({ alice, bob }) => {
   const avatar = await alice.client.blobs.createBlob(createMemoryByteSource(Uint8Array.of(1, 2, 3)));
   const groupId = await createTestGroup(alice, [], { avatar });

@@ -15,8 +15,7 @@ export async function createTestGroup(
   members: TestDevice[] = [],
   settings: Partial<NewGroup> = {},
 ) {
-  const groupId = randomUUID();
-  const { type = 'public' } = settings;
+  const { groupId = randomUUID(), type = 'public' } = settings;
   await createGroup(owner.client, {
     name: 'Trail Runners',
     description: '',
