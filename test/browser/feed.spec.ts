@@ -130,6 +130,32 @@ test('the feed is shown from the cache after an offline restart', async ({ creat
   await expect(getPost(alice, 'Cached')).toBeVisible();
 });
 
+test('a long post is collapsed until Read more', async ({ createUser, createDevice }) => {
+  const alice = await createUser('Alice');
+  await publishTestPost(await createDevice(alice), { text: `${'A line\n'.repeat(30)}The end` });
+  await alice.openTab('Feed');
+  await expect(alice.page.getByRole('article')).not.toContainText('The end');
+  await auditScreen(alice.page, 'feed-long-post');
+  await alice.getButton('Read more').click();
+  await expect(alice.page.getByRole('article')).toContainText('The end');
+});
+
+test('a comment leaves the field even if typing went on while it was sent', async ({
+  createUser,
+  createDevice,
+}) => {
+  const alice = await createUser('Alice');
+  await publishTestPost(await createDevice(alice));
+  await alice.openTab('Feed');
+  await alice.getButton('Comment').click();
+  await alice.getField('Comment').fill('first');
+  alice.network.holdRequests();
+  await alice.getButton('Send').click();
+  await alice.getField('Comment').fill('first second');
+  alice.network.goOnline();
+  await expect(alice.getField('Comment')).toHaveValue('second');
+});
+
 test('an author deletes a comment under their post, and then the post', async ({
   createUser,
   createDevice,

@@ -1,3 +1,4 @@
+import { deletePostEndpoint } from '@protocol/feed';
 import { DAY_MS, MINUTE_MS } from '@protocol/limits';
 import type { BrowserUser } from '../support/browser-user';
 import type { TestDevice } from '../support/test-device';
@@ -20,10 +21,12 @@ const test = baseTest.extend<{ alice: BrowserUser; noor: TestDevice }>({
 });
 
 async function openTextStories(viewer: BrowserUser, author: TestDevice, texts: string[]) {
-  for (const text of texts) await publishTestPost(author, { kind: 'story', text });
+  const storyIds = [];
+  for (const text of texts) storyIds.push(await publishTestPost(author, { kind: 'story', text }));
   await viewer.openTab('Feed');
   await viewer.getButton(`Unseen story by ${author.identity.displayName}`).click();
   await expect(viewer.getText(texts[0])).toBeVisible();
+  return storyIds;
 }
 
 function listOpfsEntryNames({ page }: BrowserUser) {
@@ -95,6 +98,14 @@ test('taps move between stories, and the ring then shows as seen', async ({ alic
   await alice.page.keyboard.press('Escape');
   await expect(alice.getButton('Seen story by Noor')).toBeVisible();
   await auditScreen(alice.page, 'feed');
+});
+
+test('a story that is deleted while it shows gives way to the next one', async ({ alice, noor }) => {
+  const storyIds = await openTextStories(alice, noor, ['first', 'second', 'third']);
+  await alice.getButton('Pause').click();
+  await alice.getButton('Next story').click();
+  await noor.client.rest.callEndpoint(deletePostEndpoint, { postId: storyIds[1] });
+  await expect(alice.getText('third')).toBeVisible();
 });
 
 test('a story advances by itself only while it is not paused', async ({ alice, noor }) => {

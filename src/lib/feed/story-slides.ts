@@ -22,6 +22,14 @@ export function listStorySlides(stories: Story[]): StorySlide[] {
   );
 }
 
+/** For a slide that has expired or was deleted, the index of the one that followed it, or else of the last one. */
+export function findSlideIndex(slides: StorySlide[], slide: StorySlide): number {
+  const index = slides.findIndex(({ key }) => key === slide.key);
+  if (index >= 0) return index;
+  const nextIndex = slides.findIndex(({ story }) => story.createdAt > slide.story.createdAt);
+  return nextIndex >= 0 ? nextIndex : slides.length - 1;
+}
+
 /** For text and photos. A video slide lasts as long as its video. */
 export function getSlideDurationMs({ story }: StorySlide): number {
   return Math.max(MIN_SLIDE_DURATION_MS, story.text.length * READING_MS_PER_CHARACTER);

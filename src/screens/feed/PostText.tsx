@@ -1,13 +1,32 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { LinkedText } from '@/components/links/LinkedText';
 import { getDirectionStyle } from '@/components/messages/direction-style';
-import { Text, type TextProps } from '@/components/primitives/Text';
+import { Button } from '@/components/primitives/Button';
+import { Text } from '@/components/primitives/Text';
+import { collapseText } from '@/lib/text/collapse-text';
 
 /** The body of a post or comment. */
-export function PostText({ text, style }: { text: string } & Pick<TextProps, 'style'>): ReactNode {
+export function PostText({ text, style }: { text: string } & Pick<ViewProps, 'style'>): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleText = isExpanded ? text : collapseText(text);
   return (
-    <Text selectable style={[getDirectionStyle(text), style]}>
-      <LinkedText text={text} />
-    </Text>
+    <View style={style}>
+      <Text selectable style={getDirectionStyle(text)}>
+        <LinkedText text={visibleText} />
+      </Text>
+      {visibleText !== text && (
+        <Button
+          label="Read more"
+          variant="text"
+          onPress={() => setIsExpanded(true)}
+          style={styles.readMore}
+        />
+      )}
+    </View>
   );
 }
+
+// The margin aligns the label with the text above it.
+const styles = StyleSheet.create({ readMore: { alignSelf: 'flex-start', marginLeft: -12 } });

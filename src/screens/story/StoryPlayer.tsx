@@ -17,9 +17,9 @@ import { TextScaleLimit } from '@/components/primitives/TextScaleLimit';
 import { useKeyHandlers } from '@/components/viewer/desktop-input';
 import { SIZES } from '@/constants/layout';
 import { MAX_BAR_SCALE } from '@/constants/typography';
-import type { StorySlide } from '@/lib/feed/story-slides';
+import { findSlideIndex, type StorySlide } from '@/lib/feed/story-slides';
 import { isAppFocused$ } from '@/state/app-focus';
-import { openPopups$ } from '@/state/popups';
+import { hasOpenPopups } from '@/state/popups';
 import { getClient } from '@/state/session/session-state';
 import { AuthorLine } from '../feed/AuthorLine';
 import { listPostActions } from '../feed/post-flows';
@@ -42,23 +42,19 @@ function useMarkStorySeen(storyId: string | undefined): void {
 
 /** Plays one author's slides from the first unseen one, and closes after the last. */
 export function StoryPlayer({ slides }: { slides: StorySlide[] }): ReactNode {
-  const [currentKey, setCurrentKey] = useState(() => slides.find(({ story }) => !story.isSeen)?.key);
+  const [chosenSlide, setChosenSlide] = useState(() => slides.find(({ story }) => !story.isSeen));
   const [isPausedByUser, setIsPausedByUser] = useState(false);
   const [isHeld, setIsHeld] = useState(false);
   const fraction$ = useObservable(0);
   const isFocused = useIsFocused();
-  const isCovered = useValue(openPopups$).length > 0 || !isFocused;
+  const isCovered = useValue(hasOpenPopups) || !isFocused;
   const isAppFocused = useValue(isAppFocused$);
-  // Falls back to the first slide when the current one has expired or was deleted.
-  const index = Math.max(
-    0,
-    slides.findIndex(({ key }) => key === currentKey),
-  );
+  const index = chosenSlide ? findSlideIndex(slides, chosenSlide) : 0;
   const slide = slides[index];
 
   function moveSlide(offset: number): void {
     const target = slides[Math.max(0, index + offset)];
-    if (target) setCurrentKey(target.key);
+    if (target) setChosenSlide(target);
     else closePlayer();
   }
 

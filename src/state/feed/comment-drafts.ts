@@ -24,6 +24,8 @@ export async function sendCommentDraft(postId: string): Promise<void> {
   const draft = commentDrafts$.peek()[postId];
   if (!draft) return;
   await runWrite(({ rest }) => rest.callEndpoint(addCommentEndpoint, draft));
-  const isUnchanged = commentDrafts$.peek()[postId]?.commentId === draft.commentId;
-  if (isUnchanged) commentDrafts$.assign({ [postId]: undefined });
+  // The user may have typed on while it was being sent.
+  const currentText = commentDrafts$.peek()[postId]?.text ?? '';
+  if (currentText.startsWith(draft.text))
+    setCommentDraftText(postId, currentText.slice(draft.text.length).trimStart());
 }
