@@ -16,15 +16,19 @@ async function createAlbum(user: BrowserUser, name: string) {
   await user.confirmDialog('Create');
 }
 
+async function addTwoPhotos(user: BrowserUser) {
+  const [fileChooser] = await Promise.all([
+    user.page.waitForEvent('filechooser'),
+    user.getButton('Add photos or videos').click(),
+  ]);
+  await fileChooser.setFiles(['photos/order-1.jpg', 'photos/order-2.jpg'].map(getFixturePath));
+}
+
 test('photos from the device are added to an album, viewed and removed', async ({ createUser }) => {
   const alice = await createUser('Alice');
   await openAlbums(alice);
   await createAlbum(alice, 'Alps');
-  const [fileChooser] = await Promise.all([
-    alice.page.waitForEvent('filechooser'),
-    alice.getButton('Add photos or videos').click(),
-  ]);
-  await fileChooser.setFiles(['photos/order-1.jpg', 'photos/order-2.jpg'].map(getFixturePath));
+  await addTwoPhotos(alice);
   await expect(alice.getButton('Open photo')).toHaveCount(2);
   await auditScreen(alice.page, 'album');
 
@@ -33,6 +37,19 @@ test('photos from the device are added to an album, viewed and removed', async (
   await alice.confirmDialog('Remove');
   await expect(alice.page.getByRole('dialog')).toHaveCount(0);
   await expect(alice.getButton('Open photo')).toHaveCount(1);
+});
+
+test('an upload still shows after leaving the album and returning', async ({ createUser }) => {
+  const alice = await createUser('Alice');
+  await openAlbums(alice);
+  await createAlbum(alice, 'Alps');
+  await expect(alice.getText('Nothing here yet')).toBeVisible();
+  alice.network.holdRequests();
+  await addTwoPhotos(alice);
+  await expect(alice.getText(/^Adding to album/)).toBeVisible();
+  await alice.getButton('Back').click();
+  await alice.getButton(/Alps/).click();
+  await expect(alice.getText(/^Adding to album/)).toBeVisible();
 });
 
 test('an album is renamed and deleted', async ({ createUser }) => {

@@ -33,6 +33,19 @@ test('each privacy control saves its setting', async ({ createUser, createDevice
   await auditScreen(alice.page, 'privacy-changed');
 });
 
+test('a setting takes no further input while it is being saved', async ({ createUser }) => {
+  const alice = await createUser('Alice');
+  await alice.page.goto('/settings/privacy');
+  const lastSeenSwitch = alice.page.getByRole('switch', { name: 'Show last seen' });
+  await expect(lastSeenSwitch).toBeVisible();
+  alice.network.holdRequests();
+  await lastSeenSwitch.click();
+  await expect(lastSeenSwitch).toBeDisabled();
+
+  alice.network.goOnline();
+  await expect(lastSeenSwitch).toBeChecked();
+});
+
 test('a restricted profile hides its posts and its message button', async ({ createUser, createDevice }) => {
   const [alice, bob] = await Promise.all([createUser('Alice'), createDevice('Bob')]);
   await publishTestPost(bob);

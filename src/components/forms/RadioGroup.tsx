@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '../layout/ListRow';
 import { SectionHeading } from '../layout/SectionHeading';
+import { Spinner } from '../primitives/Spinner';
 import { CheckIndicator } from './CheckIndicator';
 
 export interface RadioOption<Value> {
@@ -14,6 +15,8 @@ interface RadioGroupProps<Value> {
   label: string;
   options: RadioOption<Value>[];
   value: Value;
+  /** The choice that is being saved. The group is disabled until it is. */
+  pendingValue?: Value;
   onChange(value: Value): void;
 }
 
@@ -21,6 +24,7 @@ export function RadioGroup<Value extends string>({
   label,
   options,
   value,
+  pendingValue,
   onChange,
 }: RadioGroupProps<Value>): ReactNode {
   return (
@@ -36,7 +40,14 @@ export function RadioGroup<Value extends string>({
             accessibilityHint={option.description}
             title={option.label}
             subtitle={option.description}
-            trailing={<CheckIndicator isChecked={option.value === value} />}
+            disabled={pendingValue !== undefined}
+            trailing={
+              option.value === pendingValue ? (
+                <Spinner label="Saving" />
+              ) : (
+                <CheckIndicator isChecked={option.value === value} />
+              )
+            }
             onPress={() => onChange(option.value)}
           />
         ))}

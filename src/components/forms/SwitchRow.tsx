@@ -2,14 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ListRow, type ListRowProps } from '../layout/ListRow';
+import { Spinner } from '../primitives/Spinner';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
   isOn: boolean;
+  isSaving?: boolean;
   onChange(isOn: boolean): void;
 }
 
 /** The whole row is the switch, which gives it a full-size touch target. */
-export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNode {
+export function SwitchRow({ isOn, isSaving = false, onChange, ...props }: SwitchRowProps): ReactNode {
   return (
     <ListRow
       {...props}
@@ -18,10 +20,15 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNo
       aria-checked={isOn}
       accessibilityHint={props.subtitle}
       onPress={() => onChange(!isOn)}
+      disabled={props.disabled || isSaving}
       trailing={
-        <View style={[styles.track, isOn && styles.trackOn]}>
-          <View style={[styles.thumb, isOn && styles.thumbOn]} />
-        </View>
+        isSaving ? (
+          <Spinner label="Saving" />
+        ) : (
+          <View style={[styles.track, isOn && styles.trackOn]}>
+            <View style={[styles.thumb, isOn && styles.thumbOn]} />
+          </View>
+        )
       }
     />
   );

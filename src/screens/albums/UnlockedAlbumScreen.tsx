@@ -1,7 +1,8 @@
+import { useValue } from '@legendapp/state/react';
 import ImageMinus from 'lucide-react-native/icons/image-minus';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AttachmentGrid } from '@/components/albums/AttachmentGrid';
 import { pickFiles } from '@/components/attachments/pick-files';
 import { ProgressRow } from '@/components/layout/ProgressRow';
@@ -10,17 +11,17 @@ import { Screen } from '@/components/layout/Screen';
 import { StatusView } from '@/components/layout/StatusView';
 import { IconButton } from '@/components/primitives/IconButton';
 import type { UnlockedAlbum } from '@/lib/albums/album-cipher';
+import { albumUploadProgress$ } from '@/state/albums/album-uploads';
 import { useAlbumItems } from '@/state/albums/albums';
 import { addPickedFiles, confirmAndRemoveAlbumItem } from './album-flows';
 import { AlbumMenuButton } from './AlbumMenuButton';
 
 export function UnlockedAlbumScreen({ album }: { album: UnlockedAlbum }): ReactNode {
   const itemsQuery = useAlbumItems(album);
-  const [addedFraction, setAddedFraction] = useState<number | null>(null);
+  const addedFraction = useValue(() => albumUploadProgress$.get()[album.id] ?? null);
 
   async function addFromDevice(): Promise<void> {
-    await addPickedFiles(album, await pickFiles('library'), setAddedFraction);
-    setAddedFraction(null);
+    await addPickedFiles(album, await pickFiles('library'));
   }
 
   const addButton = {

@@ -7,6 +7,7 @@ import { addAlbumItem } from '@/lib/albums/album-actions';
 import type { Album, AlbumAccess } from '@/lib/albums/album-cipher';
 import { isVisualMedia } from '@/lib/attachments/attachment-kind';
 import type { PickedFile } from '@/lib/media/picked-file';
+import { albumUploadProgress$ } from '@/state/albums/album-uploads';
 import { refreshAlbums } from '@/state/albums/albums';
 import { createAttachment } from '@/state/attachments/create-attachment';
 import { callEndpointOrToast, runWrite } from '@/state/queries/writes';
@@ -21,13 +22,9 @@ async function addPickedFile(album: AlbumAccess, file: PickedFile): Promise<void
 }
 
 /** Stops at the first failure, which is shown as a toast. */
-export async function addPickedFiles(
-  album: AlbumAccess,
-  files: PickedFile[],
-  onProgress: (fraction: number) => void,
-): Promise<void> {
+export async function addPickedFiles(album: AlbumAccess, files: PickedFile[]): Promise<void> {
   for (const [index, file] of files.entries()) {
-    onProgress(index / files.length);
+    albumUploadProgress$.assign({ [album.id]: index / files.length });
     try {
       await addPickedFile(album, file);
     } catch (error) {
@@ -37,6 +34,7 @@ export async function addPickedFiles(
     }
   }
   await refreshAlbums();
+  albumUploadProgress$.assign({ [album.id]: undefined });
 }
 
 export async function confirmAndRemoveAlbumItem(

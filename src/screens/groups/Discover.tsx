@@ -3,15 +3,22 @@ import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { useDebounce } from 'use-debounce';
 import { SearchField } from '@/components/forms/SearchField';
+import { DelayedAppearance } from '@/components/layout/DelayedAppearance';
 import { NextPageButton } from '@/components/layout/NextPageButton';
 import { QueryView } from '@/components/layout/QueryView';
 import { StatusView } from '@/components/layout/StatusView';
 import { VirtualList } from '@/components/layout/VirtualList';
+import { Spinner } from '@/components/primitives/Spinner';
 import { loadNextPage, usePagedQuery, type PagedQuery } from '@/state/queries/paged-queries';
 import { SEARCH_DEBOUNCE_MS } from '@/state/queries/user-search';
 import { DISCOVER_ROW_HEIGHT, DiscoverRow } from './DiscoverRow';
+
+// Until then the previous results stand in without a sign.
+const SLOW_SEARCH_MS = 500;
 
 function EmptyResults({ isSearching }: { isSearching: boolean }): ReactNode {
   return (
@@ -61,6 +68,13 @@ export function Discover(): ReactNode {
         onChangeText={setTypedQuery}
         maxLength={GROUP_LIMITS.searchQueryLength}
       />
+      {search.isPlaceholderData && (
+        <DelayedAppearance delayMs={SLOW_SEARCH_MS}>
+          <View style={styles.searching}>
+            <Spinner label="Searching" />
+          </View>
+        </DelayedAppearance>
+      )}
       <QueryView query={search}>
         {(groups) =>
           // The key starts each new search at the top.
@@ -74,3 +88,5 @@ export function Discover(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ searching: { paddingVertical: 12 } });

@@ -7,7 +7,7 @@ import {
 } from '@protocol/privacy';
 import Ban from 'lucide-react-native/icons/ban';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { RadioGroup, type RadioOption } from '@/components/forms/RadioGroup';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { NavigationRow } from '@/components/layout/NavigationRow';
@@ -40,13 +40,25 @@ function saveSettings(changes: Partial<PrivacySettings>): Promise<boolean> {
 }
 
 function AccountSettings({ settings }: { settings: PrivacySettings }): ReactNode {
+  const [pendingValues, setPendingValues] = useState<Partial<PrivacySettings>>({});
+
+  async function changeSetting<Name extends keyof PrivacySettings>(
+    name: Name,
+    value: PrivacySettings[Name],
+  ): Promise<void> {
+    setPendingValues((values) => ({ ...values, [name]: value }));
+    await saveSettings({ [name]: value });
+    setPendingValues((values) => ({ ...values, [name]: undefined }));
+  }
+
   return (
     <>
       <RadioGroup
         label="Profile visibility"
         options={PROFILE_VISIBILITY_OPTIONS}
         value={settings.profileVisibility}
-        onChange={(profileVisibility) => saveSettings({ profileVisibility })}
+        pendingValue={pendingValues.profileVisibility}
+        onChange={(value) => changeSetting('profileVisibility', value)}
       />
       <SectionNote>
         Covers your photo, posts and stories. Your name, your handle and what you post to a group stay
@@ -56,7 +68,8 @@ function AccountSettings({ settings }: { settings: PrivacySettings }): ReactNode
         label="Who can message me"
         options={CONTACT_POLICY_OPTIONS}
         value={settings.messagePolicy}
-        onChange={(messagePolicy) => saveSettings({ messagePolicy })}
+        pendingValue={pendingValues.messagePolicy}
+        onChange={(value) => changeSetting('messagePolicy', value)}
       />
       <SectionNote>
         A contact is someone you follow, have written to, or found in your address book.
@@ -65,7 +78,8 @@ function AccountSettings({ settings }: { settings: PrivacySettings }): ReactNode
         label="Who can call me"
         options={CONTACT_POLICY_OPTIONS}
         value={settings.callPolicy}
-        onChange={(callPolicy) => saveSettings({ callPolicy })}
+        pendingValue={pendingValues.callPolicy}
+        onChange={(value) => changeSetting('callPolicy', value)}
       />
       <SectionNote>Unless all three are set to Everyone, new followers need your approval.</SectionNote>
       <SectionHeading>About you</SectionHeading>
@@ -73,13 +87,15 @@ function AccountSettings({ settings }: { settings: PrivacySettings }): ReactNode
         title="Show last seen"
         subtitle="People who can message you see when you were last online."
         isOn={settings.isLastSeenVisible}
-        onChange={(isLastSeenVisible) => saveSettings({ isLastSeenVisible })}
+        isSaving={pendingValues.isLastSeenVisible !== undefined}
+        onChange={(isOn) => changeSetting('isLastSeenVisible', isOn)}
       />
       <SwitchRow
         title="Find me by email"
         subtitle="People with your sign-in email in their address book can find you."
         isOn={settings.isDiscoverableByEmail}
-        onChange={(isDiscoverableByEmail) => saveSettings({ isDiscoverableByEmail })}
+        isSaving={pendingValues.isDiscoverableByEmail !== undefined}
+        onChange={(isOn) => changeSetting('isDiscoverableByEmail', isOn)}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '@/lib/async/event-channel';
 import type { Client } from '@/lib/client/client';
 import { bindAccount } from '../account';
+import { bindAlbumUploads } from '../albums/album-uploads';
 import { bindAttachments } from '../attachments/bind-attachments';
 import { bindBackup } from '../backup/bind-backup';
 import { bindBlobs } from '../blobs/bind-blobs';
