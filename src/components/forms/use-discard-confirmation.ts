@@ -1,6 +1,11 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useId } from 'react';
+import { confirmAppUnloadWhile } from '@/platform/app-unload';
 import { confirmAction } from '../popups/confirm-action';
+
+/** The screens whose changes are unsaved, and not yet given up by the user. */
+const unsavedScreenIds = new Set<string>();
 
 export function confirmDiscard(): Promise<boolean> {
   return confirmAction({
@@ -11,10 +16,27 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before Back, or a back gesture, closes a screen with unsaved changes. */
+/** Asks before a navigation of several steps, whose later steps would run even if a screen refused the first. */
+export async function navigateUnlessUnsaved(navigate: () => void): Promise<void> {
+  if (unsavedScreenIds.size > 0 && !(await confirmDiscard())) return;
+  unsavedScreenIds.clear();
+  navigate();
+}
+
+export function useUnloadConfirmation(hasUnsavedChanges: boolean): void {
+  useEffect(() => confirmAppUnloadWhile(() => hasUnsavedChanges), [hasUnsavedChanges]);
+}
+
+/** Asks before Back, a back gesture or a reload closes a screen with unsaved changes. */
 export function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
+  const screenId = useId();
+  useUnloadConfirmation(hasUnsavedChanges);
+  useEffect(() => {
+    if (hasUnsavedChanges) unsavedScreenIds.add(screenId);
+    return () => void unsavedScreenIds.delete(screenId);
+  }, [hasUnsavedChanges, screenId]);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+    if (!unsavedScreenIds.has(screenId) || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 }

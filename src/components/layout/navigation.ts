@@ -1,4 +1,5 @@
 import { router, type Href } from 'expo-router';
+import { navigateUnlessUnsaved } from '../forms/use-discard-confirmation';
 
 /** A screen opened by its address has no history, so it falls back to its parent. */
 export function navigateBack(fallbackHref: Href): void {
@@ -12,12 +13,16 @@ export function dismissToTabs(): void {
 
 /** The tabs lie beneath the stack, so navigating to one from above would push a second set of them. */
 export function navigateToTab(href: Href): void {
-  dismissToTabs();
-  router.navigate(href);
+  void navigateUnlessUnsaved(() => {
+    dismissToTabs();
+    router.navigate(href);
+  });
 }
 
 /** Opens a chat directly above the tabs, so that Back leaves it for a list rather than for another chat. */
 export function navigateToChat(conversationId: string, params?: { messageId: string }): void {
-  dismissToTabs();
-  router.push({ pathname: '/chat/[id]', params: { id: conversationId, ...params } });
+  void navigateUnlessUnsaved(() => {
+    dismissToTabs();
+    router.push({ pathname: '/chat/[id]', params: { id: conversationId, ...params } });
+  });
 }

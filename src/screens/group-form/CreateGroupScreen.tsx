@@ -57,6 +57,7 @@ export function CreateGroupScreen(): ReactNode {
           />
         }
         inviteePicker={<InviteePicker invitees={invitees} onChange={setInvitees} />}
+        hasInvitees={invitees.length > 0}
         submitLabel="Create"
         onSubmit={createAndOpenGroup}
       />

@@ -12,8 +12,8 @@ import { GroupForm } from './GroupForm';
 export function EditGroupScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
 
-  async function saveSettings(settings: GroupSettings): Promise<void> {
-    const request = runWrite((client) => updateGroup(client, id, settings));
+  async function saveChanges(changes: Partial<GroupSettings>): Promise<void> {
+    const request = runWrite((client) => updateGroup(client, id, changes));
     await navigateOnSuccess(request, () => navigateBack(`/group/${id}/info`));
   }
 
@@ -31,7 +31,7 @@ export function EditGroupScreen(): ReactNode {
             }}
             isPublic={group.type === 'public'}
             submitLabel="Save"
-            onSubmit={saveSettings}
+            onSubmit={(_settings, changes) => saveChanges(changes)}
           />
         )}
       </GroupDetailsGate>

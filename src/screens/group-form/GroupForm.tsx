@@ -8,6 +8,7 @@ import { AvatarPicker } from '@/components/attachments/AvatarPicker';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { useDiscardConfirmation } from '@/components/forms/use-discard-confirmation';
+import { useOffscreenFailureToast } from '@/components/forms/use-offscreen-failure-toast';
 import { Button } from '@/components/primitives/Button';
 import { Text } from '@/components/primitives/Text';
 import { SIZES } from '@/constants/layout';
@@ -18,9 +19,11 @@ interface GroupFormProps {
   initialValues: GroupSettings;
   isPublic: boolean;
   submitLabel: string;
-  onSubmit(settings: GroupSettings): Promise<void>;
+  /** `changes` holds the settings that the user has changed. */
+  onSubmit(settings: GroupSettings, changes: Partial<GroupSettings>): Promise<void>;
   typePicker?: ReactNode;
   inviteePicker?: ReactNode;
+  hasInvitees?: boolean;
 }
 
 export function GroupForm({
@@ -31,19 +34,25 @@ export function GroupForm({
   onSubmit,
   typePicker,
   inviteePicker,
+  hasInvitees = false,
 }: GroupFormProps): ReactNode {
   const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(groupSettingsSchema),
     defaultValues: initialValues,
   });
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  useDiscardConfirmation(isDirty && !isSubmitting && !isSubmitSuccessful);
+  const { errors, isDirty, dirtyFields, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  useDiscardConfirmation((isDirty || hasInvitees) && !isSubmitting && !isSubmitSuccessful);
+  const showOffscreenFailure = useOffscreenFailureToast("The group wasn't saved.");
   const name = useWatch({ control, name: 'name' });
 
   const submitForm = handleSubmit(async (settings) => {
+    const changedEntries = Object.entries(settings).filter(
+      ([field]) => dirtyFields[field as keyof GroupSettings],
+    );
     try {
-      await onSubmit(settings);
+      await onSubmit(settings, Object.fromEntries(changedEntries));
     } catch (error) {
+      showOffscreenFailure(error);
       setError('root', { message: describeError(error) });
     }
   });

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AvatarPicker } from '@/components/attachments/AvatarPicker';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useDiscardConfirmation } from '@/components/forms/use-discard-confirmation';
+import { useOffscreenFailureToast } from '@/components/forms/use-offscreen-failure-toast';
 import { Button } from '@/components/primitives/Button';
 import { Text } from '@/components/primitives/Text';
 import { SIZES } from '@/constants/layout';
@@ -35,6 +36,7 @@ export function ProfileForm({ initialValues, onSaved }: ProfileFormProps): React
   });
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
   useDiscardConfirmation(isDirty && !isSubmitting && !isSubmitSuccessful);
+  const showOffscreenFailure = useOffscreenFailureToast("Your profile wasn't saved.");
   const [displayName, avatar] = useWatch({ control, name: ['displayName', 'avatar'] });
 
   const submitForm = handleSubmit(async (input) => {
@@ -42,6 +44,7 @@ export function ProfileForm({ initialValues, onSaved }: ProfileFormProps): React
       await saveProfile(input);
       await onSaved();
     } catch (error) {
+      showOffscreenFailure(error);
       setError(matchesError(error, USER_ERRORS.handleTaken) ? 'handle' : 'root', {
         message: describeError(error),
       });
