@@ -6,8 +6,10 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { SwipeToReply } from '@/screens/conversation/bubble/SwipeToReply';
 import {
   createDevice,
+  findControl,
   findListText,
   fireEvent,
+  PRESS_EVENT,
   pressControl,
   pressListText,
   renderSignedInApp,
@@ -27,7 +29,7 @@ async function openChatWithMessage(text: string) {
 }
 
 async function chooseMessageAction(text: string, action: string) {
-  fireEvent(await findListText(text), 'longPress', { nativeEvent: { pageX: 10, pageY: 10 } });
+  fireEvent(await findListText(text), 'longPress', PRESS_EVENT);
   await pressControl(action, 'menuitem');
 }
 
@@ -35,6 +37,24 @@ async function submitText(text: string, buttonName = 'Send') {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
   await pressControl(buttonName);
 }
+
+test('the second tap on Save does not send the draft', async () => {
+  const tapControl = async (name: string, timestamp: number) =>
+    fireEvent.press(await findControl(name), {
+      nativeEvent: { ...PRESS_EVENT.nativeEvent, timestamp },
+      currentTarget: { blur: jest.fn() },
+    });
+  await openChatWithMessage('Saturday?');
+  await submitText('at eight');
+  fireEvent.changeText(screen.getByLabelText('Message'), 'unfinished');
+  await chooseMessageAction('at eight', 'Edit');
+
+  await tapControl('Save', 1000);
+  await tapControl('Send', 1150);
+  expect(screen.getByLabelText('Message').props.value).toBe('unfinished');
+  await tapControl('Send', 2000);
+  expect(screen.getByLabelText('Message').props.value).toBe('');
+});
 
 test('a swipe starts a reply', async () => {
   const { bob, chatId, messageId } = await openChatWithMessage('Saturday?');
@@ -80,7 +100,7 @@ test('Delete asks through the action sheet', async () => {
   await chooseMessageAction('remove me', 'Delete');
   await waitFor(() => {
     // Android's sheet ignores presses until it has slid in.
-    for (const option of screen.queryAllByText('Delete for me')) fireEvent.press(option);
+    for (const option of screen.queryAllByText('Delete for me')) fireEvent.press(option, PRESS_EVENT);
     expect(screen.getByText('Say hello')).toBeOnTheScreen();
   });
 });

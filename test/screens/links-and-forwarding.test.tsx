@@ -9,6 +9,7 @@ import {
   findListText,
   fireEvent,
   navigateTo,
+  PRESS_EVENT,
   pressControl,
   pressListText,
   renderSignedInApp,
@@ -27,8 +28,6 @@ jest.mock('@exodus/bytes/encoding.js', () => {
   globalThis.Buffer = nodeBuffer;
   return encoding;
 });
-
-const PRESS_EVENT = { nativeEvent: { pageX: 10, pageY: 10 } };
 
 let site: TestSite;
 beforeAll(async () => {

@@ -16,6 +16,8 @@ import { createDeviceFactory, createTestIdentity } from '../support/test-device'
 const ROUTE_DIRECTORY = 'src/app';
 const SCREEN_LAYOUT = { x: 0, y: 0, width: 390, height: 844 };
 
+export const PRESS_EVENT = { nativeEvent: { pageX: 10, pageY: 10 } };
+
 const server = JSON.parse(process.env.TEST_SERVER_ADDRESS);
 let deviceFactory = createDeviceFactory(server);
 
@@ -78,7 +80,7 @@ export function findControl(name: string | RegExp, role = 'button') {
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await findControl(name, role));
+  fireEvent.press(await findControl(name, role), PRESS_EVENT);
 }
 
 /** Renders the app on Chats, signed in to a new account. */
@@ -111,7 +113,7 @@ export async function pressListText(text: string | RegExp) {
     await findListText(text);
     const element = screen.getByText(text);
     expectTouchable(element);
-    fireEvent.press(element);
+    fireEvent.press(element, PRESS_EVENT);
   });
 }
 

@@ -16,6 +16,7 @@ import {
   createDevice,
   findControl,
   fireEvent,
+  PRESS_EVENT,
   pressControl,
   pressListText,
   renderSignedInApp,
@@ -24,7 +25,6 @@ import {
 } from './phone-app';
 
 const OPAQUE_THUMBHASH = '1QcSHQRnh493V4dIh4eXh1h4kJUI';
-const PRESS_EVENT = { nativeEvent: { pageX: 300, pageY: 800 } };
 const { recorder } = jest.requireMock('expo-audio');
 
 function writeCachedFile(name: string, bytes: Uint8Array) {

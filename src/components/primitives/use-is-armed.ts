@@ -2,7 +2,10 @@ import { useEffect, useState } from 'react';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-/** False until a control has been exposed for longer than a double tap, whose second tap was not aimed at it. */
+/**
+ * False until a control has been exposed for longer than a double tap. For what `usePressFilter` cannot guard: a view
+ * that is not a `Touchable`, or one that a pop-up has uncovered.
+ */
 export function useIsArmed(isExposed = true): boolean {
   const [isArmed, setIsArmed] = useState(false);
   useEffect(() => {

@@ -16,7 +16,6 @@ import { QueryView } from '@/components/layout/QueryView';
 import { StatusView } from '@/components/layout/StatusView';
 import { Button } from '@/components/primitives/Button';
 import { Text } from '@/components/primitives/Text';
-import { useIsArmed } from '@/components/primitives/use-is-armed';
 import { SIZES } from '@/constants/layout';
 import { describeGroupActivity, describeGroupAudience } from '@/lib/groups/group-labels';
 import { coarseNow$ } from '@/state/connection';
@@ -34,12 +33,11 @@ function describeDeadLink(error: unknown): string | null {
 
 function PreviewContent({ group, joinControl }: { group: GroupSummary; joinControl: ReactNode }): ReactNode {
   const joinState = useJoinState(group);
-  const isArmed = useIsArmed();
   const activity = useValue(() => describeGroupActivity(group.lastMessageAt, coarseNow$.get()));
   return (
     <>
       <GroupHeading group={group} />
-      <View style={[styles.action, !isArmed && styles.disarmed]}>
+      <View style={styles.action}>
         {joinState === 'open' && joinControl}
         {joinState === 'joined' && <Button label="Open chat" onPress={() => navigateToChat(group.id)} />}
         {joinState === 'full' && <Text variant="bodyStrong">{CONVERSATION_ERRORS.groupFull.message}</Text>}
@@ -75,5 +73,4 @@ export function GroupPreview({ query, renderJoinControl }: GroupPreviewProps): R
 
 const styles = StyleSheet.create({
   action: { gap: 8, paddingHorizontal: SIZES.gutter, paddingTop: 8, paddingBottom: 16 },
-  disarmed: { pointerEvents: 'none' },
 });
