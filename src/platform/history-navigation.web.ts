@@ -1,9 +1,11 @@
 import type { Unsubscribe } from '@/lib/async/event-channel';
 
-/** `listener` runs on the browser's Back and Forward. `popstate` would also fire when the app itself goes back. */
-export function addHistoryNavigationListener(listener: () => void): Unsubscribe {
-  function handleNavigation({ navigationType, userInitiated }: NavigateEvent): void {
-    if (navigationType === 'traverse' && userInitiated) listener();
+/** Cancels the browser's Back and Forward. A browser allows that once per interaction with the page. */
+export function preventHistoryNavigation(listener: (isPrevented: boolean) => void): Unsubscribe {
+  function handleNavigation(event: NavigateEvent): void {
+    if (event.navigationType !== 'traverse' || !event.userInitiated) return;
+    event.preventDefault();
+    listener(event.defaultPrevented);
   }
   window.navigation?.addEventListener('navigate', handleNavigation);
   return () => window.navigation?.removeEventListener('navigate', handleNavigation);

@@ -1,6 +1,7 @@
 import { observablePrimitive } from '@legendapp/state';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { EventChannel } from '@/lib/async/event-channel';
 import { hasTouchScreen } from '@/platform/input-devices';
 
 interface OpenPopup {
@@ -42,6 +43,10 @@ export function showPopup<Result>(
   });
 }
 
+/** Fires before the pop-ups are closed without their say, so that one can save its input. */
+export const popupsDismissing = new EventChannel();
+
 export function dismissAllPopups(): void {
+  popupsDismissing.emitEvent();
   for (const popup of openPopups$.peek()) popup.dismiss();
 }

@@ -1,5 +1,6 @@
 import { ENTRY_ERRORS } from '@protocol/entries';
 import { joinGroup } from '@/lib/groups/group-actions';
+import { deleteMessagesForMe } from '@/lib/messages/message-actions';
 import { attachFromPicker, getTray } from '../support/browser-attachments';
 import { chooseMessageAction } from '../support/browser-chat';
 import type { BrowserUser } from '../support/browser-user';
@@ -14,6 +15,13 @@ async function attachTextFile(user: BrowserUser) {
     buffer: Buffer.from('notes'),
   });
   await expect(getTray(user)).toBeVisible();
+}
+
+/** Unlike `page.goBack`, this does not wait for a navigation. */
+async function pressBrowserBack({ page }: BrowserUser) {
+  const session = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
 }
 
 async function typeEdit(user: BrowserUser, originalText: string, newText: string) {
@@ -38,7 +46,42 @@ test('Reply asks before discarding a changed edit', async ({ alice }) => {
   await expect(alice.getField('Message')).toHaveValue('at nine');
 });
 
-test('a refused edit reopens with its text', async ({ server, createUser, createDevice, bob }) => {
+test('Esc asks before discarding a changed edit', async ({ alice }) => {
+  await alice.sendText('at eight');
+  await typeEdit(alice, 'at eight', 'at nine');
+  await alice.page.keyboard.down('Escape');
+  await expect(alice.getText('Discard your changes?')).toBeVisible();
+  await alice.page.keyboard.up('Escape');
+  await alice.confirmDialog('Discard');
+  await expect(alice.getField('Message')).toHaveValue('');
+});
+
+test("the browser's Back asks before discarding a forward's comment", async ({ alice }) => {
+  await alice.sendText('at eight');
+  await chooseMessageAction(alice, 'at eight', 'Forward');
+  await alice.getField('Add a comment').fill('Did you know?');
+  await pressBrowserBack(alice);
+  await alice.confirmDialog('Cancel');
+  await expect(alice.getField('Add a comment')).toHaveValue('Did you know?');
+});
+
+test.describe('when another device deletes the message', () => {
+  for (const [action, modeTitle] of [
+    ['Edit', 'Editing message'],
+    ['Select', '1 selected'],
+  ]) {
+    test(`${action} ends`, async ({ alice, createDevice, bob }) => {
+      const laptop = await createDevice(alice);
+      const messageId = await laptop.sendText(await laptop.openChatWith(bob), 'at eight');
+      await chooseMessageAction(alice, 'at eight', action);
+      await expect(alice.getText(modeTitle)).toBeVisible();
+      await deleteMessagesForMe(laptop.client, [messageId]);
+      await expect(alice.getText(modeTitle)).toBeHidden();
+    });
+  }
+});
+
+test('a refused edit can be reopened with its text', async ({ server, createUser, createDevice, bob }) => {
   const groupId = await createTestGroup(bob, [], { sharesHistory: false });
   const carol = await createUser('Carol');
   await addTestMember(server, groupId, carol);
@@ -50,8 +93,9 @@ test('a refused edit reopens with its text', async ({ server, createUser, create
   await typeEdit(carol, 'at eight', 'at nine');
   await carol.getButton('Save').click();
   await expect(carol.page.getByText(ENTRY_ERRORS.editAfterJoin.message)).toBeVisible();
-  await expect(carol.getField('Message')).toHaveValue('at nine');
   await auditScreen(carol.page, 'conversation-refused-edit');
+  await chooseMessageAction(carol, 'at eight', 'Edit');
+  await expect(carol.getField('Message')).toHaveValue('at nine');
 });
 
 test('deleting a chat deletes its draft', async ({ alice }) => {

@@ -127,7 +127,20 @@ test('recording stops at 5 minutes and can still be sent', async ({ chat }) => {
   expect((await chat.receiveMessage()).attachments).toMatchObject([{ kind: 'voice' }]);
 });
 
-test('leaving the chat releases the microphone', async ({ chat: { sender } }) => {
+test('a held recording that a call interrupts is kept, and not sent', async ({ createUser }) => {
+  const [alice, bob] = await Promise.all([createUser('Alice'), createUser('Bob')]);
+  await allowMicrophone(bob);
+  await alice.startChatWith(bob);
+  await bob.startChatWith(alice);
+  await recordByHolding(alice);
+  await bob.getButton('Audio call').click();
+  await expect(alice.getButton('Decline')).toBeVisible();
+  await alice.page.mouse.up();
+  await alice.getButton('Decline').click();
+  await expect(alice.getText(/Ready to send/)).toBeVisible();
+});
+
+test('leaving the chat asks, and then releases the microphone', async ({ chat: { sender } }) => {
   await sender.page.evaluate(() => {
     const { start } = MediaRecorder.prototype;
     MediaRecorder.prototype.start = function () {
@@ -137,6 +150,7 @@ test('leaving the chat releases the microphone', async ({ chat: { sender } }) =>
   });
   await recordByClick(sender);
   await sender.getButton('Back').click();
+  await sender.confirmDialog('Discard');
   await expect.poll(() => sender.page.evaluate(() => globalThis.recordedStream.active)).toBe(false);
 });
 

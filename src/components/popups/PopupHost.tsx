@@ -2,7 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { addHistoryNavigationListener } from '@/platform/history-navigation';
+import { preventHistoryNavigation } from '@/platform/history-navigation';
 import { dismissAllPopups, hasOpenPopups, openPopups$ } from '@/state/popups';
 import { DismissHandlerContext } from './dismiss-handler';
 import { ModalLayer } from './ModalLayer';
@@ -13,13 +13,19 @@ function PopupStack(): ReactNode {
   const popups = useValue(openPopups$);
   const dismissHandlerRef = useRef<() => void>(null);
   const topPopup = popups.at(-1);
+
+  function dismissTopPopup(): void {
+    const dismiss = dismissHandlerRef.current ?? topPopup?.dismiss;
+    dismiss?.();
+  }
+
+  useEffect(() =>
+    preventHistoryNavigation((isPrevented) => (isPrevented ? dismissTopPopup() : dismissAllPopups())),
+  );
   if (!topPopup) return null;
 
   return (
-    <ModalLayer
-      label={topPopup.label}
-      onRequestClose={() => (dismissHandlerRef.current ?? topPopup.dismiss)()}
-    >
+    <ModalLayer label={topPopup.label} onRequestClose={dismissTopPopup}>
       {popups.map(({ id, element }) => (
         <View key={id} style={id === topPopup.id ? styles.visibleLayer : styles.hiddenLayer}>
           <DismissHandlerContext value={id === topPopup.id ? dismissHandlerRef : null}>
@@ -37,7 +43,6 @@ export function PopupHost({ children }: { children: ReactNode }): ReactNode {
   // Only the child reads the pop-ups: this component stays mounted, and React would keep the content
   // of the last one, such as a vault photo, in memory.
   const hasPopups = useValue(hasOpenPopups);
-  useEffect(() => addHistoryNavigationListener(dismissAllPopups), []);
 
   return (
     <>

@@ -32,13 +32,12 @@ function LiveStatus({ recorder }: { recorder: AudioRecorder }): ReactNode {
 
 interface RecordingBarProps {
   draft: VoiceNoteDraft;
-  recorder: AudioRecorder;
   isHeld: boolean;
   onDiscard(): void;
 }
 
 /** Covers the composer's row, and leaves room for the record button at its right end. */
-export function RecordingBar({ draft, recorder, isHeld, onDiscard }: RecordingBarProps): ReactNode {
+export function RecordingBar({ draft, isHeld, onDiscard }: RecordingBarProps): ReactNode {
   const phase = useValue(draft.phase$);
   const finalDurationMs = useValue(draft.finalDurationMs$);
   const statusLabels = { idle: '', recording: 'Recording', stopped: 'Ready to send', sending: 'Sending…' };
@@ -53,7 +52,7 @@ export function RecordingBar({ draft, recorder, isHeld, onDiscard }: RecordingBa
       />
       <View style={styles.status}>
         {phase === 'recording' ? (
-          <LiveStatus recorder={recorder} />
+          <LiveStatus recorder={draft.recorder} />
         ) : (
           <Text role="timer" variant="bodyStrong" style={styles.duration}>
             {formatDuration(finalDurationMs)}

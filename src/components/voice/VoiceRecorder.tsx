@@ -1,15 +1,12 @@
 import { useValue } from '@legendapp/state/react';
 import type { Attachment } from '@protocol/message-content';
-import { useAudioRecorder } from 'expo-audio';
-import { useIsFocused } from 'expo-router';
 import Mic from 'lucide-react-native/icons/mic';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, type GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { playLightHaptic } from '@/platform/haptics';
-import { VOICE_RECORDING_OPTIONS } from '@/platform/media/voice-note-format';
-import { VoiceNoteDraft } from '@/state/attachments/voice-note-draft';
+import type { VoiceNoteDraft } from '@/state/attachments/voice-note-draft';
 import { hasOpenPopups } from '@/state/popups';
 import { showErrorToast } from '@/state/toast';
 import { showPermissionRefusal } from '../popups/show-permission-refusal';
@@ -23,28 +20,20 @@ const CANCEL_DISTANCE = 80;
 const PRESS_RETENTION_OFFSET = 5000;
 
 interface VoiceRecorderProps {
+  draft: VoiceNoteDraft;
   /** Hides the button while there is no recording. Unlike unmounting, it never discards one. */
   isButtonHidden?: boolean;
   onRecorded(attachment: Attachment): Promise<unknown>;
 }
 
 /** Hold to record, slide left to cancel and lift to send. A tap, click or key press records until the next one. */
-export function VoiceRecorder({ isButtonHidden = false, onRecorded }: VoiceRecorderProps): ReactNode {
-  const recorder = useAudioRecorder(VOICE_RECORDING_OPTIONS);
-  const draft = useMemo(() => new VoiceNoteDraft(recorder), [recorder]);
+export function VoiceRecorder({ draft, isButtonHidden = false, onRecorded }: VoiceRecorderProps): ReactNode {
   const phase = useValue(draft.phase$);
   const [holdOriginX, setHoldOriginX] = useState<number | null>(null);
   const isHeld = holdOriginX !== null;
   const isCovered = useValue(hasOpenPopups);
   // The button appears where Send has just been pressed.
   const isArmed = useIsArmed(phase === 'idle' && !isButtonHidden && !isCovered);
-
-  const isScreenFocused = useIsFocused();
-  useEffect(() => {
-    if (!isScreenFocused) draft.stopRecording().catch(showErrorToast);
-  }, [draft, isScreenFocused]);
-  // A layout effect, so that it runs before useAudioRecorder releases the recorder.
-  useLayoutEffect(() => () => void draft.dispose().catch(showErrorToast), [draft]);
 
   async function startRecording(): Promise<void> {
     playLightHaptic();
@@ -79,13 +68,18 @@ export function VoiceRecorder({ isButtonHidden = false, onRecorded }: VoiceRecor
     if (isHeld && holdOriginX - nativeEvent.pageX > CANCEL_DISTANCE) discardRecording();
   }
 
+  function handlePressOut(): void {
+    if (!isHeld) return;
+    // A recording that was interrupted, for example by a call, waits for a press on Send.
+    if (phase === 'stopped') setHoldOriginX(null);
+    else sendRecording();
+  }
+
   if (isButtonHidden && phase === 'idle') return null;
   const showsSend = phase !== 'idle' && !isHeld;
   return (
     <>
-      {phase !== 'idle' && (
-        <RecordingBar draft={draft} recorder={recorder} isHeld={isHeld} onDiscard={discardRecording} />
-      )}
+      {phase !== 'idle' && <RecordingBar draft={draft} isHeld={isHeld} onDiscard={discardRecording} />}
       <IconButton
         label={showsSend ? 'Send voice note' : 'Record voice note'}
         icon={showsSend ? SendHorizontal : Mic}
@@ -97,7 +91,7 @@ export function VoiceRecorder({ isButtonHidden = false, onRecorded }: VoiceRecor
         onPress={handlePress}
         onLongPress={handleLongPress}
         onPressMove={handlePressMove}
-        onPressOut={() => isHeld && sendRecording()}
+        onPressOut={handlePressOut}
         style={[styles.button, isHeld && styles.heldButton, phase === 'idle' && !isArmed && styles.disarmed]}
       />
     </>

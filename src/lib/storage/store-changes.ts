@@ -25,6 +25,11 @@ export class StoreChanges {
     );
   }
 
+  /** Covers both "Delete for me" and a deletion for everyone. */
+  isMessageDeleted(messageId: string): boolean {
+    return this.removedMessages.has(messageId) || this.messages.get(messageId)?.body.type === 'deleted';
+  }
+
   listMessageConversationIds(): string[] {
     const messages = [...this.messages.values(), ...this.removedMessages.values()];
     return [

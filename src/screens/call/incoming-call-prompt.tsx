@@ -12,6 +12,7 @@ export function showIncomingCallPrompt(): (() => void) | undefined {
   void showPopup(TITLE, (close) => (
     <Dialog
       title={TITLE}
+      message="Showing it closes what you have open."
       dismissLabel="Not now"
       confirmButton={{ label: 'Show call', onPress: dismissAllPopups }}
       onDismiss={() => close(null)}

@@ -5,19 +5,16 @@ import { addCancelKeyListener } from '@/platform/input-devices';
 import type { ConversationState } from '@/state/conversation/conversation-state';
 import { getDraft, updateDraft } from '@/state/conversation/drafts';
 import { hasOpenPopups } from '@/state/popups';
+import { closeEdit } from './composer/composer-modes';
 
 /** Returns whether there was a mode to cancel. */
-function cancelInnermostMode({
-  conversationId,
-  selectedIds$,
-  searchQuery$,
-  edit$,
-}: ConversationState): boolean {
+function cancelInnermostMode(state: ConversationState): boolean {
+  const { conversationId, selectedIds$, searchQuery$, edit$ } = state;
   // Android's Back leaves the chat instead, and the draft keeps the reply.
   const canCancelReply = Platform.OS === 'web' && getDraft(conversationId).replyTo !== undefined;
   if (selectedIds$.peek().length > 0) selectedIds$.set([]);
   else if (searchQuery$.peek() !== null) searchQuery$.set(null);
-  else if (edit$.peek()) edit$.set(null);
+  else if (edit$.peek()) void closeEdit(state);
   else if (canCancelReply) updateDraft(conversationId, { replyTo: undefined });
   else return false;
   return true;

@@ -5,11 +5,11 @@ import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native-unistyles';
 import { z } from 'zod';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { confirmDiscard } from '@/components/forms/use-discard-confirmation';
+import { confirmDiscard, useUnloadConfirmation } from '@/components/forms/use-discard-confirmation';
 import { Dialog } from '@/components/popups/Dialog';
 import type { VaultNote } from '@/lib/vault/vault-items';
 import { isAppFocused$ } from '@/state/app-focus';
-import { showPopup } from '@/state/popups';
+import { popupsDismissing, showPopup } from '@/state/popups';
 import { describeError } from '@/state/toast';
 import { saveNote } from '@/state/vault/vault-actions';
 
@@ -42,6 +42,8 @@ function NoteDialog({ title, note, onClose }: NoteDialogProps): ReactNode {
 
   // The vault may lock in the background, which closes this dialog, so the text is saved on the way there.
   useEffect(() => isAppFocused$.onChange(({ value: isFocused }) => !isFocused && isDirty && submitForm()));
+  useEffect(() => popupsDismissing.addListener(() => isDirty && submitForm()));
+  useUnloadConfirmation(isDirty);
 
   return (
     <Dialog

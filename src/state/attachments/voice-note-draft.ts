@@ -42,7 +42,7 @@ export class VoiceNoteDraft {
   private recording: RawRecording | null = null;
   private cancelAutomaticStop: Unsubscribe | undefined;
 
-  constructor(private readonly recorder: AudioRecorder) {}
+  constructor(readonly recorder: AudioRecorder) {}
 
   startRecording(): Promise<'started' | 'permissionDenied'> {
     return this.enqueueTask(async () => {

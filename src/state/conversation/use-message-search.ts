@@ -12,6 +12,16 @@ interface SearchResult {
 
 export function useMessageSearch(conversationId: string, query: string): SearchResult {
   const [result, setResult] = useState<SearchResult | null>(null);
+  const [deletedIds, setDeletedIds] = useState<string[]>([]);
+
+  useEffect(
+    () =>
+      getClient().events.storeChanged.addListener((changes) => {
+        const newIds = result?.messageIds.filter((id) => changes.isMessageDeleted(id)) ?? [];
+        if (newIds.length > 0) setDeletedIds((ids) => [...ids, ...newIds]);
+      }),
+    [result],
+  );
 
   useEffect(() => {
     const terms = parseSearchTerms(query);
@@ -28,5 +38,6 @@ export function useMessageSearch(conversationId: string, query: string): SearchR
     return () => controller.abort();
   }, [conversationId, query]);
 
-  return result?.query === query ? result : { query, messageIds: [], isComplete: false };
+  if (result?.query !== query) return { query, messageIds: [], isComplete: false };
+  return { ...result, messageIds: result.messageIds.filter((id) => !deletedIds.includes(id)) };
 }

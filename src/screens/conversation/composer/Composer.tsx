@@ -10,6 +10,7 @@ import { ComposerLinkCard } from '@/components/links/ComposerLinkCard';
 import { MessageInput } from '@/components/messages/MessageInput';
 import { IconButton } from '@/components/primitives/IconButton';
 import { TextScaleLimit } from '@/components/primitives/TextScaleLimit';
+import { useVoiceNoteDraft } from '@/components/voice/use-voice-note-draft';
 import { VoiceRecorder } from '@/components/voice/VoiceRecorder';
 import { SIZES } from '@/constants/layout';
 import { MAX_COMPACT_SCALE } from '@/constants/typography';
@@ -28,6 +29,7 @@ export function Composer(): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const { text: draftText, replyTo } = useDraft(conversationId);
   const edit = useValue(edit$);
+  const voiceNoteDraft = useVoiceNoteDraft();
   const trayItemCount = useUnsentItemCount(conversationId);
   const hasTrayItems = trayItemCount > 0;
 
@@ -37,8 +39,10 @@ export function Composer(): ReactNode {
 
   const editedId = edit?.message.id;
   useEffect(() => {
-    if (editedId || replyTo) inputRef.current?.focus();
-  }, [editedId, replyTo]);
+    // The recording bar covers the field.
+    const isFieldVisible = voiceNoteDraft.phase$.peek() === 'idle';
+    if ((editedId || replyTo) && isFieldVisible) inputRef.current?.focus();
+  }, [editedId, replyTo, voiceNoteDraft]);
   useEffect(() => {
     if (trayItemCount > 0 && hasMouse()) inputRef.current?.focus();
   }, [trayItemCount]);
@@ -79,6 +83,7 @@ export function Composer(): ReactNode {
           <IconButton label="Send" icon={SendHorizontal} isFilled onPress={submitText} />
         )}
         <VoiceRecorder
+          draft={voiceNoteDraft}
           isButtonHidden={edit !== null || canSubmit}
           onRecorded={(attachment) => sendVoiceNote(state, attachment)}
         />

@@ -1,22 +1,22 @@
 import type { ReplyTarget } from '@protocol/message-content';
 import { confirmDiscard } from '@/components/forms/use-discard-confirmation';
-import { getMessageContent } from '@/lib/storage/stored-message';
 import type { ConversationState } from '@/state/conversation/conversation-state';
 import { startReply } from '@/state/conversation/drafts';
-import type { MessageEdit } from '@/state/conversation/message-edits';
+import { hasChangedText, refusedEditTexts, type MessageEdit } from '@/state/conversation/message-edits';
 
-/** Asks only when the open edit has changed the text. */
-async function confirmEndOfEdit({ edit$ }: ConversationState): Promise<boolean> {
-  const edit = edit$.peek();
-  return !edit || edit.text === getMessageContent(edit.message)?.text || confirmDiscard();
+/** Asks first if the text has changed. Resolves to false when the user keeps the edit. */
+export async function closeEdit({ edit$ }: ConversationState): Promise<boolean> {
+  if (hasChangedText(edit$) && !(await confirmDiscard())) return false;
+  edit$.set(null);
+  return true;
 }
 
 export async function switchToReply(state: ConversationState, replyTo: ReplyTarget): Promise<void> {
-  if (!(await confirmEndOfEdit(state))) return;
-  state.edit$.set(null);
-  startReply(state.conversationId, replyTo);
+  if (await closeEdit(state)) startReply(state.conversationId, replyTo);
 }
 
-export async function switchToEdit(state: ConversationState, edit: MessageEdit): Promise<void> {
-  if (await confirmEndOfEdit(state)) state.edit$.set(edit);
+export async function switchToEdit(state: ConversationState, { message, text }: MessageEdit): Promise<void> {
+  if (!(await closeEdit(state))) return;
+  state.edit$.set({ message, text: refusedEditTexts.get(message.id) ?? text });
+  refusedEditTexts.delete(message.id);
 }

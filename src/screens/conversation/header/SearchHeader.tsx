@@ -26,14 +26,16 @@ export function SearchHeader(): ReactNode {
   const { conversationId, timeline, searchQuery$ } = useConversationState();
   const query = useValue(searchQuery$) ?? '';
   const [typedText, setTypedText] = useState(query);
-  const [matchIndex, setMatchIndex] = useState(0);
+  const [chosenIndex, setChosenIndex] = useState(0);
   const { messageIds, isComplete } = useMessageSearch(conversationId, query);
+  // A deletion can shorten the list.
+  const matchIndex = Math.max(0, Math.min(chosenIndex, messageIds.length - 1));
   const matchId = messageIds[matchIndex];
   const hasOlderMatch = matchIndex + 1 < messageIds.length;
 
   const applyQuery = useDebouncedCallback((text: string) => {
     searchQuery$.set(text.trim());
-    setMatchIndex(0);
+    setChosenIndex(0);
   }, DEBOUNCE_MS);
 
   useEffect(() => {
@@ -57,7 +59,7 @@ export function SearchHeader(): ReactNode {
             setTypedText(text);
             applyQuery(text);
           }}
-          onSubmitEditing={() => setMatchIndex(hasOlderMatch ? matchIndex + 1 : 0)}
+          onSubmitEditing={() => setChosenIndex(hasOlderMatch ? matchIndex + 1 : 0)}
           style={[styles.input, query !== '' && styles.inputBesidePosition]}
         />
         <Text role="status" variant="caption" color="secondaryText" style={styles.position}>
@@ -68,13 +70,13 @@ export function SearchHeader(): ReactNode {
         label="Older match"
         icon={ChevronUp}
         disabled={!hasOlderMatch}
-        onPress={() => setMatchIndex(matchIndex + 1)}
+        onPress={() => setChosenIndex(matchIndex + 1)}
       />
       <IconButton
         label="Newer match"
         icon={ChevronDown}
         disabled={matchIndex === 0}
-        onPress={() => setMatchIndex(matchIndex - 1)}
+        onPress={() => setChosenIndex(matchIndex - 1)}
       />
     </HeaderBar>
   );

@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Forward from 'lucide-react-native/icons/forward';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { HeaderBar } from '@/components/layout/Header';
 import { IconButton } from '@/components/primitives/IconButton';
@@ -21,6 +21,14 @@ export function SelectionHeader(): ReactNode {
   const selectedIds = useValue(state.selectedIds$);
   const clearSelection = (): void => state.selectedIds$.set([]);
   const confirmAndDelete = useDeleteFlow();
+  useEffect(
+    () =>
+      getClient().events.storeChanged.addListener(({ removedMessages }) => {
+        if (removedMessages.size > 0)
+          state.selectedIds$.set((ids) => ids.filter((id) => !removedMessages.has(id)));
+      }),
+    [state],
+  );
 
   /** The selection stays when `flow` resolves to false. */
   function runFlow(flow: (messages: Message[]) => Promise<boolean>): void {

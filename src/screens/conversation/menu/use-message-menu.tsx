@@ -12,6 +12,7 @@ import { isVisualMedia } from '@/lib/attachments/attachment-kind';
 import { canEditMessage } from '@/lib/messages/message-permissions';
 import { getMessageContent, type Message } from '@/lib/storage/stored-message';
 import { useConversationState, type ConversationState } from '@/state/conversation/conversation-state';
+import { refusedEditTexts } from '@/state/conversation/message-edits';
 import { getClient } from '@/state/session/session-state';
 import { listGroupMessageActions } from '../../group-chat/group-message-actions';
 import { switchToEdit, switchToReply } from '../composer/composer-modes';
@@ -43,7 +44,7 @@ function listContentActions(
     });
   actions.push({ label: 'Forward', icon: Forward, onSelect: () => forwardMessages([message]) });
   if (text !== '') actions.push({ label: 'Copy', icon: Copy, onSelect: () => copyMessages([message]) });
-  if (isWritable && canEditMessage(getClient(), message))
+  if (isWritable && (canEditMessage(getClient(), message) || refusedEditTexts.has(message.id)))
     actions.push({ label: 'Edit', icon: Pencil, onSelect: () => switchToEdit(state, { message, text }) });
   if (media.length > 0)
     actions.push({ label: 'Add to album', icon: Images, onSelect: () => addToAlbum(media) });
