@@ -1,7 +1,7 @@
 import type { GestureResponderEvent } from 'react-native';
 
-// Android's double-tap timeout.
-const MAX_INTERVAL_MS = 300;
+// Presses fire on release, so this is Android's double-tap timeout of 300 ms plus the second touch.
+const MAX_INTERVAL_MS = 450;
 const MAX_DISTANCE = 20;
 
 let previousTap = { timestamp: -Infinity, pageX: 0, pageY: 0 };

@@ -1,3 +1,4 @@
+import { reloadAndListDialogs } from '../support/browser-controls';
 import type { BrowserUser } from '../support/browser-user';
 import { getFixturePath } from '../support/media-fixtures';
 import { createMediaAttachment, sendAttachments } from '../support/test-attachments';
@@ -24,6 +25,15 @@ async function addTwoPhotos(user: BrowserUser) {
   await fileChooser.setFiles(['photos/order-1.jpg', 'photos/order-2.jpg'].map(getFixturePath));
 }
 
+async function startHeldUpload(user: BrowserUser) {
+  await openAlbums(user);
+  await createAlbum(user, 'Alps');
+  await expect(user.getText('Nothing here yet')).toBeVisible();
+  user.network.holdRequests();
+  await addTwoPhotos(user);
+  await expect(user.getText(/^Adding to album/)).toBeVisible();
+}
+
 test('photos from the device are added to an album, viewed and removed', async ({ createUser }) => {
   const alice = await createUser('Alice');
   await openAlbums(alice);
@@ -41,15 +51,16 @@ test('photos from the device are added to an album, viewed and removed', async (
 
 test('an upload still shows after leaving the album and returning', async ({ createUser }) => {
   const alice = await createUser('Alice');
-  await openAlbums(alice);
-  await createAlbum(alice, 'Alps');
-  await expect(alice.getText('Nothing here yet')).toBeVisible();
-  alice.network.holdRequests();
-  await addTwoPhotos(alice);
-  await expect(alice.getText(/^Adding to album/)).toBeVisible();
+  await startHeldUpload(alice);
   await alice.getButton('Back').click();
   await alice.getButton(/Alps/).click();
   await expect(alice.getText(/^Adding to album/)).toBeVisible();
+});
+
+test('the browser asks before a reload ends an upload', async ({ createUser }) => {
+  const alice = await createUser('Alice');
+  await startHeldUpload(alice);
+  expect(await reloadAndListDialogs(alice)).toEqual(['beforeunload']);
 });
 
 test('an album is renamed and deleted', async ({ createUser }) => {

@@ -3,6 +3,7 @@ import { joinGroup } from '@/lib/groups/group-actions';
 import { deleteMessagesForMe } from '@/lib/messages/message-actions';
 import { attachFromPicker, getTray } from '../support/browser-attachments';
 import { chooseMessageAction } from '../support/browser-chat';
+import { pressBrowserBack, reloadAndListDialogs } from '../support/browser-controls';
 import type { BrowserUser } from '../support/browser-user';
 import { addTestMember, createTestGroup, waitForTexts } from '../support/test-groups';
 import { auditScreen } from './audit-screen';
@@ -15,13 +16,6 @@ async function attachTextFile(user: BrowserUser) {
     buffer: Buffer.from('notes'),
   });
   await expect(getTray(user)).toBeVisible();
-}
-
-/** Unlike `page.goBack`, this does not wait for a navigation. */
-async function pressBrowserBack({ page }: BrowserUser) {
-  const session = await page.context().newCDPSession(page);
-  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
-  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
 }
 
 async function typeEdit(user: BrowserUser, originalText: string, newText: string) {
@@ -114,13 +108,7 @@ test('the caption can be typed straight after attaching', async ({ alice }) => {
 
 test('the browser asks before a reload empties the tray', async ({ alice }) => {
   await attachTextFile(alice);
-  const dialogTypes: string[] = [];
-  alice.page.on('dialog', async (dialog) => {
-    dialogTypes.push(dialog.type());
-    await dialog.accept();
-  });
-  await alice.page.reload();
-  expect(dialogTypes).toEqual(['beforeunload']);
+  expect(await reloadAndListDialogs(alice)).toEqual(['beforeunload']);
 });
 
 test('a restart during encryption says that the attachments were not sent', async ({ alice }) => {

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { GROUP_LIMITS, groupSettingsSchema, type GroupSettings } from '@protocol/groups';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -43,12 +43,15 @@ export function GroupForm({
   const { errors, isDirty, dirtyFields, isSubmitting, isSubmitSuccessful } = useFormState({ control });
   useDiscardConfirmation((isDirty || hasInvitees) && !isSubmitting && !isSubmitSuccessful);
   const showOffscreenFailure = useOffscreenFailureToast("The group wasn't saved.");
+  // A submission whose response was lost may have been applied, so its fields are sent again even if reverted.
+  const [submittedFields, setSubmittedFields] = useState<string[]>([]);
   const name = useWatch({ control, name: 'name' });
 
   const submitForm = handleSubmit(async (settings) => {
     const changedEntries = Object.entries(settings).filter(
-      ([field]) => dirtyFields[field as keyof GroupSettings],
+      ([field]) => dirtyFields[field as keyof GroupSettings] || submittedFields.includes(field),
     );
+    setSubmittedFields(changedEntries.map(([field]) => field));
     try {
       await onSubmit(settings, Object.fromEntries(changedEntries));
     } catch (error) {

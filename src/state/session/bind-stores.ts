@@ -33,6 +33,7 @@ const STORE_BINDINGS: StoreBinding[] = [
   bindCalls,
   bindNotifications,
   bindFeed,
+  bindAlbumUploads,
   bindVault,
   bindBackup,
 ];

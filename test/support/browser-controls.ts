@@ -1,0 +1,19 @@
+import type { AppPage } from './app-page';
+
+/** Unlike `page.goBack`, this does not wait for a navigation. */
+export async function pressBrowserBack({ page }: AppPage) {
+  const session = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
+/** Accepts the browser's own dialogs, and resolves to their types. */
+export async function reloadAndListDialogs({ page }: AppPage) {
+  const dialogTypes: string[] = [];
+  page.on('dialog', async (dialog) => {
+    dialogTypes.push(dialog.type());
+    await dialog.accept();
+  });
+  await page.reload();
+  return dialogTypes;
+}
