@@ -43,7 +43,7 @@ export function showPopup<Result>(
   });
 }
 
-/** Fires before the pop-ups are closed without their say, so that one can save its input. */
+/** Fires at the start of `dismissAllPopups`, so that a pop-up can save its input. */
 export const popupsDismissing = new EventChannel();
 
 export function dismissAllPopups(): void {

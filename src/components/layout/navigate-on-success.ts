@@ -9,8 +9,8 @@ export function usePathnameTracking(pathname: string): void {
 }
 
 /**
- * Calls `navigate` once `request` has succeeded, unless the user has moved to another screen meanwhile: their next
- * words could land in the wrong chat. A result of `false` counts as a failure. Resolves to the result.
+ * Calls `navigate` once `request` has succeeded, unless the user has moved to another screen meanwhile: text that
+ * they are typing could go to the wrong chat. A result of `false` counts as a failure. Resolves to the result.
  */
 export async function navigateOnSuccess<Result>(
   request: Promise<Result>,

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/gestures';
 
 /**
  * False until a control has been exposed for longer than a double tap. For what `usePressFilter` cannot guard: a view
