@@ -15,6 +15,12 @@
   white-space: nowrap;
 }
 
+/* A double click would select the label, and react-native-web drops a press during which text is selected. */
+:is([role='switch'], [role='radio'], [role='checkbox'], [role='tab'], [role='menuitem']) {
+  -webkit-user-select: none;
+  user-select: none;
+}
+
 /* On a touch screen, a long-press on a message opens its menu instead of selecting text. */
 @media (pointer: coarse) {
   article {

@@ -12,8 +12,7 @@ async function pauseTimers({ page }: BrowserUser) {
 }
 
 async function completeDoubleClick(control: Locator) {
-  // Beside the label, because a double click on text selects a word instead.
-  await control.hover({ position: { x: 10, y: 20 } });
+  await control.hover();
   await control.page().mouse.down({ clickCount: 2 });
   await control.page().mouse.up({ clickCount: 2 });
 }
