@@ -35,9 +35,7 @@ async function renderVaultLockedWithBiometrics() {
 
 test('a note is added to the vault', async () => {
   await renderUnlockedVault();
-  fireEvent.press(screen.getByRole('button', { name: 'Add to vault' }), {
-    nativeEvent: { pageX: 10, pageY: 10 },
-  });
+  await pressControl('Add to vault');
   await pressControl('Note', 'menuitem');
   fireEvent.changeText(await screen.findByLabelText('Note'), 'Locker 12');
   await pressControl('Save');

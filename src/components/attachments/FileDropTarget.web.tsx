@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { LEAF_CORNERS } from '@/constants/layout';
 import { openBrowserFile } from '@/platform/media/browser-file.web';
-import { openPopups$ } from '@/state/popups';
+import { hasOpenPopups } from '@/state/popups';
 import { showErrorToast, showToast } from '@/state/toast';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -22,7 +22,7 @@ function isRichText({ types }: DataTransfer): boolean {
 }
 
 function attachTransferredFiles(conversationId: string, transfer: DataTransfer): void {
-  if (openPopups$.peek().length > 0) return;
+  if (hasOpenPopups()) return;
   const items = [...transfer.items].filter(({ kind }) => kind === 'file');
   const fileItems = items.filter((item) => !item.webkitGetAsEntry()?.isDirectory);
   if (fileItems.length < items.length)

@@ -1,5 +1,5 @@
 import { Dialog } from '@/components/popups/Dialog';
-import { dismissAllPopups, openPopups$, showPopup } from '@/state/popups';
+import { dismissAllPopups, hasOpenPopups, openPopups$, showPopup } from '@/state/popups';
 
 const TITLE = 'Incoming call';
 
@@ -8,7 +8,7 @@ const TITLE = 'Incoming call';
  * Returns the function that withdraws the question.
  */
 export function showIncomingCallPrompt(): (() => void) | undefined {
-  if (openPopups$.peek().length === 0) return undefined;
+  if (!hasOpenPopups()) return undefined;
   void showPopup(TITLE, (close) => (
     <Dialog
       title={TITLE}
