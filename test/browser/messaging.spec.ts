@@ -92,6 +92,28 @@ test('a reload with the server stopped still shows chats and history', async ({
   await expect(alice.getMessage('stored locally')).toBeVisible();
 });
 
+test('a WebSocket that starts closing just before a write reconnects without a console error', async ({
+  openBrowser,
+  createDevice,
+}) => {
+  const [alice, bob] = await Promise.all([openBrowser('Alice'), createDevice('Bob')]);
+  await alice.page.addInitScript(() => {
+    let socketCount = 0;
+    window.WebSocket = class extends WebSocket {
+      constructor(url: string) {
+        super(url);
+        // This listener runs before the client writes its reply to the server's first frame.
+        if (++socketCount === 1) this.addEventListener('message', () => this.close());
+      }
+    };
+  });
+  await alice.signIn();
+
+  await bob.sendText(await bob.openChatWith(alice), 'hi');
+  await expect(alice.getChatRow('Bob')).toContainText('hi');
+  expect(alice.pageErrors).toEqual([]);
+});
+
 test("a conversation's text is not in the database, the log, the frames or the browser's storage", async ({
   server,
   openBrowser,

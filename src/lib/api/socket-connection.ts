@@ -6,6 +6,7 @@ import { probeRequest } from '@protocol/sync';
 import { io, type Socket } from 'socket.io-client';
 import type { z } from 'zod';
 import { EventChannel, type Unsubscribe } from '../async/event-channel';
+import { WebSocketTransport } from './websocket-transport';
 
 export const ACK_TIMEOUT_MS = 10 * SECOND_MS;
 export const PROBE_TIMEOUT_MS = 5 * SECOND_MS;
@@ -29,7 +30,7 @@ export class SocketConnection {
   ) {
     this.socket = io(serverUrl, {
       auth: { token },
-      transports: ['websocket'],
+      transportImplementations: [WebSocketTransport],
       autoConnect: false,
       forceNew: true,
       timeout: ACK_TIMEOUT_MS,
