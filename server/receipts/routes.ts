@@ -35,7 +35,7 @@ async function deleteMailboxRows(database: Database, reports: ReceiptReport[]): 
 }
 
 async function flushWatermarks(
-  { database, realtime, clock }: ServerContext,
+  { database, realtime, runTransaction }: ServerContext,
   kind: WatermarkKind,
   reports: ReceiptReport[],
 ): Promise<void> {
@@ -44,8 +44,12 @@ async function flushWatermarks(
     .flatMap(({ caller, watermarks }) => watermarks.map((watermark) => ({ ...watermark, ...caller })));
   if (reported.length === 0) return;
 
-  const raised = await raiseWatermarks(database, kind, reported, new Date(clock.now()));
-  if (kind === 'delivered') await advanceLogCursors(database, reported);
+  // Each statement locks several rows, so it needs the deadlock retry of `runTransaction`.
+  const raised = await runTransaction((transaction) =>
+    raiseWatermarks(transaction.database, kind, reported, transaction.now),
+  );
+  if (kind === 'delivered')
+    await runTransaction((transaction) => advanceLogCursors(transaction.database, reported));
   else
     for (const { userId, ...watermark } of raised)
       realtime.emitEvent(getUserRoom(userId), ownReadEvent, watermark);
