@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import {
   inviteUserEndpoint,
   listInvitationsEndpoint,
@@ -93,6 +94,28 @@ test('a quote of a message from before joining says so', async ({ server, create
 
   await expect(carol.getMessage('Still valid')).toContainText('sent before you joined');
   await expect(carol.page.getByText('door code')).toHaveCount(0);
+});
+
+test('an invitation that arrives while the list first loads is shown', async ({
+  openBrowser,
+  createDevice,
+}) => {
+  const [alice, bob] = [await createDevice('Alice'), await openBrowser('Bob')];
+  const heldRoutes: Route[] = [];
+  let isHolding = true;
+  await bob.page.route(`**${listInvitationsEndpoint.path}`, async (route) => {
+    if (isHolding) heldRoutes.push(route);
+    else await route.continue();
+  });
+  await bob.signIn();
+  await bob.openTab('Groups');
+  await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+
+  const emptyList = await alice.client.rest.callEndpoint(listInvitationsEndpoint, {});
+  isHolding = false;
+  await createTestGroup(alice, [], { type: 'private', inviteeIds: [bob.userId] });
+  for (const route of heldRoutes) await route.fulfill({ json: emptyList });
+  await expect(bob.getButton('Invitations 1 waiting')).toBeVisible();
 });
 
 test('a declined invitation leaves the list', async ({ createUser, createDevice }) => {

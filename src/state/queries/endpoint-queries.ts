@@ -2,7 +2,7 @@ import type { Endpoint } from '@protocol/contract';
 import { useQuery, type QueryKey, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { getClient } from '../session/session-state';
-import { queryClient } from './query-client';
+import { refreshQueries } from './query-client';
 
 /** Keys start with the endpoint's path, which is what the server's invalidations name. */
 export function getEndpointQueryKey<Input extends z.ZodType>(
@@ -25,5 +25,5 @@ export function useEndpointQuery<Input extends z.ZodType, Output extends z.ZodTy
 }
 
 export async function invalidateEndpoints(...endpoints: Endpoint[]): Promise<void> {
-  await Promise.all(endpoints.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
+  await Promise.all(endpoints.map(({ path }) => refreshQueries([path])));
 }

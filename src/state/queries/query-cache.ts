@@ -6,7 +6,7 @@ import type { Unsubscribe } from '@/lib/async/event-channel';
 import type { Client } from '@/lib/client/client';
 import { isAppFocused$ } from '../app-focus';
 import { combineCleanups } from '../session/store-binding';
-import { queryClient } from './query-client';
+import { queryClient, refreshQueries } from './query-client';
 
 const STORAGE_KEY = 'queryCache';
 // In a browser this shares localStorage's few megabytes with drafts and the outbox queue.
@@ -63,10 +63,10 @@ export function bindQueryCache({ keyValues, socket }: Client): Unsubscribe {
         saveTimer ??= setTimeout(saveCache, SAVE_DELAY_MS);
     }),
     socket.addListener(queriesInvalidatedEvent, ({ paths }) => {
-      for (const path of paths) void queryClient.invalidateQueries({ queryKey: [path] });
+      for (const path of paths) void refreshQueries([path]);
     }),
     // Invalidations are not stored for a device that is offline.
-    socket.onlineChanged.addListener((isOnline) => isOnline && void queryClient.invalidateQueries()),
+    socket.onlineChanged.addListener((isOnline) => isOnline && void refreshQueries()),
     isAppFocused$.onChange(({ value: isFocused }) => {
       focusManager.setFocused(isFocused);
       // Losing focus is the last event before a page unloads or a phone suspends the app.

@@ -1,6 +1,6 @@
 import { isTransientError } from '@protocol/errors';
 import { DAY_MS } from '@protocol/limits';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 const MAX_RETRIES = 2;
 const BASE_RETRY_DELAY_MS = 500;
@@ -15,3 +15,10 @@ const retryOptions = {
 export const queryClient = new QueryClient({
   defaultOptions: { queries: { ...retryOptions, gcTime: DAY_MS }, mutations: { ...retryOptions, gcTime: 0 } },
 });
+
+/** Marks the queries under `queryKey`, or all of them, as stale and refetches those in use. */
+export async function refreshQueries(queryKey?: QueryKey): Promise<void> {
+  // `invalidateQueries` reuses a running first fetch, whose response may predate the change.
+  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries({ queryKey });
+}
