@@ -74,8 +74,11 @@ test('a wide page scrolls with the pointer beside its column', async ({ createUs
   await expect(alice.getButton('Albums')).toBeVisible();
   await expect(alice.getButton('Delete account')).not.toBeInViewport();
   await alice.page.mouse.move(DESKTOP_VIEWPORT.width - 50, 400);
-  await alice.page.mouse.wheel(0, 1000);
-  await expect(alice.getButton('Delete account')).toBeInViewport();
+  // The scroll view covers the margin only after the page has been measured.
+  await expect(async () => {
+    await alice.page.mouse.wheel(0, 1000);
+    await expect(alice.getButton('Delete account')).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });
 
 test("text follows the browser's font size", { tag: '@large-text' }, async ({ openBrowser }) => {

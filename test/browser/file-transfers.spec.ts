@@ -198,8 +198,10 @@ test('a download that does not fit says that the device is full', async ({
   webAppUrl,
   sendToAlice,
 }) => {
-  await sendToAlice([await createFileAttachment(noor, randomBytes(8 * MIB))]);
+  const messageId = await sendToAlice([await createFileAttachment(noor, randomBytes(8 * MIB))]);
   await expect(getFileCard(alice)).toBeVisible();
+  // The read receipt ends with a database write, which would fail while the quota is exhausted.
+  await expect.poll(() => noor.getDeliveryState(messageId)).toBe('read');
   const devTools = await alice.page.context().newCDPSession(alice.page);
   const { usage } = await devTools.send('Storage.getUsageAndQuota', { origin: webAppUrl });
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: webAppUrl, quotaSize: usage + 3 * MIB });

@@ -40,6 +40,7 @@ test.describe('with a mouse and keyboard', () => {
 
   test('the keyboard alone starts a reply, and Esc drops it', async ({ alice, bob, chatId }) => {
     await bob.sendText(chatId, 'Saturday?');
+    await expect(alice.getButton('Message options')).toBeAttached();
     await expect(alice.getMessage('Saturday?')).toBeVisible();
     await alice.getField('Message').press('Shift+Tab');
     await alice.page.keyboard.press('Shift+Tab');
@@ -59,6 +60,8 @@ test.describe('with a touch screen', () => {
 
   test('a swipe replies, also to a pending message', async ({ alice }) => {
     alice.network.goOffline();
+    // The banner moves the rows when it appears.
+    await expect(alice.getText("You're offline")).toBeVisible();
     await alice.sendText('Saturday?');
     const touch = await startTouch(alice.page, alice.getMessage('Saturday?'));
     await touch.moveBy(120, 0);
@@ -83,8 +86,18 @@ test('a quote jumps to the first of 5,000 messages, and the down button retraces
         ? { text: `reply ${index}`, replyTo: { messageId: messageIds[quotedIndexes[index]] } }
         : { text: `message ${index}` },
   });
+  // A highlight can expire before an assertion samples it, so its row keeps a marker.
+  await alice.page.evaluate(() => {
+    const observer = new MutationObserver(() => {
+      const highlightedRow = document.querySelector('article[aria-current=true]');
+      if (!highlightedRow) return;
+      document.querySelector('[data-last-highlighted]')?.removeAttribute('data-last-highlighted');
+      highlightedRow.setAttribute('data-last-highlighted', '');
+    });
+    observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ['aria-current'] });
+  });
   const getHighlightedMessage = (text: string) =>
-    alice.getMessage(text).and(alice.page.locator('[aria-current=true]'));
+    alice.getMessage(text).and(alice.page.locator('[data-last-highlighted]'));
   await alice.getChatRow('Bob').click();
 
   await getQuote(alice, 'reply 4999', 'reply 3000').click();

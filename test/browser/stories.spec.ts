@@ -1,5 +1,6 @@
 import { deletePostEndpoint } from '@protocol/feed';
 import { DAY_MS, MINUTE_MS } from '@protocol/limits';
+import { setPageVisibility } from '../support/browser-controls';
 import type { BrowserUser } from '../support/browser-user';
 import type { TestDevice } from '../support/test-device';
 import { createTestPhoto, publishTestPost } from '../support/test-posts';
@@ -123,7 +124,10 @@ test('a video story closes when its video ends', async ({ alice }) => {
   await addDraftMedia(alice, ['video/vp9.webm']);
   await expect(alice.getButton('Remove video 1')).toBeVisible();
   await publishDraft(alice);
+  // A hidden page pauses the story, so the video cannot end before the assertion samples it.
+  await setPageVisibility(alice, 'hidden');
   await alice.getButton('Your story').click();
   await expect(alice.page.locator('video')).toBeVisible();
+  await setPageVisibility(alice, 'visible');
   await expect(alice.page).toHaveURL(/\/feed$/);
 });

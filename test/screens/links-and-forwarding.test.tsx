@@ -99,7 +99,7 @@ test('the reaction chips open the list of who reacted', async () => {
   await openChatWithMessage('I quit');
   await openMessageMenu(/^I quit/);
   await pressControl('React with 👍');
-  fireEvent.press(await screen.findByLabelText('Reactions: 👍 1'), PRESS_EVENT);
+  await pressControl('Reactions: 👍 1');
   expect(await screen.findByText('Remove my reaction')).toBeOnTheScreen();
 });
 

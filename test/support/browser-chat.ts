@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { AppPage } from './app-page';
 
 const SWIPE_STEP_COUNT = 8;
@@ -16,6 +16,20 @@ export async function chooseMessageAction(user: AppPage, messageText: string | R
 /** The pressable quote inside the reply whose own text is `replyText`. */
 export function getQuote(user: AppPage, replyText: string, quotedText: string) {
   return user.getMessage(replyText).getByRole('button', { name: quotedText });
+}
+
+/** Resolves once the slider has advanced. Its values are recorded, because it resets when the note ends. */
+export async function playVoiceNote(user: AppPage) {
+  const sliderValues = await user.page.evaluateHandle(() => {
+    const values = [0];
+    const observer = new MutationObserver(() =>
+      values.push(Number(document.querySelector('[role=slider]')?.ariaValueNow ?? 0)),
+    );
+    observer.observe(document.body, { subtree: true, attributeFilter: ['aria-valuenow'] });
+    return values;
+  });
+  await user.getButton('Play voice note').click();
+  await expect.poll(async () => Math.max(...(await sliderValues.jsonValue()))).toBeGreaterThan(0);
 }
 
 /** Puts a finger on the centre of `target`. The context needs `hasTouch`. */

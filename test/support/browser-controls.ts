@@ -17,3 +17,11 @@ export async function reloadAndListDialogs({ page }: AppPage) {
   await page.reload();
   return dialogTypes;
 }
+
+/** Headless Chromium never hides a page, so this reports the state as a browser would. */
+export function setPageVisibility({ page }: AppPage, visibilityState: 'hidden' | 'visible') {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  }, visibilityState);
+}

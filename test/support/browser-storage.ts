@@ -5,11 +5,17 @@ export async function dumpBrowserStorage(page: Page) {
   const storageState = await page.evaluate(async () => {
     const parts = [JSON.stringify(localStorage), JSON.stringify(sessionStorage)];
 
+    // A write invalidates the snapshot that `getFile` returned, so a new one is taken.
+    const readFileText = async (handle) =>
+      (await handle.getFile()).text().catch((error) => {
+        if (error.name !== 'NotReadableError') throw error;
+        return readFileText(handle);
+      });
     const directories = [await navigator.storage.getDirectory()];
     for (const directory of directories) {
       for await (const handle of directory.values()) {
         if (handle.kind === 'directory') directories.push(handle);
-        else parts.push(await (await handle.getFile()).text());
+        else parts.push(await readFileText(handle));
       }
     }
 

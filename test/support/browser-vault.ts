@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import type { AppPage } from './app-page';
+import { setPageVisibility } from './browser-controls';
 
 export const PIN = '428913';
 export const NOTE = 'The spare key is under the third pot';
@@ -31,14 +32,6 @@ export async function addNote(user: AppPage, text = NOTE) {
   await typeNote(user, text);
   await user.confirmDialog('Save');
   await expect(user.getButton('Note options')).toBeVisible();
-}
-
-/** Headless Chromium never hides a page, so this reports the state as a browser would. */
-function setPageVisibility({ page }: AppPage, visibilityState: 'hidden' | 'visible') {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
-  }, visibilityState);
 }
 
 /** Requires an installed page clock. */
