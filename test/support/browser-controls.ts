@@ -4,7 +4,9 @@ import type { AppPage } from './app-page';
 export async function pressBrowserBack({ page }: AppPage) {
   const session = await page.context().newCDPSession(page);
   const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
-  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  const previousEntry = entries[currentIndex - 1];
+  if (!previousEntry) throw new Error('the history has no entry before currentIndex');
+  await session.send('Page.navigateToHistoryEntry', { entryId: previousEntry.id });
 }
 
 /** Accepts the browser's own dialogs, and resolves to their types. */
