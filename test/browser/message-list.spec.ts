@@ -1,3 +1,4 @@
+import { chooseMessageAction } from '../support/browser-chat';
 import type { BrowserUser } from '../support/browser-user';
 import { seedBrowserMessages } from '../support/seed-messages';
 import { auditScreen } from './audit-screen';
@@ -99,6 +100,29 @@ test('search ignores case and accents, and jumps to each match', async ({ server
   await alice.getButton('Older match').click();
   await expect(alice.getMessage(texts[3])).toBeInViewport();
   await auditScreen(alice.page, 'conversation-search');
+});
+
+test('a search counts a new match, and stays on the current one', async ({ alice, bob, chatId }) => {
+  await bob.sendText(chatId, 'north gate');
+  await alice.getButton('Search in chat').click();
+  await alice.getField('Search in chat').fill('north');
+  await expect(alice.getText('1 of 1')).toBeVisible();
+
+  await bob.sendText(chatId, 'north it is');
+  await expect(alice.getText('2 of 2')).toBeVisible();
+});
+
+test('a search keeps its position during a selection', async ({ alice, bob, chatId }) => {
+  for (const text of ['north gate', 'north it is', 'see you']) await bob.sendText(chatId, text);
+  await expect(alice.getMessage('see you')).toBeVisible();
+  await alice.getButton('Search in chat').click();
+  await alice.getField('Search in chat').fill('north');
+  await alice.getButton('Older match').click();
+
+  await chooseMessageAction(alice, 'see you', 'Select');
+  await expect(alice.getField('Search in chat')).toBeHidden();
+  await alice.getButton('Cancel selection').click();
+  await expect(alice.getText('2 of 2')).toBeVisible();
 });
 
 test('the list follows a burst of incoming messages', async ({ alice, bob, chatId }) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { changeMessage, deleteMessagesForMe, isMessageSaved } from '@/lib/messages/message-actions';
 import { findFirstUnreadMessage } from '@/lib/messages/message-queries';
 import { MAX_WINDOW_SIZE, MessageWindow, PAGE_SIZE } from '@/lib/messages/message-window';
@@ -117,24 +117,59 @@ test('the first unread message follows the read watermark', async ({ alice, chat
 });
 
 describe('searchMessages', () => {
+  /** Resolves, after the scan, to a function that returns the ids of the current matches. */
+  async function startSearch({ client }: TestDevice, conversationId: string, term: string) {
+    let matchIds: string[] = [];
+    await searchMessages(client, {
+      conversationId,
+      terms: [term],
+      signal: new AbortController().signal,
+      onResult: ({ matches }) => (matchIds = matches.map(({ id }) => id)),
+    });
+    return () => matchIds;
+  }
+
   test('finds matches on every page, newest first', async ({ alice, chatId, messageIds }) => {
-    const foundIds = await searchMessages(alice.client, { conversationId: chatId, terms: ['123'] });
-    expect(foundIds).toEqual([messageIds[1123], messageIds[123]]);
+    const getMatchIds = await startSearch(alice, chatId, '123');
+    expect(getMatchIds()).toEqual([messageIds[1123], messageIds[123]]);
   });
 
   test('does not match text that an edit replaced', async ({ alice, chatId }) => {
     await changeMessage(alice.client, await alice.sendText(chatId, 'north'), { kind: 'edit', text: 'south' });
-    expect(await searchMessages(alice.client, { conversationId: chatId, terms: ['north'] })).toEqual([]);
+    const getMatchIds = await startSearch(alice, chatId, 'north');
+    expect(getMatchIds()).toEqual([]);
   });
 
-  test('stops scanning when aborted', async ({ alice, chatId, messageIds }) => {
+  test('adds a match that arrives later', async ({ alice, bob, chatId }) => {
+    const firstId = await alice.sendText(chatId, 'north gate');
+    const getMatchIds = await startSearch(alice, chatId, 'north');
+    const secondId = await bob.sendText(chatId, 'north it is');
+    await expect.poll(getMatchIds).toEqual([secondId, firstId]);
+  });
+
+  test('drops a match that is edited later', async ({ alice, chatId }) => {
+    const messageId = await alice.sendText(chatId, 'north');
+    const getMatchIds = await startSearch(alice, chatId, 'north');
+    await changeMessage(alice.client, messageId, { kind: 'edit', text: 'south' });
+    await expect.poll(getMatchIds).toEqual([]);
+  });
+
+  test('drops a match that is deleted later', async ({ alice, chatId }) => {
+    const messageId = await alice.sendText(chatId, 'north');
+    const getMatchIds = await startSearch(alice, chatId, 'north');
+    await deleteMessagesForMe(alice.client, [messageId]);
+    await expect.poll(getMatchIds).toEqual([]);
+  });
+
+  test('reports nothing more once aborted', async ({ alice, chatId, messageIds }) => {
     const controller = new AbortController();
-    const foundIds = await searchMessages(alice.client, {
+    const onResult = vi.fn(() => controller.abort());
+    await searchMessages(alice.client, {
       conversationId: chatId,
       terms: ['123'],
       signal: controller.signal,
-      onProgress: () => controller.abort(),
+      onResult,
     });
-    expect(foundIds).toEqual([messageIds[1123]]);
+    expect(onResult.mock.calls).toMatchObject([[{ matches: [{ id: messageIds[1123] }], isComplete: false }]]);
   });
 });

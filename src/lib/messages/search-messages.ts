@@ -9,13 +9,21 @@ import { decodeMessageRow, loadMessageRowsBefore } from './message-queries';
 const SCAN_PAGE_SIZE = 500;
 const ROWS_PER_SLICE = 100;
 
+type SearchMatch = Pick<Message, 'id' | 'sortKey'>;
+
+export interface SearchResult {
+  /** Newest first. */
+  matches: SearchMatch[];
+  isComplete: boolean;
+}
+
 interface SearchRequest {
   conversationId: string;
   /** From `parseSearchTerms`. */
   terms: string[];
-  signal?: AbortSignal;
-  /** Receives all matches so far, each time that the scan finds more. */
-  onProgress?(messageIds: string[]): void;
+  /** Until it aborts, the result follows new, edited and deleted messages. */
+  signal: AbortSignal;
+  onResult(result: SearchResult): void;
 }
 
 function getSearchableText(message: Message): string {
@@ -27,28 +35,53 @@ function getSearchableText(message: Message): string {
   return [content.text, content.linkPreview?.title ?? '', ...fileNames].join('\n');
 }
 
-/** Resolves to the ids of the matches, newest first. It scans, because an index would expose the sealed text. */
+/** Resolves when the stored messages have been scanned. There is no index, which would expose the sealed text. */
 export async function searchMessages(
   core: ClientCore,
-  { conversationId, terms, signal, onProgress }: SearchRequest,
-): Promise<string[]> {
-  let messageIds: string[] = [];
+  { conversationId, terms, signal, onResult }: SearchRequest,
+): Promise<void> {
+  const matchesById = new Map<string, SearchMatch>();
+  // The scan skips these, because it may have read their rows before the change.
+  const changedIds = new Set<string>();
+  let isComplete = false;
+
+  function updateMatch(id: string, message: Message | undefined): void {
+    if (message?.conversationId === conversationId && containsAllTerms(getSearchableText(message), terms))
+      matchesById.set(id, { id, sortKey: message.sortKey });
+    else matchesById.delete(id);
+  }
+
+  function reportResult(): void {
+    if (signal.aborted) return;
+    const matches = [...matchesById.values()].sort((first, second) => second.sortKey - first.sortKey);
+    onResult({ matches, isComplete });
+  }
+
+  const unsubscribe = core.events.storeChanged.addListener((changes) => {
+    if (!changes.listMessageConversationIds().includes(conversationId)) return;
+    for (const id of [...changes.messages.keys(), ...changes.removedMessages.keys()]) {
+      changedIds.add(id);
+      updateMatch(id, changes.messages.get(id));
+    }
+    reportResult();
+  });
+  signal.addEventListener('abort', unsubscribe);
+
   await drainPages<{ rows: MessageRow[]; hasMore: boolean }>({
     async fetchPage(previousPage) {
       const sortKey = previousPage?.rows.at(-1)?.sortKey;
       const rows = await loadMessageRowsBefore(core, conversationId, SCAN_PAGE_SIZE, sortKey);
-      return { rows, hasMore: rows.length === SCAN_PAGE_SIZE && !signal?.aborted };
+      return { rows, hasMore: rows.length === SCAN_PAGE_SIZE && !signal.aborted };
     },
     async processPage({ rows }) {
-      if (signal?.aborted) return;
-      const matchIds: string[] = [];
+      if (signal.aborted) return;
+      const previousCount = matchesById.size;
       await runInSlices(rows, ROWS_PER_SLICE, async (row) => {
-        if (containsAllTerms(getSearchableText(decodeMessageRow(core, row)), terms)) matchIds.push(row.id);
+        if (!changedIds.has(row.id)) updateMatch(row.id, decodeMessageRow(core, row));
       });
-      if (matchIds.length === 0 || signal?.aborted) return;
-      messageIds = messageIds.concat(matchIds);
-      onProgress?.(messageIds);
+      if (matchesById.size !== previousCount) reportResult();
     },
   });
-  return messageIds;
+  isComplete = true;
+  reportResult();
 }

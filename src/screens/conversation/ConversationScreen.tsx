@@ -2,6 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import type { Conversation } from '@protocol/conversations';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from '@/components/layout/keyboard-views';
 import { OfflineBanner } from '@/components/layout/OfflineBanner';
 import { Screen } from '@/components/layout/Screen';
@@ -28,8 +29,18 @@ function ActiveHeader({ conversation }: { conversation: Conversation }): ReactNo
   const { selectedIds$, searchQuery$ } = useConversationState();
   const isSelecting = useValue(() => selectedIds$.get().length > 0);
   const isSearching = useValue(() => searchQuery$.get() !== null);
-  if (isSelecting) return <SelectionHeader />;
-  return isSearching ? <SearchHeader /> : <ConversationHeader conversation={conversation} />;
+  if (!isSelecting && !isSearching) return <ConversationHeader conversation={conversation} />;
+  return (
+    <>
+      {isSelecting && <SelectionHeader />}
+      {isSearching && (
+        // It stays mounted during a selection, to keep its position among the matches.
+        <View style={{ display: isSelecting ? 'none' : 'flex' }}>
+          <SearchHeader />
+        </View>
+      )}
+    </>
+  );
 }
 
 function OpenConversation({

@@ -26,16 +26,20 @@ export function SearchHeader(): ReactNode {
   const { conversationId, timeline, searchQuery$ } = useConversationState();
   const query = useValue(searchQuery$) ?? '';
   const [typedText, setTypedText] = useState(query);
-  const [chosenIndex, setChosenIndex] = useState(0);
-  const { messageIds, isComplete } = useMessageSearch(conversationId, query);
-  // A deletion can shorten the list.
-  const matchIndex = Math.max(0, Math.min(chosenIndex, messageIds.length - 1));
-  const matchId = messageIds[matchIndex];
-  const hasOlderMatch = matchIndex + 1 < messageIds.length;
+  const { matches, isComplete } = useMessageSearch(conversationId, query);
+  // Not an index, which arrivals and deletions would shift.
+  const [chosenSortKey, setChosenSortKey] = useState<number>();
+  const chooseMatch = (index: number): void => setChosenSortKey(matches[index]?.sortKey);
+  if (chosenSortKey === undefined && matches.length > 0) chooseMatch(0);
+
+  const newerMatchCount = matches.filter(({ sortKey }) => sortKey > (chosenSortKey ?? Infinity)).length;
+  const matchIndex = Math.max(0, Math.min(newerMatchCount, matches.length - 1));
+  const matchId = matches[matchIndex]?.id;
+  const hasOlderMatch = matchIndex + 1 < matches.length;
 
   const applyQuery = useDebouncedCallback((text: string) => {
     searchQuery$.set(text.trim());
-    setChosenIndex(0);
+    setChosenSortKey(undefined);
   }, DEBOUNCE_MS);
 
   useEffect(() => {
@@ -59,24 +63,24 @@ export function SearchHeader(): ReactNode {
             setTypedText(text);
             applyQuery(text);
           }}
-          onSubmitEditing={() => setChosenIndex(hasOlderMatch ? matchIndex + 1 : 0)}
+          onSubmitEditing={() => chooseMatch(hasOlderMatch ? matchIndex + 1 : 0)}
           style={[styles.input, query !== '' && styles.inputBesidePosition]}
         />
         <Text role="status" variant="caption" color="secondaryText" style={styles.position}>
-          {query === '' ? '' : describeMatchPosition(matchIndex, messageIds.length, isComplete)}
+          {query === '' ? '' : describeMatchPosition(matchIndex, matches.length, isComplete)}
         </Text>
       </View>
       <IconButton
         label="Older match"
         icon={ChevronUp}
         disabled={!hasOlderMatch}
-        onPress={() => setChosenIndex(matchIndex + 1)}
+        onPress={() => chooseMatch(matchIndex + 1)}
       />
       <IconButton
         label="Newer match"
         icon={ChevronDown}
         disabled={matchIndex === 0}
-        onPress={() => setChosenIndex(matchIndex - 1)}
+        onPress={() => chooseMatch(matchIndex - 1)}
       />
     </HeaderBar>
   );
