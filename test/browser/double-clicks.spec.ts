@@ -1,4 +1,6 @@
 import type { Locator } from '@playwright/test';
+import { requestHistory } from '@/lib/backup/request-history';
+import { listLinkedDevices } from '../../server/devices/device-lifecycle';
 import { chooseMessageAction } from '../support/browser-chat';
 import { DESKTOP_VIEWPORT, type BrowserUser } from '../support/browser-user';
 import { expect, test } from './chat-fixtures';
@@ -38,6 +40,27 @@ test('the second click on Save does not send the draft', async ({ alice }) => {
   await alice.getButton('Save').click();
   await completeDoubleClick(alice.getButton('Send'));
   await expect(alice.getField('Message')).toHaveValue('unfinished');
+});
+
+test("the second click on Approve does not approve another device's request", async ({
+  server,
+  alice,
+  bob,
+  chatId,
+  createDevice,
+}) => {
+  const [phone] = await listLinkedDevices(server.context.database, alice.userId);
+  for (const requester of [await createDevice(alice), await createDevice(alice)]) {
+    await requestHistory(requester.client, phone.id);
+    await requester.waitForEmptyOutbox();
+  }
+  // The mailbox is ordered, so both requests arrive before this message.
+  await bob.sendText(chatId, 'hello');
+  await expect(alice.getMessage('hello')).toBeVisible();
+
+  await alice.confirmDialog('Approve');
+  await completeDoubleClick(alice.getButton('Approve'));
+  await expect(alice.getButton('Approve')).toBeVisible();
 });
 
 test('both clicks count on a control that was already there', async ({ alice }) => {

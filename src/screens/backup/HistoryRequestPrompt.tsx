@@ -1,4 +1,5 @@
 import { listDevicesEndpoint } from '@protocol/accounts';
+import pLimit from 'p-limit';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -14,12 +15,17 @@ import { getClient } from '@/state/session/session-state';
 
 type PromptResult = 'approved' | 'withdrawn';
 
+// These dialogs look alike. Stacked, one could take an approval that was meant for another.
+const showSerially = pLimit(1);
+
 /** Dismissing the dialog declines the request. The returned function closes it without an answer. */
 function showHistoryRequestDialog(request: HistoryRequest, deviceName: string): () => void {
   const client = getClient();
   const title = `Send your history to ${deviceName}?`;
   let closeDialog: ClosePopup<PromptResult> | undefined;
-  const dialogResult = showPopup<PromptResult>(title, (close) => {
+  let isWithdrawn = false;
+
+  function renderDialog(close: ClosePopup<PromptResult>): ReactNode {
     closeDialog = close;
     return (
       <Dialog
@@ -34,14 +40,19 @@ function showHistoryRequestDialog(request: HistoryRequest, deviceName: string): 
         </View>
       </Dialog>
     );
-  });
+  }
 
   async function answerRequest(result: PromptResult | null): Promise<void> {
     if (result === 'approved') await runHistorySendTask(request);
     else if (result === null) await declineHistoryRequest(client, request);
   }
+
+  const dialogResult = showSerially(async () => (isWithdrawn ? 'withdrawn' : showPopup(title, renderDialog)));
   client.runInBackground(dialogResult.then(answerRequest));
-  return () => closeDialog?.('withdrawn');
+  return () => {
+    isWithdrawn = true;
+    closeDialog?.('withdrawn');
+  };
 }
 
 /** Asks the user about `request` for as long as it is mounted and the requesting device is linked. */
