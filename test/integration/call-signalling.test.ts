@@ -6,6 +6,7 @@ import {
   getCallRoutingRequest,
   listCallsRequest,
 } from '@protocol/calls';
+import { SECOND_MS } from '@protocol/limits';
 import { expect } from 'vitest';
 import { callSignalControl } from '@/lib/calls/call-signals';
 import { buildControl } from '@/lib/delivery/controls';
@@ -56,6 +57,22 @@ test('an offer that waited on the server connects the call', async ({
   expect(callerApp.transport.connections[0].receivedSignals).toEqual(['fake-offer']);
 });
 
+test('hanging up before the media connects is an ordinary end for the peer', async ({
+  callerApp,
+  alice,
+  bob,
+  chatId,
+}) => {
+  await callerApp.manager.startCall(chatId, 'audio');
+  const { callId } = callerApp.state;
+  // Without a call manager, the callee sends no offer.
+  await bob.client.socket.sendRequest(acceptCallRequest, { callId });
+  await callerApp.waitForPhase('connecting');
+  await alice.clock.advanceBy(SECOND_MS);
+  await bob.client.socket.sendRequest(endCallRequest, { callId });
+  expect(await callerApp.waitForEndReason()).toBe('ended');
+});
+
 test('the server stores an offer only as ciphertext', async ({ server, callerApp, calleeApp, chatId }) => {
   await acceptWhileCallerIsOffline(server, callerApp, calleeApp, chatId);
   expect(await server.dumpDatabase()).not.toContain('fake-offer');
@@ -66,12 +83,15 @@ test('an offer altered by the server is refused, and the call fails', async ({
   callerApp,
   calleeApp,
   alice,
+  bob,
   chatId,
 }) => {
   await acceptWhileCallerIsOffline(server, callerApp, calleeApp, chatId);
   await rewriteMailbox(server, alice.deviceId, corruptEnvelope);
   await alice.goOnline();
   await waitUntil(() => callerApp.transport.connections.length > 0, 'the peer connection');
+  // The caller's timeout fires while the callee is still waiting.
+  await bob.clock.advanceBy(CALL_LIMITS.connectTimeoutMs / 2);
   await alice.clock.advanceBy(CALL_LIMITS.connectTimeoutMs);
 
   expect(callerApp.transport.connections[0].receivedSignals).toEqual([]);

@@ -93,8 +93,8 @@ export class CallSession {
 
   private getRemoteEndReason({ state }: Call): CallEndReason {
     if (state === 'missed' || state === 'declined') return state;
-    // The peer's connection timeout can fire just before this device's.
-    return this.getPhase(this.mesh.peers) === 'connecting' ? 'failed' : 'ended';
+    // The peer's connection timeout can fire just before this device's. An earlier end is a hang-up.
+    return this.getPhase(this.mesh.peers) === 'connecting' && this.mesh.hasStalledLink ? 'failed' : 'ended';
   }
 
   private getPhase(peers: PeerState[]): CallState['phase'] {

@@ -12,6 +12,8 @@ import type { MediaSession, PeerConnection, VideoSource } from './call-transport
 import { verifyParticipant } from './verify-participant';
 
 const RETRY_DELAY_MS = SECOND_MS;
+/** Longer than a working link takes to connect, and shorter than any timeout that ends a call. */
+const STALL_THRESHOLD_MS = 10 * SECOND_MS;
 
 interface PeerLinkOptions {
   call: Call;
@@ -28,6 +30,7 @@ export class PeerLink {
   private remoteVideo: VideoSource | null = null;
   private connection: PeerConnection | null = null;
   private cancelTimeout: CancelTimer | undefined;
+  private readonly createdAt: number;
   private readonly closeController = new AbortController();
   private readonly sendQueue = pLimit(1);
   private readonly receiveQueue = pLimit(1);
@@ -36,6 +39,7 @@ export class PeerLink {
     private readonly engine: DeliveryEngine,
     private readonly options: PeerLinkOptions,
   ) {
+    this.createdAt = engine.clock.now();
     this.startTimeout();
     // Signals that arrive meanwhile wait behind this.
     this.receiveQueue(() => this.openConnection()).catch((error: unknown) => this.handleRequestError(error));
@@ -45,6 +49,10 @@ export class PeerLink {
     const { isMuted, isCameraOn } = this.remoteMedia;
     const video = isCameraOn && this.status === 'connected' ? this.remoteVideo : null;
     return { userId: this.options.peer.userId, status: this.status, isMuted, video };
+  }
+
+  get isStalled(): boolean {
+    return this.status === 'connecting' && this.engine.clock.now() - this.createdAt >= STALL_THRESHOLD_MS;
   }
 
   sendMediaState({ isMuted, video }: LocalMediaState): void {

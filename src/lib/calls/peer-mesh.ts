@@ -27,6 +27,10 @@ export class PeerMesh {
     return [...this.links.values()].map((link) => link.state);
   }
 
+  get hasStalledLink(): boolean {
+    return [...this.links.values()].some((link) => link.isStalled);
+  }
+
   updateLinks(call: Call, self: CallParticipant): void {
     const { session: mediaSession, state: mediaState } = this.localMedia;
     if (!mediaSession) return;
