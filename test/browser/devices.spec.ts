@@ -73,6 +73,22 @@ test('the approval dialog closes when its request is cancelled', async ({
   await expect(phone.getButton('Approve')).toBeHidden();
 });
 
+test('an approval that fails says so on a screen without the task banner', async ({
+  server,
+  createUser,
+  createDevice,
+}) => {
+  const phone = await createUser('Alice');
+  await phone.openTab('Me');
+  const laptop = await createDevice(phone);
+  await requestHistory(laptop.client, await findFirstDeviceId(server, phone));
+  await expect(phone.getButton('Approve')).toBeVisible();
+
+  phone.network.goOffline();
+  await phone.confirmDialog('Approve');
+  await expect(phone.getText("Your history wasn't sent. You're offline")).toBeVisible();
+});
+
 test('removing a device disconnects it', async ({ createUser, createDevice }) => {
   const phone = await createUser('Alice');
   const laptop = await createDevice(phone);

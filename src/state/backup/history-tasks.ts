@@ -8,7 +8,7 @@ import type { HistoryRequest } from '@/lib/backup/history-requests';
 import { importApprovedHistory } from '@/lib/backup/request-history';
 import type { Client } from '@/lib/client/client';
 import { getClient } from '../session/session-state';
-import { showToast } from '../toast';
+import { describeError, showToast } from '../toast';
 
 // Exports and imports of history run one at a time, and continue while the user is on other screens.
 
@@ -16,6 +16,8 @@ interface HistoryTask {
   progressLabel: string;
   successMessage: string;
   failureTitle: string;
+  /** For a task that can start on a screen without `HistoryTaskBanner`. */
+  showsFailureToast?: boolean;
   run(client: Client, onProgress: ProgressListener): Promise<void>;
 }
 
@@ -42,6 +44,8 @@ export function runHistoryTask(task: HistoryTask): Promise<void> {
     } catch (error) {
       if (!(error instanceof ApiError)) client.reportError(error);
       setStatus({ state: 'failed', task, error });
+      if (task.showsFailureToast && !client.closeSignal.aborted)
+        showToast(`${task.failureTitle}. ${describeError(error)}`);
     }
   });
 }
@@ -69,6 +73,7 @@ export function runHistorySendTask(request: HistoryRequest): Promise<void> {
     progressLabel: 'Sending history',
     successMessage: 'History sent',
     failureTitle: "Your history wasn't sent",
+    showsFailureToast: true,
     run: (client, onProgress) => approveHistoryRequest(client, request, onProgress),
   });
 }
