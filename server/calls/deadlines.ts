@@ -6,7 +6,7 @@ import type { Database } from '../database/schema';
 import type { Transaction } from '../database/transaction';
 import { getDeviceRoom } from '../infrastructure/realtime';
 import { buildIsConversationMember, lockOngoingCall } from './call-queries';
-import { expireRinging, leaveCall } from './call-transitions';
+import { declineCall, expireRinging, leaveCall } from './call-transitions';
 
 const CHECK_INTERVAL_MS = SECOND_MS;
 const HEARTBEAT_INTERVAL_MS = 5 * SECOND_MS;
@@ -64,6 +64,19 @@ async function recordHeartbeats(
       for update skip locked)`.execute(database);
 }
 
+/** A former member cannot accept, and would count as busy until the ring deadline. */
+async function declineForFormerMembers(context: ServerContext): Promise<void> {
+  const formerMembers = await context.database
+    .selectFrom('calls')
+    .innerJoin('callMembers', 'callMembers.callId', 'calls.id')
+    .select(['callId', 'userId'])
+    .where('status', '=', 'ringing')
+    .where(({ not }) => not(buildIsConversationMember(sql.ref('callMembers.userId'))))
+    .execute();
+  for (const { callId, userId } of formerMembers)
+    await changeOngoingCall(context, callId, (transaction, call) => declineCall(transaction, call, userId));
+}
+
 async function enforceDeadlines(context: ServerContext, processStartedAt: number): Promise<void> {
   const { database, realtime, clock } = context;
   const participants = await listParticipants(database);
@@ -77,6 +90,7 @@ async function enforceDeadlines(context: ServerContext, processStartedAt: number
   );
   for (const callId of new Set(overdueParticipants.map((participant) => participant.callId)))
     await changeOngoingCall(context, callId, expireRinging);
+  if (participants.some(({ ringDeadline }) => ringDeadline)) await declineForFormerMembers(context);
 
   for (const participant of participants) {
     // Media keeps flowing while the server is down, so a restart gives devices the full timeout to reconnect.

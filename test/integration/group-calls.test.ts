@@ -144,6 +144,22 @@ test('a member removed from the group is removed from its call', async ({
   await callerApp.waitForConnectedPeers(1);
 });
 
+test('a member removed from the group stops ringing', async ({
+  server,
+  callerApp,
+  calleeApp,
+  alice,
+  bob,
+  groupId,
+}) => {
+  await callerApp.manager.startCall(groupId, 'audio');
+  await calleeApp.waitForPhase('incoming');
+  await removeTestMember(alice, groupId, bob);
+  await server.clock.advanceBy(SECOND_MS);
+  expect(await calleeApp.waitForEndReason()).toBe('dismissed');
+  expect(await countBusyUsers(server, callerApp, calleeApp)).toBe(1);
+});
+
 test('deleting the group ends its call', async ({ server, callerApp, calleeApp, carol, alice, groupId }) => {
   await connectCall(groupId, callerApp, calleeApp, carol);
   await deleteGroup(alice.client, groupId);
