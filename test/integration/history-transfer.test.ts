@@ -1,3 +1,4 @@
+import { removeDeviceEndpoint } from '@protocol/accounts';
 import { BACKUP_ERRORS, BACKUP_LIMITS } from '@protocol/backups';
 import { MINUTE_MS } from '@protocol/limits';
 import { expect } from 'vitest';
@@ -114,5 +115,14 @@ test('an expired request cannot be approved', async ({ server, alice, laptop }) 
   await alice.synchronize();
   await expect(approveHistoryRequest(alice.client, request)).rejects.toMatchObject(
     BACKUP_ERRORS.historyRequestExpired,
+  );
+});
+
+test('the request of a removed device cannot be approved', async ({ alice, laptop }) => {
+  const request = await sendHistoryRequest(laptop, alice);
+  laptop.goOffline();
+  await alice.client.rest.callEndpoint(removeDeviceEndpoint, { deviceId: laptop.deviceId });
+  await expect(approveHistoryRequest(alice.client, request)).rejects.toMatchObject(
+    BACKUP_ERRORS.deviceNotLinked,
   );
 });

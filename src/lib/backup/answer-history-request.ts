@@ -1,3 +1,4 @@
+import { listDevicesEndpoint } from '@protocol/accounts';
 import { BACKUP_ERRORS } from '@protocol/backups';
 import { ApiError } from '@protocol/errors';
 import type { Client } from '../client/client';
@@ -57,6 +58,10 @@ export async function approveHistoryRequest(
   // Entries from before the requester was linked may still be waiting for this device.
   await client.inbox.synchronize();
   const manifest = await exportArchive(client, onProgress);
+  // Checked last, since the requester can be removed during the upload.
+  const devices = await client.rest.callEndpoint(listDevicesEndpoint, {});
+  if (!devices.some(({ id }) => id === request.remoteDeviceId))
+    throw new ApiError(BACKUP_ERRORS.deviceNotLinked);
   const wasOpen = await sendResponse(client, request, { outcome: 'approved', manifest });
   if (!wasOpen) throw new ApiError(BACKUP_ERRORS.historyRequestExpired);
 }
