@@ -114,6 +114,19 @@ test('a removed device wipes itself', async ({ server, createUser, createDevice 
   expect((await dumpBrowserStorage(phone.page)).includes(chatId)).toBe(false);
 });
 
+test('the history offer goes when no other device is left', async ({ createUser, createDevice }) => {
+  const phone = await createDevice('Alice');
+  const laptop = await createUser(phone);
+  await laptop.getButton('Get history').click();
+  await laptop.getButton('Remove Node.js').click();
+  await laptop.confirmDialog('Remove');
+  await expect(laptop.getButton('Remove Node.js')).toBeHidden();
+
+  await laptop.getButton('Back').click();
+  await expect(laptop.getField('Search chats')).toBeVisible();
+  await expect(laptop.getButton('Get history')).toBeHidden();
+});
+
 test('signing out warns about the vault and the missing backup', async ({ createUser }) => {
   const alice = await createUser('Alice');
   await alice.openTab('Me');
