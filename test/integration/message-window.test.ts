@@ -147,9 +147,10 @@ describe('searchMessages', () => {
     await expect.poll(getMatchIds).toEqual([secondId, firstId]);
   });
 
-  test('drops a match that is edited later', async ({ alice, chatId }) => {
+  test('drops a match that is edited later, before the edit is sent', async ({ alice, chatId }) => {
     const messageId = await alice.sendText(chatId, 'north');
     const getMatchIds = await startSearch(alice, chatId, 'north');
+    alice.goOffline();
     await changeMessage(alice.client, messageId, { kind: 'edit', text: 'south' });
     await expect.poll(getMatchIds).toEqual([]);
   });

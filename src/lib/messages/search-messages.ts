@@ -4,12 +4,13 @@ import type { ClientCore } from '../client/client-core';
 import type { MessageRow } from '../storage/sealed-tables';
 import { getMessageContent, type Message } from '../storage/stored-message';
 import { containsAllTerms } from '../text/search-matches';
+import { applyPendingChanges } from './message-changes';
 import { decodeMessageRow, loadMessageRowsBefore } from './message-queries';
 
 const SCAN_PAGE_SIZE = 500;
 const ROWS_PER_SLICE = 100;
 
-type SearchMatch = Pick<Message, 'id' | 'sortKey'>;
+export type SearchMatch = Pick<Message, 'id' | 'sortKey'>;
 
 export interface SearchResult {
   /** Newest first. */
@@ -61,8 +62,11 @@ export async function searchMessages(
     if (!changes.listMessageConversationIds().includes(conversationId)) return;
     for (const id of [...changes.messages.keys(), ...changes.removedMessages.keys()]) {
       changedIds.add(id);
-      updateMatch(id, changes.messages.get(id));
+      const message = changes.messages.get(id);
+      updateMatch(id, message && applyPendingChanges(message, core.userId));
     }
+    const clearedSortKey = changes.clearedBeforeSortKey.get(conversationId) ?? 0;
+    for (const { id, sortKey } of matchesById.values()) if (sortKey < clearedSortKey) matchesById.delete(id);
     reportResult();
   });
   signal.addEventListener('abort', unsubscribe);

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/primitives/IconButton';
 import { Text } from '@/components/primitives/Text';
 import { TextInput } from '@/components/primitives/TextInput';
 import { LEAF_CORNERS, SIZES } from '@/constants/layout';
+import type { SearchMatch } from '@/lib/messages/search-messages';
 import { useConversationState } from '@/state/conversation/conversation-state';
 import { useMessageSearch } from '@/state/conversation/use-message-search';
 import { showErrorToast } from '@/state/toast';
@@ -22,24 +23,31 @@ function describeMatchPosition(matchIndex: number, matchCount: number, isComplet
   return `${matchIndex + 1} of ${matchCount}${isComplete ? '' : '+'}`;
 }
 
+/** When `chosenMatch` is no longer in `matches`, the next older match takes its position. */
+function findMatchIndex(matches: SearchMatch[], chosenMatch: SearchMatch): number {
+  // A pending message gets a new sort key when it is sent.
+  const { sortKey } = matches.find(({ id }) => id === chosenMatch.id) ?? chosenMatch;
+  const index = matches.findIndex((match) => match.sortKey <= sortKey);
+  return index === -1 ? Math.max(0, matches.length - 1) : index;
+}
+
 export function SearchHeader(): ReactNode {
   const { conversationId, timeline, searchQuery$ } = useConversationState();
   const query = useValue(searchQuery$) ?? '';
   const [typedText, setTypedText] = useState(query);
   const { matches, isComplete } = useMessageSearch(conversationId, query);
   // Not an index, which arrivals and deletions would shift.
-  const [chosenSortKey, setChosenSortKey] = useState<number>();
-  const chooseMatch = (index: number): void => setChosenSortKey(matches[index]?.sortKey);
-  if (chosenSortKey === undefined && matches.length > 0) chooseMatch(0);
+  const [chosenMatch, setChosenMatch] = useState<SearchMatch>();
+  const chooseMatch = (index: number): void => setChosenMatch(matches[index]);
+  if (!chosenMatch && matches.length > 0) chooseMatch(0);
 
-  const newerMatchCount = matches.filter(({ sortKey }) => sortKey > (chosenSortKey ?? Infinity)).length;
-  const matchIndex = Math.max(0, Math.min(newerMatchCount, matches.length - 1));
+  const matchIndex = chosenMatch ? findMatchIndex(matches, chosenMatch) : 0;
   const matchId = matches[matchIndex]?.id;
   const hasOlderMatch = matchIndex + 1 < matches.length;
 
   const applyQuery = useDebouncedCallback((text: string) => {
     searchQuery$.set(text.trim());
-    setChosenSortKey(undefined);
+    setChosenMatch(undefined);
   }, DEBOUNCE_MS);
 
   useEffect(() => {
