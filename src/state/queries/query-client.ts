@@ -18,7 +18,10 @@ export const queryClient = new QueryClient({
 
 /** Marks the queries under `queryKey`, or all of them, as stale and refetches those in use. */
 export async function refreshQueries(queryKey?: QueryKey): Promise<void> {
-  // `invalidateQueries` reuses a running first fetch, whose response may predate the change.
-  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching', predicate: ({ state }) => state.data === undefined });
   await queryClient.invalidateQueries({ queryKey });
+  // `invalidateQueries` only awaits a running first fetch, whose response may predate the change.
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
 }
