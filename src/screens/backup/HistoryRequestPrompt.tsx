@@ -9,7 +9,7 @@ import { SIZES } from '@/constants/layout';
 import { declineHistoryRequest } from '@/lib/backup/answer-history-request';
 import type { HistoryRequest } from '@/lib/backup/history-requests';
 import { runHistorySendTask } from '@/state/backup/history-tasks';
-import { showPopup, type ClosePopup } from '@/state/popups';
+import { popupsDismissing, showPopup, type ClosePopup } from '@/state/popups';
 import { useEndpointQuery } from '@/state/queries/endpoint-queries';
 import { getClient } from '@/state/session/session-state';
 
@@ -23,7 +23,9 @@ function showHistoryRequestDialog(request: HistoryRequest, deviceName: string): 
   const client = getClient();
   const title = `Send your history to ${deviceName}?`;
   let closeDialog: ClosePopup<PromptResult> | undefined;
-  let isWithdrawn = false;
+  // Set when the request ends while its dialog is still queued.
+  let queuedResult: PromptResult | null | undefined;
+  const unsubscribe = popupsDismissing.addListener(() => (queuedResult = null));
 
   function renderDialog(close: ClosePopup<PromptResult>): ReactNode {
     closeDialog = close;
@@ -47,10 +49,13 @@ function showHistoryRequestDialog(request: HistoryRequest, deviceName: string): 
     else if (result === null) await declineHistoryRequest(client, request);
   }
 
-  const dialogResult = showSerially(async () => (isWithdrawn ? 'withdrawn' : showPopup(title, renderDialog)));
+  const dialogResult = showSerially(async () =>
+    queuedResult === undefined ? showPopup(title, renderDialog) : queuedResult,
+  );
   client.runInBackground(dialogResult.then(answerRequest));
   return () => {
-    isWithdrawn = true;
+    unsubscribe();
+    queuedResult = 'withdrawn';
     closeDialog?.('withdrawn');
   };
 }
