@@ -56,7 +56,8 @@ test('read receipts that deadlock with a transaction are retried and acknowledge
   const report = alice.client.socket.sendRequest(reportReadRequest, { watermarks });
   await waitUntil(() => hasBlockedStatement(database), 'the receipts to wait for the lock');
   // PostgreSQL aborts the receipts, unless this statement starts after their `deadlock_timeout`.
-  await Promise.allSettled([lockMembers(transaction, chatIds[0])]);
+  // A table lock is granted in queue order, so their retry cannot deadlock again.
+  await Promise.allSettled([sql`lock table conversation_members in share mode`.execute(transaction)]);
   await transaction.rollback().execute();
 
   await expect(report).resolves.toEqual({});
