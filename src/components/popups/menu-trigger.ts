@@ -20,6 +20,7 @@ export function getPressAnchor({ nativeEvent, target }: GestureResponderEvent): 
 }
 
 export interface MenuTriggerProps {
+  delayPressIn: number;
   delayLongPress: number;
   onLongPress(event: GestureResponderEvent): void;
   onTouchStart(): void;
@@ -30,6 +31,8 @@ export interface MenuTriggerProps {
 /** Pressable props that open a menu on long-press and on right-click. */
 export function createMenuTriggerProps(openMenu: (anchor: Anchor) => unknown): MenuTriggerProps {
   return {
+    // react-native-web ignores moves during this delay, so a quick swipe would not cancel the long-press.
+    delayPressIn: 0,
     delayLongPress: LONG_PRESS_DELAY_MS,
     onTouchStart() {
       hasLongPressFired = false;
