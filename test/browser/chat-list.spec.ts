@@ -14,13 +14,23 @@ async function receiveChats(user: BrowserUser, createDevice: CreateDevice, names
   }
 }
 
-async function swipeChatRow(user: BrowserUser, name: string) {
+/** Resolves to the function that finishes the swipe. */
+async function startChatRowSwipe(user: BrowserUser, name: string) {
+  const { mouse } = user.page;
   await user.getChatRow(name).hover();
   const { x, y, width, height } = await user.getChatRow(name).boundingBox();
-  await user.page.mouse.move(x + width - 30, y + height / 2);
-  await user.page.mouse.down();
-  await user.page.mouse.move(x + 40, y + height / 2, { steps: 8 });
-  await user.page.mouse.up();
+  await mouse.move(x + width - 30, y + height / 2);
+  // Dispatched together, because a delay before the first move is a long press.
+  await Promise.all([mouse.down(), mouse.move(x + width - 70, y + height / 2)]);
+  return async () => {
+    await mouse.move(x + 40, y + height / 2, { steps: 8 });
+    await mouse.up();
+  };
+}
+
+async function swipeChatRow(user: BrowserUser, name: string) {
+  const finishSwipe = await startChatRowSwipe(user, name);
+  await finishSwipe();
 }
 
 test('acceptance 4: a sixth pin shows "Unpin a chat first"', async ({ createUser, createDevice }) => {
@@ -44,6 +54,39 @@ test('search filters by name, ignoring case and accents', async ({ createUser, c
   await alice.getField('Search chats').fill(' MULLER zoe ');
   await expect(alice.getChatRow('Ivo')).toBeHidden();
   await expect(alice.getChatRow('Zoë Müller')).toBeVisible();
+});
+
+test('a swipe that pauses is not a long press', async ({ createUser, createDevice }) => {
+  const alice = await createUser('Alice');
+  await receiveChats(alice, createDevice, ['Ivo']);
+  await alice.page.clock.install();
+  const finishSwipe = await startChatRowSwipe(alice, 'Ivo');
+  await alice.page.clock.runFor(1000);
+  await finishSwipe();
+
+  await expect(alice.getButton('Archive')).toBeVisible();
+  await expect(alice.page.getByRole('menuitem')).toHaveCount(0);
+});
+
+test('a chat opened straight after Back stays open when the history traversal is slow', async ({
+  createUser,
+  createDevice,
+}) => {
+  const alice = await createUser('Alice');
+  await receiveChats(alice, createDevice, ['Ivo']);
+  await alice.getChatRow('Ivo').click();
+  await expect(alice.getField('Message')).toBeVisible();
+  const traversal = await alice.page.evaluateHandle(() => {
+    const traverseHistory = history.go.bind(history);
+    history.go = (delta) => void setTimeout(() => traverseHistory(delta), 200);
+    return { finished: new Promise<void>((resolve) => addEventListener('popstate', () => resolve())) };
+  });
+
+  await alice.getButton('Back').click();
+  await alice.getChatRow('Ivo').click();
+  await traversal.evaluate(({ finished }) => finished);
+  await expect(alice.page).toHaveURL(/\/chat\//);
+  await expect(alice.getField('Message')).toBeVisible();
 });
 
 test('an archived chat moves to the archived list', async ({ createUser, createDevice }) => {

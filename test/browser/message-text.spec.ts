@@ -113,6 +113,8 @@ test('a draft shows in the chat list, and returns with its reply after a restart
   await alice.getField('Message').fill('yes');
   await alice.getButton('Back').click();
   await expect(alice.getField('Search chats')).toBeVisible();
+  // A history traversal that is still running would abort the reload.
+  await expect(alice.page).not.toHaveURL(/\/chat\//);
   await alice.page.reload();
   await expect(alice.getChatRow('Bob')).toContainText(/Draft:\s*yes/);
 
