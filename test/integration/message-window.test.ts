@@ -162,8 +162,9 @@ describe('searchMessages', () => {
     await expect.poll(getMatchIds).toEqual([]);
   });
 
-  test('reports nothing more once aborted', async ({ alice, chatId, messageIds }) => {
+  test('stops scanning when aborted', async ({ alice, chatId, messageIds }) => {
     const controller = new AbortController();
+    const unsealMessage = vi.spyOn(alice.client.store.tables, 'unsealMessage');
     const onResult = vi.fn(() => controller.abort());
     await searchMessages(alice.client, {
       conversationId: chatId,
@@ -172,5 +173,6 @@ describe('searchMessages', () => {
       onResult,
     });
     expect(onResult.mock.calls).toMatchObject([[{ matches: [{ id: messageIds[1123] }], isComplete: false }]]);
+    expect(unsealMessage.mock.calls.map(([row]) => row.id)).not.toContain(messageIds[123]);
   });
 });
