@@ -4,15 +4,14 @@ import { deleteAccountEndpoint } from '@protocol/accounts';
 import { ringCallRequest } from '@protocol/calls';
 import { ERRORS } from '@protocol/errors';
 import { getAccountEndpoint, saveProfileEndpoint } from '@protocol/users';
-import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { deleteAccount as deleteAccountRows } from '../../server/accounts/delete-account';
 import { deleteUnreferencedBlobs } from '../../server/blobs/garbage-collection';
+import { waitForBlockedStatement } from '../support/database-locks';
 import { createFileAttachment, getBlobPath, sendAttachments } from '../support/test-attachments';
 import type { TestDevice } from '../support/test-device';
 import { createTestGroup } from '../support/test-groups';
 import { backUpDevice, createTestAlbum } from '../support/test-history';
-import { waitUntil } from '../support/wait-until';
 import { test } from './fixtures';
 
 function deleteAccount({ client }: TestDevice) {
@@ -101,16 +100,12 @@ test('signing in again makes a new account, which can take the same handle', asy
 
 test('a profile update that the deletion overtakes is refused', async ({ server, alice }) => {
   const { database, hooks, runTransaction } = server.context;
-  const lockWaitQuery = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
   alice.client.socket.disconnect();
   let profileUpdate: Promise<unknown>;
   await runTransaction(async (transaction) => {
     await deleteAccountRows(transaction, hooks, alice.userId);
     profileUpdate = alice.client.rest.callEndpoint(saveProfileEndpoint, alice.identity);
-    await waitUntil(
-      async () => (await lockWaitQuery.execute(database)).rows.length > 0,
-      'the update to wait for its lock',
-    );
+    await waitForBlockedStatement(database);
   });
   await expect(profileUpdate).rejects.toMatchObject(ERRORS.deviceRevoked);
 });
